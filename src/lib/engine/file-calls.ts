@@ -1,0 +1,78 @@
+import { type Base64, type DirectoryListing, MAX_WHOLE_FILE_BYTES } from '../../protocol/files';
+import type { GatewayCall } from '../../protocol/gateway';
+import { getBaseName, getParentPath } from '../../protocol/paths';
+import { ignoreFileError } from '../files/errors';
+import type { Volume } from '../files/volume';
+
+export type FileCall = Exclude<GatewayCall, { method: 'poll' }>;
+
+export interface CallResult {
+  result: object;
+  blobs: Base64[];
+}
+
+/** A look-up in a larger directory returns one entry, so that its cost does not grow with the directory. */
+const MAX_LOOKUP_ENTRY_COUNT = 500;
+const MAX_PREFETCHED_ENTRY_COUNT = 2000;
+
+/** Answers the gateway calls that read from `volume`. */
+export async function answerFileCall(volume: Volume, { method, parameters }: FileCall): Promise<CallResult> {
+  switch (method) {
+    case 'synchronize':
+      return { result: {}, blobs: [] };
+    case 'lookUp':
+      return { result: { listing: await lookUpPath(volume, parameters.path) }, blobs: [] };
+    case 'list': {
+      const { path, isRecursive } = parameters;
+      const listings = isRecursive ? await listSubtree(volume, path) : [await volume.listDirectory(path)];
+      return { result: { listings }, blobs: [] };
+    }
+    case 'readFiles':
+      return readFiles(volume, parameters.path, parameters.prefetchPaths);
+    case 'readRange': {
+      const { path, offset, length } = parameters;
+      return {
+        result: {},
+        blobs: [await volume.readRange(path, offset, Math.min(length, MAX_WHOLE_FILE_BYTES))],
+      };
+    }
+  }
+}
+
+async function lookUpPath(volume: Volume, path: string): Promise<DirectoryListing> {
+  const directoryPath = getParentPath(path);
+  if ((await volume.countEntries(directoryPath)) <= MAX_LOOKUP_ENTRY_COUNT) {
+    return volume.listDirectory(directoryPath);
+  }
+  const status = await volume.getStatus(path);
+  return { path: directoryPath, entries: status ? [[getBaseName(path), status]] : [], isComplete: false };
+}
+
+/** Lists `path`, then as many of its descendants as the budget allows, breadth first. */
+async function listSubtree(volume: Volume, path: string): Promise<DirectoryListing[]> {
+  const listings = [await volume.listDirectory(path)];
+  let remainingEntryCount = MAX_PREFETCHED_ENTRY_COUNT;
+  for (const listing of listings) {
+    for (const [name, status] of listing.entries) {
+      if (remainingEntryCount <= 0) return listings;
+      if (status.type !== 'directory') continue;
+      const childListing = await volume.listDirectory(`${listing.path}/${name}`).catch(ignoreFileError);
+      if (!childListing) continue;
+      listings.push(childListing);
+      remainingEntryCount -= childListing.entries.length + 1;
+    }
+  }
+  return listings;
+}
+
+async function readFiles(volume: Volume, path: string, prefetchPaths: string[]): Promise<CallResult> {
+  const readPaths = [path];
+  const blobs = [await volume.readFile(path, MAX_WHOLE_FILE_BYTES)];
+  for (const prefetchPath of prefetchPaths) {
+    const data = await volume.readFile(prefetchPath, MAX_WHOLE_FILE_BYTES).catch(ignoreFileError);
+    if (data === undefined) continue;
+    readPaths.push(prefetchPath);
+    blobs.push(data);
+  }
+  return { result: { readPaths }, blobs };
+}

@@ -1,0 +1,71 @@
+import type { CrashCause, EngineFailure } from '../../protocol/engine';
+import { FileError, type FileErrorCode } from '../../protocol/files';
+import { toProjectPath } from '../../protocol/paths';
+import { NotTextError } from '../editor/text-document';
+import {
+  CommandNotFoundError,
+  EngineTerminatedError,
+  EngineUnavailableError,
+  ProcessCrashError,
+  ProcessLimitError,
+  RuntimeMissingError,
+} from '../engine/errors';
+import { WriteFailedError } from '../files/errors';
+import { LintFailedError } from '../problems/php-lint';
+import { toError } from './to-error';
+
+const FILE_ERROR_PREDICATES: Record<FileErrorCode, string> = {
+  EACCES: 'is outside the project',
+  EEXIST: 'already exists',
+  EFBIG: 'is too large to open',
+  EINVAL: 'cannot be used there',
+  EISDIR: 'is a folder',
+  ELOOP: 'is a link that leads in a circle',
+  ENAMETOOLONG: 'has a name that is too long',
+  ENOENT: 'does not exist',
+  ENOTDIR: 'is not in a folder',
+  ENOTEMPTY: 'is not empty',
+  ESTALE: 'was moved or deleted',
+};
+
+const CRASH_MESSAGES: Record<CrashCause, string> = {
+  outOfMemory: 'PHP ran out of memory.',
+  stackOverflow: 'PHP ran out of stack space. Look for endless recursion.',
+  trap: 'PHP crashed.',
+};
+
+const ENGINE_FAILURE_MESSAGES: Record<EngineFailure, string> = {
+  webAssemblyDisabled:
+    'Lockdown Mode stops PHP from running. You can still edit. To run code, exclude Howdah in Settings › Privacy & Security › Lockdown Mode.',
+  loadFailed: 'PHP could not start. You can still edit.',
+};
+
+/** What Android, iOS and SQLite say about a full disk. */
+const FULL_DISK_PATTERN = /ENOSPC|no space left|enough space|out of space|disk is full/i;
+
+/** The one place where an error becomes the user's words. */
+export function describeError(error: unknown): string {
+  if (error instanceof FileError) return `${quotePath(error.path)} ${FILE_ERROR_PREDICATES[error.code]}.`;
+  if (error instanceof WriteFailedError)
+    return `Could not save ${quotePath(error.path)}. ${describeError(error.cause)}`;
+  if (error instanceof NotTextError) return 'This file is not UTF-8 text.';
+  if (error instanceof LintFailedError) return `The syntax check did not run. ${describeError(error.cause)}`;
+  if (error instanceof CommandNotFoundError) return `${error.commandName}: command not found`;
+  if (error instanceof RuntimeMissingError) return `PHP ${error.version} is not installed.`;
+  if (error instanceof ProcessLimitError)
+    return `No more than ${error.maxProcessCount} processes can run at once.`;
+  if (error instanceof ProcessCrashError) return CRASH_MESSAGES[error.crashCause];
+  if (error instanceof EngineUnavailableError) return ENGINE_FAILURE_MESSAGES[error.failure];
+  if (error instanceof EngineTerminatedError) {
+    return 'The system closed PHP, probably to free memory. PHP has restarted, and your edits are safe.';
+  }
+
+  const { message } = toError(error);
+  return FULL_DISK_PATTERN.test(message)
+    ? 'This device has no free storage. Free some space and try again.'
+    : message;
+}
+
+function quotePath(volumePath: string): string {
+  return `“${toProjectPath(volumePath) || volumePath}”`;
+}

@@ -1,0 +1,87 @@
+import type { FileStatus } from '../../protocol/files';
+import { isWithin } from '../../protocol/paths';
+import { type AppDatabase, createInsertStatement } from '../database/app-database';
+
+export type FileMetadata = Partial<Pick<FileStatus, 'mode' | 'modifiedAtMs' | 'linkTarget'>>;
+
+/** Sets the metadata of each path; null removes it. Applying an update twice has the same result as once. */
+export type MetadataUpdate = [path: string, metadata: FileMetadata | null][];
+
+/** The symlinks, modes and explicit modification times of one volume, which the `FileStore` cannot hold. */
+export class MetadataTable {
+  private constructor(
+    private readonly database: AppDatabase,
+    private readonly rootPath: string,
+    private readonly metadataByPath: Map<string, FileMetadata>,
+  ) {}
+
+  static async load(database: AppDatabase, rootPath: string): Promise<MetadataTable> {
+    const rows = await database.query<{
+      path: string;
+      mode: number | null;
+      modifiedAtMs: number | null;
+      linkTarget: string | null;
+    }>('SELECT path, mode, modifiedAtMs, linkTarget FROM fileMetadata WHERE rootPath = ?', [rootPath]);
+    const entries = rows.map(({ path, mode, modifiedAtMs, linkTarget }): [string, FileMetadata] => [
+      path,
+      {
+        mode: mode ?? undefined,
+        modifiedAtMs: modifiedAtMs ?? undefined,
+        linkTarget: linkTarget ?? undefined,
+      },
+    ]);
+    return new MetadataTable(database, rootPath, new Map(entries));
+  }
+
+  getMetadata(path: string): FileMetadata | undefined {
+    return this.metadataByPath.get(path);
+  }
+
+  planRemoval(path: string, isDirectory: boolean): MetadataUpdate {
+    return this.findEntries(path, isDirectory).map(([entryPath]) => [entryPath, null]);
+  }
+
+  planRename(path: string, targetPath: string, isDirectory: boolean): MetadataUpdate {
+    const movedEntries: MetadataUpdate = this.findEntries(path, isDirectory).map(([entryPath, metadata]) => [
+      targetPath + entryPath.slice(path.length),
+      metadata,
+    ]);
+    return [
+      ...this.planRemoval(path, isDirectory),
+      ...this.planRemoval(targetPath, isDirectory),
+      ...movedEntries,
+    ];
+  }
+
+  /** A write keeps a file's mode and discards its explicit modification time. */
+  planWrite(path: string): MetadataUpdate {
+    const { mode, modifiedAtMs } = this.getMetadata(path) ?? {};
+    if (modifiedAtMs === undefined) return [];
+    return [[path, mode === undefined ? null : { mode }]];
+  }
+
+  async applyUpdate(update: MetadataUpdate): Promise<void> {
+    if (update.length === 0) return;
+    const finalMetadata = new Map(update);
+    const rows = [...finalMetadata].flatMap(([path, metadata]) =>
+      metadata ? [{ rootPath: this.rootPath, path, ...metadata }] : [],
+    );
+    await this.database.execute(
+      {
+        sql: 'DELETE FROM fileMetadata WHERE rootPath = ? AND path IN (SELECT value FROM json_each(?))',
+        parameters: [this.rootPath, JSON.stringify([...finalMetadata.keys()])],
+      },
+      createInsertStatement('fileMetadata', ['rootPath', 'path', 'mode', 'modifiedAtMs', 'linkTarget'], rows),
+    );
+    for (const [path, metadata] of finalMetadata) {
+      if (metadata) this.metadataByPath.set(path, metadata);
+      else this.metadataByPath.delete(path);
+    }
+  }
+
+  private findEntries(path: string, isDirectory: boolean): [string, FileMetadata][] {
+    if (isDirectory) return [...this.metadataByPath].filter(([entryPath]) => isWithin(entryPath, path));
+    const metadata = this.getMetadata(path);
+    return metadata ? [[path, metadata]] : [];
+  }
+}

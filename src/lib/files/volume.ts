@@ -1,0 +1,157 @@
+import type { VolumeVersion } from '../../protocol/engine';
+import {
+  type Base64,
+  type DirectoryListing,
+  type FileChange,
+  FileError,
+  type FileOperation,
+  type FileStatus,
+} from '../../protocol/files';
+import type { ChangeSet } from '../../protocol/gateway';
+import { isVolumePath, VOLUME_DIRECTORIES } from '../../protocol/paths';
+import { TaskQueue } from '../async/task-queue';
+import type { AppDatabase } from '../database/app-database';
+import type { FileStore } from '../platform/file-store';
+import { ChangeLog, type ChangeRecord, type WriterId } from './change-log';
+import { MetadataTable } from './metadata-table';
+import { MoveJournal } from './move-journal';
+import { StatusCache } from './status-cache';
+import { VolumeWriter } from './volume-writer';
+
+/** Receives the records of one operation. */
+export type ChangeListener = (records: ChangeRecord[]) => void;
+
+/**
+ * One project's files, with its temporary and home directories. The editor and every process read and write
+ * through it, one call at a time, with volume paths. It does not follow symlinks.
+ */
+export class Volume {
+  private readonly queue = new TaskQueue();
+  private readonly changeLog = new ChangeLog();
+  private readonly listeners = new Set<ChangeListener>();
+  private readonly cache: StatusCache;
+  private readonly writer: VolumeWriter;
+
+  private constructor(
+    private readonly store: FileStore,
+    private readonly rootPath: string,
+    metadata: MetadataTable,
+    private readonly journal: MoveJournal,
+  ) {
+    this.cache = new StatusCache(store, metadata, rootPath);
+    this.writer = new VolumeWriter(store, rootPath, this.cache, metadata, journal);
+  }
+
+  /** Creates the volume at `rootPath` when it does not exist, and completes a move that a kill interrupted. */
+  static async open(store: FileStore, database: AppDatabase, rootPath: string): Promise<Volume> {
+    for (const directory of VOLUME_DIRECTORIES) await store.createDirectory(rootPath + directory);
+    const metadata = await MetadataTable.load(database, rootPath);
+    const journal = new MoveJournal(store, metadata, `${rootPath}/staging`);
+    await journal.recover();
+    return new Volume(store, rootPath, metadata, journal);
+  }
+
+  get version(): VolumeVersion {
+    return { volumeId: this.rootPath, changeSequence: this.changeLog.sequence };
+  }
+
+  getStatus(path: string): Promise<FileStatus | undefined> {
+    return this.runTask([path], () => this.cache.getStatus(path));
+  }
+
+  countEntries(directoryPath: string): Promise<number> {
+    return this.runTask([directoryPath], () => this.cache.countEntries(directoryPath));
+  }
+
+  listDirectory(path: string): Promise<DirectoryListing> {
+    return this.runTask([path], () => this.cache.listDirectory(path));
+  }
+
+  /** Rejects with EFBIG, before reading, when the file is larger than `maxByteCount`. */
+  readFile(path: string, maxByteCount: number): Promise<Base64> {
+    return this.runTask([path], async () => {
+      if ((await this.getFileSize(path)) > maxByteCount) throw new FileError('EFBIG', path);
+      return this.store.readFile(this.rootPath + path);
+    });
+  }
+
+  readRange(path: string, offset: number, length: number): Promise<Base64> {
+    return this.runTask([path], async () =>
+      offset < (await this.getFileSize(path))
+        ? this.store.readRange(this.rootPath + path, offset, length)
+        : '',
+    );
+  }
+
+  applyOperation(operation: FileOperation, writerId: WriterId): Promise<void> {
+    const paths = operation.type === 'rename' ? [operation.path, operation.targetPath] : [operation.path];
+    return this.runTask(paths, async () => {
+      const isRelinking = operation.type === 'rename' || operation.type === 'remove';
+      const mountPath = paths.find((path) => VOLUME_DIRECTORIES.includes(path));
+      if (isRelinking && mountPath) throw new FileError('EACCES', mountPath);
+
+      try {
+        const changes = await this.writer.applyOperation(operation, writerId);
+        this.publishRecords(changes.map((change) => ({ ...change, writerId })));
+      } catch (error) {
+        if (!(error instanceof FileError)) this.invalidatePaths(paths);
+        throw error;
+      }
+    });
+  }
+
+  /** Removes the chunks of a replacement that `writerId` will not finish. */
+  discardStagedChunks(writerId: WriterId): Promise<void> {
+    return this.runTask([], () => this.writer.discardStagedChunks(writerId));
+  }
+
+  /** Returns what writers other than `readerId` have changed after `sequence`. */
+  getChangesSince(sequence: number, readerId: WriterId): Promise<ChangeSet> {
+    return this.runTask([], async () => {
+      const changeSequence = this.changeLog.sequence;
+      const pathChanges = this.changeLog.getChangesSince(sequence, readerId);
+      if (pathChanges === 'unknown') return { changeSequence, changes: 'unknown' };
+
+      const changes: FileChange[] = [];
+      for (const change of pathChanges)
+        changes.push({ ...change, status: await this.cache.getStatus(change.path) });
+      return { changeSequence, changes };
+    });
+  }
+
+  /** Returns a function that ends the subscription. */
+  subscribe(listener: ChangeListener): () => void {
+    this.listeners.add(listener);
+    return () => this.listeners.delete(listener);
+  }
+
+  private publishRecords(records: ChangeRecord[]): void {
+    if (records.length === 0) return;
+    for (const record of records) this.changeLog.append(record);
+    for (const listener of this.listeners) listener(records);
+  }
+
+  /** Storage failed partway through an operation, so no cached state of `paths` can be trusted. */
+  private invalidatePaths(paths: string[]): void {
+    this.cache.clear();
+    this.publishRecords(
+      paths.map((path) => ({ path, isRelinked: true, changedRanges: 'all', writerId: 'storage' })),
+    );
+  }
+
+  private runTask<Result>(paths: string[], task: () => Promise<Result>): Promise<Result> {
+    return this.queue.enqueue(async () => {
+      const foreignPath = paths.find((path) => !isVolumePath(path));
+      if (foreignPath !== undefined) throw new FileError('EACCES', foreignPath);
+      if (await this.journal.completeUnfinishedMove()) this.cache.clear();
+      return task();
+    });
+  }
+
+  private async getFileSize(path: string): Promise<number> {
+    const status = await this.cache.getStatus(path);
+    if (!status) throw new FileError('ENOENT', path);
+    if (status.type === 'directory') throw new FileError('EISDIR', path);
+    return status.size;
+  }
+}

@@ -1,0 +1,132 @@
+import { ASSET_MEDIA_TYPES, type AssetName, isAssetName } from '../../protocol/assets';
+import type { Base64 } from '../../protocol/files';
+import type { GatewayRequest } from '../../protocol/gateway';
+import { splitPath } from '../../protocol/paths';
+import { TaskQueue } from '../async/task-queue';
+import { encodeText } from '../encoding/base64';
+import { LoopbackServer } from '../http/loopback-server';
+import type { ParsedRequest } from '../http/request-parser';
+import type { BufferedResponse } from '../http/response-encoding';
+import type { Device } from '../platform/platform';
+import { PortInUseError } from '../platform/sockets';
+
+/** WebKit opens about six connections to one origin, and a waiting process occupies one of them. */
+const CLIENTS_PER_SERVER = 4;
+const CLIENT_SERVER_COUNT = 6;
+export const MAX_CLIENT_COUNT = CLIENTS_PER_SERVER * CLIENT_SERVER_COUNT;
+
+/** The token authorises a request, so its origin does not matter. */
+const CROSS_ORIGIN_HEADERS = { 'Access-Control-Allow-Origin': '*' };
+
+/** Returns the response body. */
+export type ClientHandler = (request: GatewayRequest) => Promise<Base64>;
+
+export interface ClientRegistration {
+  /** Holds the client's token. */
+  url: string;
+  unregister(): void;
+}
+
+/**
+ * The app's HTTP endpoint on loopback. It serves the WebViews' pages, and the requests of running processes.
+ * Other apps can reach loopback, so the first path segment of every request is a random token.
+ */
+export class Gateway {
+  private readonly pageServer: LoopbackServer;
+  private readonly clientServers: LoopbackServer[];
+  private readonly clientsByToken = new Map<
+    string,
+    { server: LoopbackServer; handleRequest: ClientHandler }
+  >();
+  private readonly listenerQueue = new TaskQueue();
+  private pageToken: string;
+
+  private constructor(private readonly device: Pick<Device, 'sockets' | 'assets' | 'createUuid'>) {
+    const createServer = (): LoopbackServer =>
+      new LoopbackServer(device.sockets, (request) => this.routeRequest(request).catch(describeFailure));
+    this.pageServer = createServer();
+    this.clientServers = Array.from({ length: CLIENT_SERVER_COUNT }, createServer);
+    this.pageToken = device.createUuid();
+  }
+
+  static async start(device: Pick<Device, 'sockets' | 'assets' | 'createUuid'>): Promise<Gateway> {
+    const gateway = new Gateway(device);
+    await gateway.reopenListeners();
+    return gateway;
+  }
+
+  getPageUrl(name: AssetName): string {
+    return `${this.pageServer.origin}/${this.pageToken}/${name}`;
+  }
+
+  /** Returns undefined when `MAX_CLIENT_COUNT` clients are registered. */
+  registerClient(handleRequest: ClientHandler): ClientRegistration | undefined {
+    const clients = [...this.clientsByToken.values()];
+    const server = this.clientServers.find(
+      (candidate) => clients.filter((client) => client.server === candidate).length < CLIENTS_PER_SERVER,
+    );
+    if (!server) return undefined;
+
+    const token = this.device.createUuid();
+    this.clientsByToken.set(token, { server, handleRequest });
+    return { url: `${server.origin}/${token}`, unregister: () => this.clientsByToken.delete(token) };
+  }
+
+  /**
+   * iOS closes listeners while the app is suspended, without an event. Returns false when another app has taken one
+   * of the ports meanwhile: every URL handed out is then void, and its token may be known to that app.
+   */
+  reopenListeners(): Promise<boolean> {
+    return this.listenerQueue.enqueue(async () => {
+      const havePortsSurvived = (await Promise.all(this.servers.map(reopenServer))).every(Boolean);
+      if (!havePortsSurvived) {
+        this.pageToken = this.device.createUuid();
+        this.clientsByToken.clear();
+      }
+      return havePortsSurvived;
+    });
+  }
+
+  closeListeners(): Promise<void> {
+    return this.listenerQueue.enqueue(async () => {
+      await Promise.all(this.servers.map((server) => server.close()));
+    });
+  }
+
+  private get servers(): LoopbackServer[] {
+    return [this.pageServer, ...this.clientServers];
+  }
+
+  private async routeRequest({ method, target, body }: ParsedRequest): Promise<BufferedResponse> {
+    const [token = '', assetName = ''] = splitPath(target);
+    const client = this.clientsByToken.get(token);
+    if (method === 'POST' && client) {
+      const responseBody = await client.handleRequest(JSON.parse(body.toString('utf8')) as GatewayRequest);
+      const headers = { ...CROSS_ORIGIN_HEADERS, 'Content-Type': 'application/octet-stream' };
+      return { statusCode: 200, headers, body: responseBody };
+    }
+
+    if (method !== 'GET' || token !== this.pageToken)
+      return { statusCode: 403, headers: CROSS_ORIGIN_HEADERS };
+    if (!isAssetName(assetName)) return { statusCode: 404 };
+    const headers = { 'Content-Type': ASSET_MEDIA_TYPES[assetName] };
+    return { statusCode: 200, headers, body: await this.device.assets.readAsset(assetName) };
+  }
+}
+
+/** Returns whether `server` has kept its port. */
+async function reopenServer(server: LoopbackServer): Promise<boolean> {
+  await server.close();
+  try {
+    await server.open();
+    return true;
+  } catch (error) {
+    if (!(error instanceof PortInUseError)) throw error;
+    await server.open(0);
+    return false;
+  }
+}
+
+function describeFailure(error: unknown): BufferedResponse {
+  return { statusCode: 500, headers: CROSS_ORIGIN_HEADERS, body: encodeText(String(error)) };
+}

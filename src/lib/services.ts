@@ -1,0 +1,59 @@
+import { AppDatabase } from './database/app-database';
+import { Engine } from './engine/engine';
+import { PromptService } from './feedback/prompt-service';
+import { ToastService } from './feedback/toast-service';
+import { FileService } from './files/file-service';
+import { Gateway } from './gateway/gateway';
+import type { Device } from './platform/platform';
+import { ProjectService } from './projects/project-service';
+import { RuntimeService } from './runtimes/runtime-service';
+import { SessionService } from './sessions/session-service';
+import { closeStoredSessions } from './sessions/session-table';
+import { SettingsService } from './settings/settings-service';
+import type { WorkspaceDependencies } from './workspace/workspace';
+import { WorkspaceService } from './workspace/workspace-service';
+
+export interface Services extends WorkspaceDependencies {
+  gateway: Gateway;
+  engine: Engine;
+  settings: SettingsService;
+  runtimes: RuntimeService;
+  projects: ProjectService;
+  workspaces: WorkspaceService;
+}
+
+/** The composition root: every entry point starts the app with this. The caller then hosts `engine.page`. */
+export async function startServices(device: Device): Promise<Services> {
+  const database = await AppDatabase.open(await device.openDatabase());
+  await closeStoredSessions(database);
+  const settings = await SettingsService.load(database);
+  const runtimes = await RuntimeService.load(database);
+  const files = new FileService(device.files, database);
+  const projects = new ProjectService(device, database, files, runtimes);
+  await projects.loadProjects();
+
+  const toasts = new ToastService();
+  const prompts = new PromptService();
+  const gateway = await Gateway.start(device);
+  const engine = new Engine(gateway, files, device.sockets);
+  const sessions = new SessionService(database, device.createUuid, toasts.showError);
+  const dependencies = { device, database, files, gateway, engine, sessions, toasts, prompts };
+  const workspaces = new WorkspaceService(dependencies, projects);
+  await workspaces.restoreLastProject().catch(toasts.showError);
+
+  const services = { ...dependencies, settings, runtimes, projects, workspaces };
+  device.subscribeToActivity((activity) => {
+    if (activity === 'background') workspaces.store.getState().workspace?.flushState();
+    else resumeServices(services).catch(toasts.showError);
+  });
+  return services;
+}
+
+/** A page that was loading when the listeners closed never finishes, and one whose port is lost cannot go on. */
+async function resumeServices({ gateway, engine, workspaces }: Services): Promise<void> {
+  const havePortsSurvived = await gateway.reopenListeners();
+  if (!havePortsSurvived || engine.store.getState().status !== 'ready') engine.page.restartPage();
+
+  const editorPage = workspaces.store.getState().workspace?.editor.page;
+  if (!havePortsSurvived || !editorPage?.store.getState().isReady) editorPage?.connection.restartPage();
+}

@@ -1,0 +1,52 @@
+import { createStore } from 'zustand/vanilla';
+import { TaskQueue } from '../async/task-queue';
+import type { Project } from '../projects/project';
+import type { ProjectService } from '../projects/project-service';
+import { TerminalService } from '../terminal/terminal-service';
+import { openWorkspace, type Workspace, type WorkspaceDependencies } from './workspace';
+
+/** Holds the one project that is open. */
+export class WorkspaceService {
+  readonly store = createStore<{ workspace?: Workspace }>(() => ({}));
+  private readonly switchQueue = new TaskQueue();
+  /** A terminal outlives its workspace, because its sessions keep running while another project is open. */
+  private readonly terminalsByProjectId = new Map<string, TerminalService>();
+
+  constructor(
+    private readonly dependencies: WorkspaceDependencies,
+    private readonly projects: ProjectService,
+  ) {}
+
+  /** Returns false when the user chooses to stay with the unsaved changes of the open project. */
+  openProject(project: Project): Promise<boolean> {
+    return this.switchQueue.enqueue(async () => {
+      const { workspace } = this.store.getState();
+      if (workspace?.project.id !== project.id) {
+        const mayClose = await workspace?.editorActions.resolveUnsavedChanges(
+          workspace.editor.getDirtyPaths(),
+        );
+        if (mayClose === false) return false;
+        await this.replaceWorkspace(project);
+      }
+      await this.projects.markOpened(project.id);
+      return true;
+    });
+  }
+
+  async restoreLastProject(): Promise<void> {
+    const [lastProject] = this.projects.store.getState().projects;
+    if (lastProject) await this.replaceWorkspace(lastProject);
+  }
+
+  private async replaceWorkspace(project: Project): Promise<void> {
+    const { engine, sessions } = this.dependencies;
+    const terminal =
+      this.terminalsByProjectId.get(project.id) ??
+      new TerminalService(project.id, engine.createSpawn(project), sessions);
+    this.terminalsByProjectId.set(project.id, terminal);
+
+    const workspace = await openWorkspace(project, terminal, this.dependencies);
+    this.store.getState().workspace?.close();
+    this.store.setState({ workspace });
+  }
+}

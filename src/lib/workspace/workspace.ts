@@ -1,0 +1,92 @@
+import { toVolumePath } from '../../protocol/paths';
+import { createThrottle } from '../async/throttle';
+import type { AppDatabase } from '../database/app-database';
+import { EditorActions } from '../editor/editor-actions';
+import { EditorService } from '../editor/editor-service';
+import { selectTabs, storeTabs } from '../editor/open-file-table';
+import type { Spawn, SpawnFactory } from '../engine/spawn';
+import type { PromptService } from '../feedback/prompt-service';
+import type { ToastService } from '../feedback/toast-service';
+import type { FileService } from '../files/file-service';
+import { FileTree } from '../files/file-tree';
+import type { Volume } from '../files/volume';
+import type { Gateway } from '../gateway/gateway';
+import type { Device } from '../platform/platform';
+import { ProblemList } from '../problems/problem-list';
+import type { Project } from '../projects/project';
+import type { SessionService } from '../sessions/session-service';
+import type { TerminalService } from '../terminal/terminal-service';
+
+/** The app-wide services on which a workspace is built. */
+export interface WorkspaceDependencies {
+  device: Device;
+  database: AppDatabase;
+  files: FileService;
+  gateway: Pick<Gateway, 'getPageUrl'>;
+  engine: SpawnFactory;
+  sessions: SessionService;
+  toasts: ToastService;
+  prompts: PromptService;
+}
+
+/** The services of the open project. */
+export interface Workspace {
+  project: Project;
+  volume: Volume;
+  spawn: Spawn;
+  fileTree: FileTree;
+  editor: EditorService;
+  editorActions: EditorActions;
+  problems: ProblemList;
+  terminal: TerminalService;
+  /** Writes what would otherwise wait for a timer. */
+  flushState(): void;
+  close(): void;
+}
+
+const ENTRY_FILE_PATH = 'index.php';
+const TAB_STORE_DELAY_MS = 500;
+
+export async function openWorkspace(
+  project: Project,
+  terminal: TerminalService,
+  dependencies: WorkspaceDependencies,
+): Promise<Workspace> {
+  const { device, database, files, gateway, engine, toasts } = dependencies;
+  const volume = await files.openVolume(project.rootPath);
+  const spawn = engine.createSpawn(project);
+  const fileTree = new FileTree(volume);
+  const problems = new ProblemList(project.id, database, device.createUuid);
+  const editor = new EditorService(volume, device.createUuid, () => gateway.getPageUrl('editor.html'));
+  const editorActions = new EditorActions({ ...dependencies, editor, problems, spawn, terminal });
+
+  const storedTabs = await selectTabs(database, project.id);
+  if (storedTabs.length > 0) await editor.restoreTabs(storedTabs);
+  else if (await volume.getStatus(toVolumePath(ENTRY_FILE_PATH))) await editor.openFile(ENTRY_FILE_PATH);
+  await Promise.all([fileTree.refreshRows(), problems.loadProblems()]);
+
+  const tabThrottle = createThrottle(() => {
+    storeTabs(database, project.id, editor.store.getState().tabs).catch(toasts.showError);
+  }, TAB_STORE_DELAY_MS);
+  const subscriptions = [
+    editor.store.subscribe(tabThrottle.schedule),
+    fileTree.watchVolume(toasts.showError),
+  ];
+  const close = (): void => {
+    tabThrottle.flush();
+    for (const unsubscribe of subscriptions) unsubscribe();
+  };
+
+  return {
+    project,
+    volume,
+    spawn,
+    fileTree,
+    editor,
+    editorActions,
+    problems,
+    terminal,
+    flushState: tabThrottle.flush,
+    close,
+  };
+}

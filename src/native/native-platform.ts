@@ -1,0 +1,43 @@
+import { setStringAsync } from 'expo-clipboard';
+import Constants from 'expo-constants';
+import { randomUUID } from 'expo-crypto';
+import { notificationAsync, NotificationFeedbackType } from 'expo-haptics';
+import { shareAsync } from 'expo-sharing';
+import { setBackgroundColorAsync } from 'expo-system-ui';
+import { Appearance } from 'react-native';
+import type { Platform } from '../lib/platform/platform';
+import { subscribeToActivity } from './app-activity';
+import { readNativeAsset } from './assets';
+import { openNativeDatabase } from './database';
+import { createNativeFileStore } from './file-store';
+import { NativeBridgedWebView } from './NativeBridgedWebView';
+import { createNativeNetwork } from './network';
+import { createNativePickers } from './pickers';
+import { createNativeSecretStore } from './secret-store';
+import { createNativeSockets } from './sockets';
+import { toStorageUri } from './storage-uri';
+
+export function createNativePlatform(): Platform {
+  return {
+    appVersion: Constants.expoConfig?.version ?? '',
+    assets: { readAsset: readNativeAsset },
+    files: createNativeFileStore(),
+    sockets: createNativeSockets(),
+    secrets: createNativeSecretStore(),
+    network: createNativeNetwork(),
+    pickers: createNativePickers(),
+    openDatabase: openNativeDatabase,
+    createUuid: randomUUID,
+    shareFile: (path) => shareAsync(toStorageUri(path)),
+    copyText: async (text) => {
+      await setStringAsync(text);
+    },
+    playSuccessHaptic: () => notificationAsync(NotificationFeedbackType.Success),
+    subscribeToActivity,
+    applySystemAppearance: (preference, backgroundColor) => {
+      Appearance.setColorScheme(preference === 'system' ? 'unspecified' : preference);
+      void setBackgroundColorAsync(backgroundColor);
+    },
+    BridgedWebView: NativeBridgedWebView,
+  };
+}

@@ -1,0 +1,33 @@
+/** The files that `scripts/build-assets.ts` generates and the app ships, with their media types. */
+export const ASSET_MEDIA_TYPES = {
+  'demo.json': 'application/json',
+  'editor.html': 'text/html; charset=utf-8',
+  'editor-font.ttf': 'font/ttf',
+  'editor-page.js': 'text/javascript; charset=utf-8',
+  'engine.html': 'text/html; charset=utf-8',
+  'engine-page.js': 'text/javascript; charset=utf-8',
+  'licenses.json': 'application/json',
+  'php-loader.js': 'text/javascript; charset=utf-8',
+  'php-worker.js': 'text/javascript; charset=utf-8',
+  'php.wasm': 'application/wasm',
+} as const;
+
+export type AssetName = keyof typeof ASSET_MEDIA_TYPES;
+
+export function isAssetName(name: string): name is AssetName {
+  return Object.hasOwn(ASSET_MEDIA_TYPES, name);
+}
+
+export const BUNDLED_RUNTIME_VERSION = '8.3';
+
+/** Content of `demo.json`: the base64 content of each file, keyed by its path in the project. */
+export type DemoArchive = Record<string, string>;
+
+/** One element of `licenses.json`. */
+export interface PackageLicense {
+  name: string;
+  version: string;
+  /** SPDX expression. */
+  license: string;
+  text: string;
+}
