@@ -1,0 +1,64 @@
+import { createHash } from 'node:crypto';
+import { existsSync, mkdirSync, readFileSync, renameSync, writeFileSync } from 'node:fs';
+import path from 'node:path';
+import { type AssetName, BUNDLED_RUNTIME_VERSION } from '../../src/protocol/assets';
+import { buildDemoArchive } from './demo-archive';
+import { listFiles } from './list-files';
+import { GENERATED_DIRECTORY, getAssetPath, getPackagePath, REPOSITORY_DIRECTORY } from './locations';
+import { collectPackageLicenses } from './package-licenses';
+import { bundlePageScript, WEB_VIEW_TARGETS } from './page-bundles';
+import { buildPhpBinary, buildPhpLoader } from './php-runtime';
+
+type AssetContent = string | Uint8Array;
+
+const INPUT_DIRECTORIES = ['assets/demo', 'scripts/assets', 'src/protocol', 'webview'];
+const INPUT_HASH_PATH = path.join(GENERATED_DIRECTORY, 'input-hash.txt');
+
+const readSource = (relativePath: string): Buffer =>
+  readFileSync(path.join(REPOSITORY_DIRECTORY, relativePath));
+
+const ASSET_BUILDERS: Record<AssetName, () => AssetContent | Promise<AssetContent>> = {
+  'demo.json': () => JSON.stringify(buildDemoArchive()),
+  'editor.html': () => readSource('webview/editor/editor.html'),
+  'editor-font.ttf': () =>
+    readFileSync(
+      getPackagePath('@expo-google-fonts/jetbrains-mono', '400Regular/JetBrainsMono_400Regular.ttf'),
+    ),
+  'editor-page.js': () => bundlePageScript('webview/editor/main.ts'),
+  'engine.html': () => readSource('webview/engine/page/engine.html'),
+  'engine-page.js': () => bundlePageScript('webview/engine/page/main.ts'),
+  'licenses.json': () => JSON.stringify(collectPackageLicenses()),
+  'php-loader.js': () => buildPhpLoader(BUNDLED_RUNTIME_VERSION, WEB_VIEW_TARGETS),
+  'php-worker.js': () => bundlePageScript('webview/engine/php/worker.ts'),
+  'php.wasm': () => buildPhpBinary(BUNDLED_RUNTIME_VERSION),
+};
+
+/** Writes the assets to `generated/`, unless their inputs are unchanged. Several builds may run at once. */
+export async function buildAssets(): Promise<void> {
+  const inputHash = hashInputs();
+  if (existsSync(INPUT_HASH_PATH) && readFileSync(INPUT_HASH_PATH, 'utf8') === inputHash) return;
+
+  mkdirSync(GENERATED_DIRECTORY, { recursive: true });
+  await Promise.all(
+    Object.entries(ASSET_BUILDERS).map(async ([name, buildAsset]) => {
+      writeAtomically(getAssetPath(name as AssetName), await buildAsset());
+    }),
+  );
+  writeAtomically(INPUT_HASH_PATH, inputHash);
+}
+
+function hashInputs(): string {
+  const hash = createHash('sha256').update(readSource('package-lock.json'));
+  for (const filePath of INPUT_DIRECTORIES.flatMap((directory) =>
+    listFiles(path.join(REPOSITORY_DIRECTORY, directory)),
+  )) {
+    hash.update(filePath).update(readFileSync(filePath));
+  }
+  return hash.digest('hex');
+}
+
+function writeAtomically(filePath: string, content: AssetContent): void {
+  const temporaryPath = `${filePath}.${process.pid}.tmp`;
+  writeFileSync(temporaryPath, content);
+  renameSync(temporaryPath, filePath);
+}

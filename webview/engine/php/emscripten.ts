@@ -1,0 +1,119 @@
+// The parts of Emscripten's runtime that the engine uses, as @php-wasm 3.1.56 builds it.
+
+export interface FsNode {
+  id: number;
+  name: string;
+  mode: number;
+  parent: FsNode;
+  node_ops: Partial<NodeOperations>;
+  stream_ops: Partial<StreamOperations>;
+  /** The children of an in-memory directory. */
+  contents?: Record<string, FsNode>;
+}
+
+export interface FsStream {
+  node: FsNode;
+  flags: number;
+  position: number;
+  seekable: boolean;
+  stream_ops: Partial<StreamOperations>;
+  /** `isatty()` is true when this is set. */
+  tty?: { ops: { ioctl_tiocgwinsz(): [rowCount: number, columnCount: number] } };
+}
+
+export interface FsAttributes {
+  dev: number;
+  ino: number;
+  mode: number;
+  nlink: number;
+  uid: number;
+  gid: number;
+  rdev: number;
+  size: number;
+  atime: Date;
+  mtime: Date;
+  ctime: Date;
+  blocks: number;
+}
+
+export interface NodeOperations {
+  getattr: (node: FsNode) => FsAttributes;
+  setattr: (node: FsNode, attributes: { size?: number; mode?: number; mtime?: number | null }) => void;
+  lookup: (parent: FsNode, name: string) => FsNode;
+  readdir: (node: FsNode) => string[];
+  mknod: (parent: FsNode, name: string, mode: number) => FsNode;
+  rename: (node: FsNode, targetDirectory: FsNode, targetName: string) => void;
+  unlink: (parent: FsNode, name: string) => void;
+  rmdir: (parent: FsNode, name: string) => void;
+  symlink: (parent: FsNode, name: string, linkTarget: string) => FsNode;
+  readlink: (node: FsNode) => string;
+}
+
+export interface StreamOperations {
+  open: (stream: FsStream) => void;
+  dup: (stream: FsStream) => void;
+  close: (stream: FsStream) => void;
+  read: (stream: FsStream, heap: ArrayBufferView, offset: number, length: number, position: number) => number;
+  write: (
+    stream: FsStream,
+    heap: ArrayBufferView,
+    offset: number,
+    length: number,
+    position: number,
+  ) => number;
+  llseek: (stream: FsStream, offset: number, origin: number) => number;
+  mmap: (stream: FsStream, length: number, position: number) => { ptr: number; allocated: boolean };
+}
+
+export interface EmscriptenFs {
+  root: FsNode;
+  FSNode: new (parent: FsNode, name: string, mode: number, device: number) => FsNode;
+  ErrnoError: new (errno: number) => Error;
+  hashAddNode: (node: FsNode) => void;
+  open: (path: string, flags: number, mode?: number) => FsStream;
+  close(stream: FsStream): void;
+  getStream(descriptor: number): FsStream | null | undefined;
+  isDir(mode: number): boolean;
+  makedev(major: number, minor: number): number;
+  registerDevice(device: number, operations: Partial<StreamOperations>): void;
+  mkdev(path: string, device: number): FsNode;
+  mkdirTree(path: string): void;
+  chdir(path: string): void;
+  rmdir(path: string): void;
+  unlink(path: string): void;
+  symlink(linkTarget: string, path: string): void;
+  writeFile(path: string, content: string | Uint8Array, options?: { mode: number }): void;
+}
+
+export interface EmscriptenModule {
+  FS: EmscriptenFs;
+  ccall(name: string, returnType: 'number', argumentTypes: 'string'[], values: string[]): number;
+}
+
+/** Every parameter is a 32-bit integer or a double. `sig` is what the dynamic linker reads. */
+export type WasmImport = ((...values: number[]) => number | void) & { sig?: string };
+
+export interface PhpExports {
+  memory: WebAssembly.Memory;
+  run_cli(): number;
+  emscripten_builtin_memalign(alignment: number, byteCount: number): number;
+  _emscripten_timeout(timerId: number, nowMs: number): void;
+}
+
+export interface ModuleOptions {
+  ENV: Record<string, string | undefined>;
+  onAbort(reason: unknown): void;
+  onRuntimeInitialized(): void;
+  instantiateWasm(
+    imports: { env: Record<string, WasmImport> },
+    receiveInstance: (instance: WebAssembly.Instance, module: WebAssembly.Module) => void,
+  ): void;
+}
+
+export interface PhpLoader {
+  init(environment: 'WORKER', options: ModuleOptions): EmscriptenModule;
+}
+
+export function viewBytes(heap: ArrayBufferView, offset: number, length: number): Uint8Array {
+  return new Uint8Array(heap.buffer, heap.byteOffset + offset, length);
+}

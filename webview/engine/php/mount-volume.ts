@@ -1,0 +1,46 @@
+import { getKnownChildren } from '../files/entry';
+import type { LazyFileSystem } from '../files/lazy-file-system';
+import { OPEN_FLAGS } from './abi';
+import type { EmscriptenFs, FsNode, FsStream } from './emscripten';
+import type { PhpInstance } from './php-instance';
+import { UMASK, VolumeBackend } from './volume-backend';
+
+const DEFAULT_CREATION_MODE = 0o666;
+const WRITE_PERMISSION_BITS = 0o222;
+
+/**
+ * Makes the volume's directories children of Emscripten's root. They are not mounts, so that a rename between two
+ * of them is not a cross-device error. Call it last: afterwards nothing can be created outside the volume.
+ */
+export function mountVolume(php: PhpInstance, files: LazyFileSystem): void {
+  const { fs } = php;
+  const backend = new VolumeBackend(php, files);
+
+  for (const path of ['/tmp', '/home/web_user', '/home']) fs.rmdir(path);
+  removeWritePermission(fs, fs.root);
+  for (const entry of getKnownChildren(files.tree.root)) {
+    const node = backend.getNode(fs.root, entry);
+    fs.root.contents = { ...fs.root.contents, [entry.name]: node };
+    fs.hashAddNode(node);
+  }
+
+  const { hashAddNode, open } = fs;
+  // Emscripten never revalidates its name table, so the backend's nodes stay out of it.
+  fs.hashAddNode = (node): void => {
+    if (!backend.findEntry(node)) hashAddNode(node);
+  };
+  // Emscripten applies no umask, and skips O_TRUNC for a file that it believes to be new.
+  fs.open = (path, flags, mode = DEFAULT_CREATION_MODE): FsStream => {
+    const stream = open(path, flags & ~OPEN_FLAGS.O_TRUNC, mode & ~UMASK);
+    const entry = backend.findEntry(stream.node);
+    if (entry && flags & OPEN_FLAGS.O_TRUNC) files.contents.resizeFile(entry, 0);
+    return stream;
+  };
+}
+
+/** A file written to an in-memory directory would vanish with the process, so PHP must see that write fail. */
+function removeWritePermission(fs: EmscriptenFs, node: FsNode): void {
+  if (!fs.isDir(node.mode)) return;
+  node.mode &= ~WRITE_PERMISSION_BITS;
+  for (const child of Object.values(node.contents ?? {})) removeWritePermission(fs, child);
+}

@@ -1,0 +1,22 @@
+import { getParentPath } from '../../../src/protocol/paths';
+import type { EmscriptenFs } from './emscripten';
+import phpIni from './php.ini';
+
+export const PHP_BINARY_PATH = '/usr/bin/php';
+export const PHP_INI_PATH = '/etc/php.ini';
+
+/** Creates the in-memory files that PHP expects outside the volume. */
+export function createSystemFiles(fs: EmscriptenFs): void {
+  // PHP_BINARY is empty unless argv[0] names an executable file.
+  writeSystemFile(fs, PHP_BINARY_PATH, '', 0o555);
+  writeSystemFile(fs, PHP_INI_PATH, phpIni, 0o444);
+
+  // @php-wasm 3.1.56 registers its output device under the number of /dev/random.
+  fs.unlink('/dev/random');
+  fs.symlink('/dev/urandom', '/dev/random');
+}
+
+function writeSystemFile(fs: EmscriptenFs, path: string, content: string, mode: number): void {
+  fs.mkdirTree(getParentPath(path));
+  fs.writeFile(path, content, { mode });
+}

@@ -1,0 +1,35 @@
+// The worker that runs one PHP command-line process.
+import { type ProcessContext, serveProgram } from '../process/serve-program';
+import { connectProcess } from './connect-process';
+import { createPhpInstance, type PhpInstance } from './php-instance';
+import { createSystemFiles, PHP_BINARY_PATH, PHP_INI_PATH } from './system-files';
+
+const EXIT_CODE_MASK = 0xff;
+
+function runCommandLine(php: PhpInstance, context: ProcessContext): number {
+  const { command, cwd, env } = context.description;
+  connectProcess(php, context);
+  php.fs.chdir(cwd);
+  for (const [name, value] of Object.entries(env)) php.callWithStrings('wasm_add_ENV_entry', name, value);
+  for (const argument of [PHP_BINARY_PATH, '-c', PHP_INI_PATH, ...command.slice(1)]) {
+    php.callWithStrings('wasm_add_cli_arg', argument);
+  }
+
+  try {
+    return php.exports.run_cli() & EXIT_CODE_MASK;
+  } catch (error) {
+    if (isExitStatus(error)) return error.status & EXIT_CODE_MASK;
+    throw error;
+  }
+}
+
+/** Emscripten implements libc's `exit()` by throwing this. */
+function isExitStatus(value: unknown): value is { status: number } {
+  return value instanceof Object && 'name' in value && value.name === 'ExitStatus';
+}
+
+serveProgram(async (phpModule) => {
+  const php = await createPhpInstance(phpModule);
+  createSystemFiles(php.fs);
+  return (context) => runCommandLine(php, context);
+});

@@ -1,0 +1,14 @@
+import type { Operation, ProcessDescription } from '../../../src/protocol/engine';
+import type { CacheSnapshot } from '../files/entry-tree';
+
+export type WorkerOperation = Operation<Uint8Array>;
+
+/** From the page to a worker, in this order. A worker runs one process. */
+export type WorkerCommand =
+  /** Operations go to `port`, which, unlike `postMessage`, delivers its backlog after `terminate()`. */
+  | { type: 'prewarm'; port: MessagePort; phpModule: WebAssembly.Module }
+  | { type: 'adoptCache'; snapshot: CacheSnapshot }
+  | { type: 'run'; description: ProcessDescription }
+  | { type: 'message'; message: unknown }
+  /** The worker answers with its `CacheSnapshot`. */
+  | { type: 'exportCache' };

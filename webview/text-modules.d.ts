@@ -1,0 +1,5 @@
+// scripts/assets/page-bundles.ts loads these files as strings.
+declare module '*.ini' {
+  const text: string;
+  export default text;
+}
