@@ -1,0 +1,1 @@
+export { SettingsIndexScreen as default } from '../../../src/components/settings/SettingsIndexScreen';

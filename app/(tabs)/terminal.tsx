@@ -1,0 +1,1 @@
+export { TerminalScreen as default } from '../../src/components/terminal/TerminalScreen';

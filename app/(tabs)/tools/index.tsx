@@ -1,0 +1,1 @@
+export { ToolsIndexScreen as default } from '../../../src/components/tools/ToolsIndexScreen';

@@ -1,0 +1,1 @@
+export { RuntimeInfoScreen as default } from '../../../src/components/runtimes/RuntimeInfoScreen';

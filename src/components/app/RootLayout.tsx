@@ -1,0 +1,28 @@
+import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
+import { DarkTheme, DefaultTheme, Stack, ThemeProvider as NavigationThemeProvider } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useSessionAnnouncements } from '../sessions/use-session-announcements';
+import { useTheme } from '../ui/theme-context';
+import { FeedbackOverlay } from './FeedbackOverlay';
+
+/**
+ * Every route outside the tabs slides up over them. None is a native modal, because on iOS that would cover the
+ * app's toasts, dialogs and sheets.
+ */
+export function RootLayout(): ReactElement {
+  const { colors, isDark } = useTheme();
+  const baseTheme = isDark ? DarkTheme : DefaultTheme;
+  useSessionAnnouncements();
+  return (
+    <NavigationThemeProvider
+      value={{ ...baseTheme, colors: { ...baseTheme.colors, background: colors.background } }}
+    >
+      <BottomSheetModalProvider>
+        <Stack
+          screenOptions={{ headerShown: false, animation: 'slide_from_bottom', gestureEnabled: false }}
+        />
+      </BottomSheetModalProvider>
+      <FeedbackOverlay />
+    </NavigationThemeProvider>
+  );
+}

@@ -1,0 +1,48 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useStore } from 'zustand';
+import { formatCount } from '../../lib/text/format';
+import { BUNDLED_RUNTIME_VERSION } from '../../protocol/assets';
+import { useServices } from '../app/app-context';
+import { ActiveSessions } from '../sessions/ActiveSessions';
+import { Button } from '../ui/Button';
+import { Header } from '../ui/Header';
+import { Screen } from '../ui/Screen';
+import { ScrollBody } from '../ui/ScrollBody';
+import { Section } from '../ui/Section';
+import { DemoCard } from './DemoCard';
+import { OpenDemoButton } from './OpenDemoButton';
+import { ProjectList } from './ProjectList';
+
+export function ProjectsScreen(): ReactElement {
+  const { projects } = useStore(useServices().projects.store);
+  const openNewProjectForm = (): void => router.navigate('/new-project');
+
+  if (projects.length === 0) {
+    return (
+      <Screen>
+        <Header title="Projects" subtitle={`PHP ${BUNDLED_RUNTIME_VERSION} · works offline`} />
+        <ScrollBody>
+          <DemoCard />
+          <Section title="Or start your own">
+            <Button label="New" icon="plus" onPress={openNewProjectForm} />
+          </Section>
+        </ScrollBody>
+      </Screen>
+    );
+  }
+
+  return (
+    <Screen>
+      <Header title="Projects" subtitle={formatCount(projects.length, 'project')} />
+      <ScrollBody>
+        <Button label="New" icon="plus" variant="primary" onPress={openNewProjectForm} />
+        <Section title="Recent">
+          <ProjectList projects={projects} />
+        </Section>
+        <ActiveSessions />
+        {!projects.some((project) => project.isDemo) && <OpenDemoButton variant="link" />}
+      </ScrollBody>
+    </Screen>
+  );
+}

@@ -1,0 +1,56 @@
+import type { ReactElement } from 'react';
+import { usePlatform } from '../app/app-context';
+import { DetailLinkRow } from '../app/DetailLinkRow';
+import { Card } from '../ui/Card';
+import { Header } from '../ui/Header';
+import { ListRow } from '../ui/ListRow';
+import { ScrollBody } from '../ui/ScrollBody';
+import { Section } from '../ui/Section';
+import { useBreakpoint } from '../ui/use-breakpoint';
+import { AppearanceSettings } from './AppearanceSettings';
+import { AppMark } from './AppMark';
+
+export function SettingsList(): ReactElement {
+  const { appVersion } = usePlatform();
+  const isTablet = useBreakpoint('tablet');
+  return (
+    <>
+      <Header title="Settings" subtitle="Stored on this device" />
+      <ScrollBody>
+        {isTablet ? (
+          <Card>
+            <DetailLinkRow
+              href="/settings/index"
+              isDefault
+              icon="type"
+              color="accentText"
+              title="Appearance"
+              detail="Theme and code"
+            />
+          </Card>
+        ) : (
+          <AppearanceSettings />
+        )}
+        <Section title="About">
+          <Card>
+            <ListRow title="Howdah" detail={`Version ${appVersion}`} leading={<AppMark />} />
+            <DetailLinkRow
+              href="/settings/privacy"
+              icon="shield"
+              color="success"
+              title="Privacy"
+              detail="Nothing is collected"
+            />
+            <DetailLinkRow
+              href="/settings/licenses"
+              icon="book-open"
+              color="info"
+              title="Open-source licences"
+              detail="What Howdah is built on"
+            />
+          </Card>
+        </Section>
+      </ScrollBody>
+    </>
+  );
+}

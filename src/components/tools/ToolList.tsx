@@ -1,0 +1,31 @@
+import type { ReactElement } from 'react';
+import { DetailLinkRow } from '../app/DetailLinkRow';
+import { ProblemsToolRow } from '../problems/ProblemsToolRow';
+import { ActiveSessions } from '../sessions/ActiveSessions';
+import { Card } from '../ui/Card';
+import { Header } from '../ui/Header';
+import { ScrollBody } from '../ui/ScrollBody';
+import { useToolWorkspace } from './use-tool-workspace';
+
+/** The Tools home. Each tool has one row, which shows its state. */
+export function ToolList(): ReactElement {
+  const { project } = useToolWorkspace();
+  return (
+    <>
+      <Header title="Tools" subtitle={`${project.name} · PHP ${project.runtimeVersion}`} />
+      <ScrollBody>
+        <Card>
+          <ProblemsToolRow />
+          <DetailLinkRow
+            href="/tools/php"
+            icon="cpu"
+            color="accentText"
+            title="PHP"
+            detail="Version and extensions"
+          />
+        </Card>
+        <ActiveSessions />
+      </ScrollBody>
+    </>
+  );
+}

@@ -1,0 +1,74 @@
+import type { ReactElement, ReactNode } from 'react';
+import { Modal, ScrollView, View } from 'react-native';
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import { Button, type ButtonProps } from './Button';
+import { Text } from './Text';
+import { createStylesHook } from './theme-context';
+
+interface DialogProps {
+  title: string;
+  message?: string;
+  /** Cancel follows them. */
+  buttons: ButtonProps[];
+  onCancel: () => void;
+  children?: ReactNode;
+}
+
+export function Dialog({ title, message, buttons, onCancel, children }: DialogProps): ReactElement {
+  const styles = useStyles();
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      animationType="fade"
+      supportedOrientations={['portrait', 'landscape']}
+      aria-label={title}
+      onRequestClose={onCancel}
+    >
+      <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
+        <ScrollView
+          contentContainerStyle={styles.viewport}
+          keyboardShouldPersistTaps="handled"
+          bounces={false}
+        >
+          <View style={styles.dialog} onAccessibilityEscape={onCancel}>
+            <Text variant="title" role="heading">
+              {title}
+            </Text>
+            {message ? <Text color="textSecondary">{message}</Text> : null}
+            {children}
+            <View style={styles.buttons}>
+              {buttons.map((button, index) => (
+                <Button key={index} {...button} />
+              ))}
+              <Button label="Cancel" onPress={onCancel} />
+            </View>
+          </View>
+        </ScrollView>
+      </KeyboardAvoidingView>
+    </Modal>
+  );
+}
+
+const useStyles = createStylesHook(({ colors }) => ({
+  scrim: { flex: 1, backgroundColor: colors.scrim },
+  viewport: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    paddingHorizontal: 24,
+    paddingVertical: 56,
+  },
+  dialog: {
+    width: '100%',
+    maxWidth: 380,
+    gap: 8,
+    padding: 20,
+    borderWidth: 1,
+    borderColor: colors.border,
+    borderRadius: 12,
+    backgroundColor: colors.surface,
+  },
+  buttons: { gap: 8, marginTop: 12 },
+}));

@@ -1,0 +1,44 @@
+import type { ReactElement } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
+import type { ColorToken } from '../../theme';
+import { Button, type ButtonProps } from './Button';
+import type { IconName } from './Icon';
+import { IconTile } from './IconTile';
+import { Text } from './Text';
+
+interface EmptyStateProps {
+  icon: IconName;
+  color?: ColorToken;
+  title: string;
+  message: string;
+  /** The one action that fills the screen. */
+  action?: Pick<ButtonProps, 'label' | 'icon' | 'onPress'>;
+}
+
+export function EmptyState({
+  icon,
+  color = 'accentText',
+  title,
+  message,
+  action,
+}: EmptyStateProps): ReactElement {
+  return (
+    <ScrollView contentContainerStyle={styles.container} alwaysBounceVertical={false}>
+      <IconTile icon={icon} color={color} />
+      <Text variant="title" role="heading" style={[styles.text, styles.title]}>
+        {title}
+      </Text>
+      <Text color="textSecondary" style={styles.text}>
+        {message}
+      </Text>
+      {action && <Button {...action} variant="primary" style={styles.action} />}
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: 8, padding: 24 },
+  text: { maxWidth: 300, textAlign: 'center' },
+  title: { marginTop: 8 },
+  action: { minWidth: 180, maxWidth: '100%', marginTop: 12 },
+});

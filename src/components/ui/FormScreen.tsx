@@ -1,0 +1,47 @@
+import type { ReactElement, ReactNode } from 'react';
+import { View } from 'react-native';
+import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Button, type ButtonProps } from './Button';
+import { Header } from './Header';
+import { IconButton } from './IconButton';
+import { Screen } from './Screen';
+import { CONTENT_COLUMN_STYLE } from './ScrollBody';
+import { createStylesHook } from './theme-context';
+
+/** Room between the focused field and the keyboard, for the field's error and the submit button. */
+const FIELD_CLEARANCE = 128;
+
+interface FormScreenProps {
+  title: string;
+  submitButton: Pick<ButtonProps, 'label' | 'onPress' | 'isBusy' | 'isDisabled'>;
+  onClose: () => void;
+  children: ReactNode;
+}
+
+/** A modal form whose focused field and submit button stay above the keyboard. */
+export function FormScreen({ title, submitButton, onClose, children }: FormScreenProps): ReactElement {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  return (
+    <Screen isModal>
+      <Header
+        title={title}
+        leading={<IconButton icon="x" color="textPrimary" accessibilityLabel="Close" onPress={onClose} />}
+      />
+      <KeyboardAwareScrollView bottomOffset={FIELD_CLEARANCE} keyboardShouldPersistTaps="handled">
+        <View style={CONTENT_COLUMN_STYLE}>{children}</View>
+      </KeyboardAwareScrollView>
+      <KeyboardStickyView offset={{ opened: insets.bottom }} style={styles.footer}>
+        <View style={CONTENT_COLUMN_STYLE}>
+          <Button {...submitButton} variant="primary" style={styles.submitButton} />
+        </View>
+      </KeyboardStickyView>
+    </Screen>
+  );
+}
+
+const useStyles = createStylesHook(({ colors }) => ({
+  footer: { marginTop: 'auto', backgroundColor: colors.background },
+  submitButton: { minHeight: 48 },
+}));

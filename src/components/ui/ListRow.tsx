@@ -1,0 +1,73 @@
+import type { ReactElement, ReactNode } from 'react';
+import { View } from 'react-native';
+import { getTint } from '../../theme';
+import { Icon } from './Icon';
+import { Text } from './Text';
+import { createStylesHook } from './theme-context';
+import { Touchable } from './Touchable';
+
+export interface ListRowProps {
+  title: string;
+  detail?: string;
+  /** Defaults to the title and the detail. Set it when `trailing` adds information. */
+  accessibilityLabel?: string;
+  leading?: ReactNode;
+  trailing?: ReactNode;
+  /** A control of its own at the end of the row, which a screen reader reaches separately. */
+  action?: ReactNode;
+  hasChevron?: boolean;
+  isSelected?: boolean;
+  onPress?: () => void;
+  onLongPress?: () => void;
+}
+
+export function ListRow(props: ListRowProps): ReactElement {
+  const { title, detail, leading, trailing, action, hasChevron, isSelected, onPress, onLongPress } = props;
+  const { accessibilityLabel = detail ? `${title}, ${detail}` : title } = props;
+  const styles = useStyles();
+  const content = (
+    <>
+      {leading}
+      <View style={styles.texts}>
+        <Text variant="rowTitle" numberOfLines={1}>
+          {title}
+        </Text>
+        {detail ? (
+          <Text variant="detail" color={isSelected ? 'textSecondary' : 'textTertiary'} numberOfLines={2}>
+            {detail}
+          </Text>
+        ) : null}
+      </View>
+      {trailing}
+      {hasChevron && <Icon name="chevron-right" color="textTertiary" />}
+    </>
+  );
+
+  return (
+    <View style={[styles.row, isSelected && styles.selected]}>
+      {onPress ? (
+        <Touchable
+          aria-label={accessibilityLabel}
+          onPress={onPress}
+          onLongPress={onLongPress}
+          style={styles.content}
+        >
+          {content}
+        </Touchable>
+      ) : (
+        <View accessible style={styles.content}>
+          {content}
+        </View>
+      )}
+      {action ? <View style={styles.action}>{action}</View> : null}
+    </View>
+  );
+}
+
+const useStyles = createStylesHook((theme) => ({
+  row: { flexDirection: 'row', alignItems: 'center' },
+  selected: { backgroundColor: getTint(theme, 'accentFill') },
+  content: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: 12, minHeight: 52, padding: 12 },
+  texts: { flex: 1, gap: 2 },
+  action: { paddingRight: 8, paddingVertical: 8 },
+}));

@@ -1,0 +1,106 @@
+import { BottomSheetBackdrop, type BottomSheetBackdropProps, BottomSheetModal } from '@gorhom/bottom-sheet';
+import { type ReactElement, type ReactNode, useEffect, useMemo, useRef } from 'react';
+import { useWindowDimensions, View } from 'react-native';
+import { KeyboardController } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { MAX_CONTENT_WIDTH, SCREEN_PADDING } from '../../theme';
+import { IconButton } from './IconButton';
+import { Text } from './Text';
+import { createStylesHook } from './theme-context';
+import { useBackButton } from './use-back-button';
+
+interface SheetProps {
+  title: string;
+  /** In points, or as a percentage of the screen. Dragging up expands the sheet. */
+  height?: number | `${number}%`;
+  headerAction?: ReactNode;
+  /** Called after the closing animation. The caller then stops rendering the sheet. */
+  onClose: () => void;
+  children: ReactNode;
+}
+
+/** Slides up when it is rendered. Scrolling content must use the scroll views of @gorhom/bottom-sheet. */
+export function Sheet({ title, height = '55%', headerAction, onClose, children }: SheetProps): ReactElement {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const { width } = useWindowDimensions();
+  const sheetRef = useRef<BottomSheetModal>(null);
+  const snapPoints = useMemo(() => [height, '100%'], [height]);
+  const dismissSheet = (): void => sheetRef.current?.dismiss();
+
+  useBackButton(true, dismissSheet);
+  useEffect(() => {
+    void KeyboardController.dismiss();
+    sheetRef.current?.present();
+  }, []);
+
+  return (
+    <BottomSheetModal
+      ref={sheetRef}
+      snapPoints={snapPoints}
+      enableDynamicSizing={false}
+      topInset={insets.top + SCREEN_PADDING}
+      onDismiss={onClose}
+      backdropComponent={Backdrop}
+      handleComponent={Handle}
+      backgroundComponent={null}
+      style={[styles.sheet, { marginHorizontal: Math.max(0, (width - MAX_CONTENT_WIDTH) / 2) }]}
+      // Otherwise iOS presents the whole sheet to a screen reader as one slider.
+      accessible={false}
+      accessibilityRole={null}
+      accessibilityLabel={null}
+    >
+      <View
+        role="dialog"
+        aria-modal
+        aria-label={title}
+        onAccessibilityEscape={dismissSheet}
+        style={[styles.content, { paddingBottom: insets.bottom }]}
+      >
+        <View style={styles.header}>
+          <Text variant="title" role="heading" numberOfLines={1} style={styles.title}>
+            {title}
+          </Text>
+          {headerAction}
+          <IconButton icon="x" accessibilityLabel={`Close ${title}`} onPress={dismissSheet} />
+        </View>
+        {children}
+      </View>
+    </BottomSheetModal>
+  );
+}
+
+function Backdrop(props: BottomSheetBackdropProps): ReactElement {
+  return (
+    <BottomSheetBackdrop {...props} appearsOnIndex={0} disappearsOnIndex={-1} accessibilityLabel="Dismiss" />
+  );
+}
+
+function Handle(): ReactElement {
+  return <View style={useStyles().handle} />;
+}
+
+const useStyles = createStylesHook(({ colors }) => ({
+  sheet: {
+    borderTopLeftRadius: 16,
+    borderTopRightRadius: 16,
+    backgroundColor: colors.surface,
+  },
+  handle: {
+    alignSelf: 'center',
+    width: 36,
+    height: 4,
+    marginVertical: 8,
+    borderRadius: 2,
+    backgroundColor: colors.textTertiary,
+  },
+  content: { flex: 1 },
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 8,
+    paddingLeft: SCREEN_PADDING,
+    paddingRight: 4,
+  },
+  title: { flex: 1 },
+}));
