@@ -1,0 +1,10 @@
+// The browser preview's entry: the app, with stand-ins for the phone.
+import '@expo/metro-runtime';
+import { registerRootComponent } from 'expo';
+import { createRootComponent } from '../src/create-root-component';
+import { createPreviewPlatform } from './preview/preview-platform';
+
+// Without the variable, the host itself serves this page.
+const hostUrl = process.env.EXPO_PUBLIC_HOWDAH_HOST_URL ?? `ws://${location.host}`;
+
+registerRootComponent(createRootComponent(createPreviewPlatform(hostUrl)));

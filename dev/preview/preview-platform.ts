@@ -1,0 +1,35 @@
+import { version } from '../../package.json';
+import type { Platform } from '../../src/lib/platform/platform';
+import { createBrowserPickers, downloadFile } from './file-dialogs';
+import { createIframeWebView } from './iframe-web-view';
+import { connectRemoteDevice } from './remote-device';
+
+/** The stand-ins of the browser preview, backed by the Node host at `hostUrl`. */
+export function createPreviewPlatform(hostUrl: string): Platform {
+  const socket = new WebSocket(hostUrl);
+  socket.addEventListener('close', () => {
+    document.body.textContent =
+      'The preview has stopped, or is open in another tab. Reload to continue here.';
+  });
+  const { fetch, proxyPage, ...remoteDevice } = connectRemoteDevice(socket);
+
+  return {
+    ...remoteDevice,
+    appVersion: version,
+    network: { isOnline: async () => navigator.onLine, fetch },
+    pickers: createBrowserPickers(remoteDevice.files),
+    createUuid: () => crypto.randomUUID(),
+    shareFile: (path) => downloadFile(remoteDevice.files, path),
+    copyText: (text) => navigator.clipboard.writeText(text),
+    playSuccessHaptic: () => Promise.resolve(),
+    subscribeToActivity: (listener) => {
+      const reportActivity = (): void => listener(document.hidden ? 'background' : 'foreground');
+      document.addEventListener('visibilitychange', reportActivity);
+      return () => document.removeEventListener('visibilitychange', reportActivity);
+    },
+    applySystemAppearance: (_, backgroundColor) => {
+      document.body.style.backgroundColor = backgroundColor;
+    },
+    BridgedWebView: createIframeWebView(proxyPage),
+  };
+}

@@ -1,0 +1,26 @@
+import { defineConfig } from '@playwright/test';
+import { PHONE_VIEWPORT, TABLET_VIEWPORT, TOUCH_BROWSER_OPTIONS } from './support/playwright-options';
+
+/** A test runs at phone size, unless its title ends in `@tablet` (tablet size only) or `@both`. */
+function defineProjects(name, testDir, testMatch = '*.spec.ts') {
+  return [
+    { name: `${name}-phone`, testDir, testMatch, grepInvert: /@tablet/, use: { viewport: PHONE_VIEWPORT } },
+    { name: `${name}-tablet`, testDir, testMatch, grep: /@tablet|@both/, use: { viewport: TABLET_VIEWPORT } },
+  ];
+}
+
+export default defineConfig({
+  outputDir: '../test-results',
+  fullyParallel: true,
+  forbidOnly: true,
+  workers: 2,
+  timeout: 180_000,
+  expect: { timeout: 30_000 },
+  reporter: 'list',
+  use: { ...TOUCH_BROWSER_OPTIONS, screenshot: 'only-on-failure' },
+  projects: [
+    ...defineProjects('e2e', 'e2e'),
+    ...defineProjects('integration', 'integration'),
+    ...defineProjects('tour', 'tours', '*.tour.ts'),
+  ],
+});

@@ -1,0 +1,39 @@
+import { act, render, screen, userEvent } from '@testing-library/react-native';
+import { useEffect } from 'react';
+import { View } from 'react-native';
+import { createNodeDevice } from '../../dev/node/node-device';
+import { createRootComponent } from '../../src/create-root-component';
+import { Engine } from '../../src/lib/engine/engine';
+import { createFakeSpawn, type ScriptedRun } from '../fakes/fake-spawn';
+import { createTemporaryDirectory } from './temporary-files';
+
+function FakeWebView({ accessibilityLabel, onMessage }) {
+  useEffect(() => onMessage('{"type":"ready"}'), [onMessage]);
+  return <View accessibilityLabel={accessibilityLabel} onMessage={onMessage} />;
+}
+
+/** Renders the whole app with native components, real storage and a scripted `spawn`. */
+export async function renderApp(getScript?: (command: string[]) => ScriptedRun) {
+  const { spawn, commands } = createFakeSpawn(getScript);
+  jest.spyOn(Engine.prototype, 'createSpawn').mockReturnValue(spawn);
+  const platform = {
+    ...createNodeDevice(createTemporaryDirectory()),
+    playSuccessHaptic: jest.fn(() => Promise.resolve()),
+    applySystemAppearance: jest.fn(),
+    BridgedWebView: FakeWebView,
+  };
+  const Root = createRootComponent(platform);
+  render(<Root />);
+  await screen.findByRole('tab', { name: 'Projects' });
+  return { platform, commands };
+}
+
+export async function pressControl(role: 'button' | 'tab', name: string | RegExp) {
+  await userEvent.press(await screen.findByRole(role, { name, disabled: false }));
+}
+
+/** Sends a message as the editor's page would. */
+export async function sendEditorMessage(message: object) {
+  const webView = await screen.findByLabelText('Code editor');
+  await act(async () => webView.props.onMessage(JSON.stringify(message)));
+}
