@@ -1,3 +1,4 @@
+// Usage: build-assets.ts [--phone]
 import { buildAssets } from './assets/build-assets';
 
-void buildAssets();
+void buildAssets(process.argv.includes('--phone') ? 'fail' : 'warn');

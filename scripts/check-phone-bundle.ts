@@ -53,7 +53,7 @@ function findFaults(sources: string[]): string[] {
 }
 
 async function checkPhoneBundle(): Promise<void> {
-  await buildAssets();
+  await buildAssets('fail');
   const faults = findFaults(await listBundledSources());
   if (faults.length > 0) throw new Error(`The phone bundle has faults:\n${faults.join('\n')}`);
   console.log('The phone bundles hold only app code and listed packages.');

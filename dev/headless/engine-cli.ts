@@ -64,7 +64,7 @@ async function runInvocation({
   directory,
   command,
 }: Invocation): Promise<number> {
-  await buildAssets();
+  await buildAssets('ignore');
   const app = await startHeadlessApp(browserName);
   try {
     const spawn = app.services.engine.createSpawn({ ...app.linkProject(directory), runtimeVersion });

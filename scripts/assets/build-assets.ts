@@ -7,9 +7,19 @@ import { listFiles } from './list-files';
 import { GENERATED_DIRECTORY, getAssetPath, getPackagePath, REPOSITORY_DIRECTORY } from './locations';
 import { collectPackageLicenses } from './package-licenses';
 import { bundlePageScript, WEB_VIEW_TARGETS } from './page-bundles';
+import {
+  arePhpPackagesInstalled,
+  buildFromPhpPackages,
+  installPhpPackages,
+  PhpPackageInstallError,
+  readComposerPhar,
+} from './php-packages';
 import { buildPhpBinary, buildPhpLoader } from './php-runtime';
 
 type AssetContent = string | Uint8Array;
+
+/** What a build does when the PHP packages, Composer among them, cannot be installed. */
+type MissingPackagePolicy = 'warn' | 'fail' | 'ignore';
 
 const INPUT_DIRECTORIES = ['assets/demo', 'scripts/assets', 'src/protocol', 'webview'];
 const INPUT_HASH_PATH = path.join(GENERATED_DIRECTORY, 'input-hash.txt');
@@ -18,6 +28,7 @@ const readSource = (relativePath: string): Buffer =>
   readFileSync(path.join(REPOSITORY_DIRECTORY, relativePath));
 
 const ASSET_BUILDERS: Record<AssetName, () => AssetContent | Promise<AssetContent>> = {
+  'composer.phar': () => buildFromPhpPackages(readComposerPhar),
   'demo.json': () => JSON.stringify(buildDemoArchive()),
   'editor.html': () => readSource('webview/editor/editor.html'),
   'editor-font.ttf': () =>
@@ -34,7 +45,8 @@ const ASSET_BUILDERS: Record<AssetName, () => AssetContent | Promise<AssetConten
 };
 
 /** Writes the assets to `generated/`, unless their inputs are unchanged. Several builds may run at once. */
-export async function buildAssets(): Promise<void> {
+export async function buildAssets(missingPackagePolicy: MissingPackagePolicy = 'warn'): Promise<void> {
+  preparePhpPackages(missingPackagePolicy);
   const inputHash = hashInputs();
   if (existsSync(INPUT_HASH_PATH) && readFileSync(INPUT_HASH_PATH, 'utf8') === inputHash) return;
 
@@ -47,8 +59,20 @@ export async function buildAssets(): Promise<void> {
   writeAtomically(INPUT_HASH_PATH, inputHash);
 }
 
+function preparePhpPackages(missingPackagePolicy: MissingPackagePolicy): void {
+  try {
+    installPhpPackages();
+  } catch (error) {
+    if (!(error instanceof PhpPackageInstallError)) throw error;
+    const message = `Composer and the PHP stubs cannot be bundled (${error.message}). That needs PHP 8, Composer 2 and access to Packagist.`;
+    if (missingPackagePolicy === 'fail') throw new Error(message, { cause: error });
+    if (missingPackagePolicy === 'warn') console.warn(message);
+  }
+}
+
 function hashInputs(): string {
   const hash = createHash('sha256').update(readSource('package-lock.json'));
+  hash.update(String(arePhpPackagesInstalled()));
   for (const filePath of INPUT_DIRECTORIES.flatMap((directory) =>
     listFiles(path.join(REPOSITORY_DIRECTORY, directory)),
   )) {

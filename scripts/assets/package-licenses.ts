@@ -2,6 +2,7 @@ import { existsSync, readdirSync, readFileSync } from 'node:fs';
 import path from 'node:path';
 import type { PackageLicense } from '../../src/protocol/assets';
 import { REPOSITORY_DIRECTORY } from './locations';
+import { getPhpPackagePath, listPhpPackages } from './php-packages';
 
 interface PackageManifest {
   name: string;
@@ -27,7 +28,7 @@ const PARTLY_SHIPPED_PACKAGES = ['@expo/cli'];
 /** A line break inside a paragraph, which would leave ragged lines on a narrow screen. */
 const HARD_LINE_BREAK = /(?<=\S) *\n *(?=[^\s*-])/g;
 
-/** Returns the licence of every package that the app's `dependencies` bring into a build, sorted by name. */
+/** Returns the licence of every npm package and PHP package in a build, sorted by name. */
 export function collectPackageLicenses(): PackageLicense[] {
   const packageDirectories = new Set([REPOSITORY_DIRECTORY]);
   const licenses = new Map<string, PackageLicense>();
@@ -45,6 +46,10 @@ export function collectPackageLicenses(): PackageLicense[] {
       if (BUILD_TOOL_PATTERNS.some((pattern) => pattern.test(dependencyName))) continue;
       packageDirectories.add(findPackageDirectory(dependencyName, directory));
     }
+  }
+  for (const { name, version, license } of listPhpPackages()) {
+    const text = readLicenseText(getPhpPackagePath(name));
+    licenses.set(name, { name, version: version.replace(/^v/, ''), license: license.join(' OR '), text });
   }
   return [...licenses.values()].sort((first, second) => first.name.localeCompare(second.name, 'en'));
 }

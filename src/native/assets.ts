@@ -1,5 +1,6 @@
 import { Asset } from 'expo-asset';
 import { File } from 'expo-file-system';
+import composer from '../../generated/composer.phar.bin';
 import demo from '../../generated/demo.json.bin';
 import editorFont from '../../generated/editor-font.ttf.bin';
 import editorScript from '../../generated/editor-page.js.bin';
@@ -14,6 +15,7 @@ import type { AssetName } from '../protocol/assets';
 import type { Base64 } from '../protocol/files';
 
 const ASSET_IDS: Record<AssetName, number> = {
+  'composer.phar': composer,
   'demo.json': demo,
   'editor.html': editorHtml,
   'editor-font.ttf': editorFont,

@@ -1,5 +1,6 @@
 /** The files that `scripts/build-assets.ts` generates and the app ships, with their media types. */
 export const ASSET_MEDIA_TYPES = {
+  'composer.phar': 'application/octet-stream',
   'demo.json': 'application/json',
   'editor.html': 'text/html; charset=utf-8',
   'editor-font.ttf': 'font/ttf',
