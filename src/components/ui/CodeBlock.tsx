@@ -5,7 +5,7 @@ import { CODE_LINE_HEIGHT, type ColorToken } from '../../theme';
 import { MONO_FONT, Text } from './Text';
 import { useTheme } from './theme-context';
 
-const TOKEN_BY_CLASS_NAME: Record<string, ColorToken> = {
+export const TOKEN_BY_CLASS_NAME: Record<string, ColorToken> = {
   hljs: 'textPrimary',
   'hljs-attr': 'function',
   'hljs-built_in': 'type',
