@@ -6,6 +6,7 @@ import { parseArgs } from 'node:util';
 import { buildAssets } from '../../scripts/assets/build-assets';
 import type { SpawnedProcess } from '../../src/lib/engine/spawn';
 import { describeError } from '../../src/lib/errors/describe-error';
+import { parseExtraVersions } from '../../src/lib/runtimes/runtime-sources';
 import { BUNDLED_RUNTIME_VERSION } from '../../src/protocol/assets';
 import { PROJECT_DIRECTORY } from '../../src/protocol/paths';
 import { BROWSER_NAMES, type BrowserName } from './browsers';
@@ -65,9 +66,12 @@ async function runInvocation({
   command,
 }: Invocation): Promise<number> {
   await buildAssets('ignore');
-  const app = await startHeadlessApp(browserName);
+  const app = await startHeadlessApp(browserName, { extraVersions: parseExtraVersions(runtimeVersion) });
   try {
-    const spawn = app.services.engine.createSpawn({ ...app.linkProject(directory), runtimeVersion });
+    const spawn = app.services.engine.createSpawn({
+      ...app.linkProject(directory),
+      fixedRuntimeVersion: runtimeVersion,
+    });
     const { stdin, stdout } = process;
     const terminalSize =
       stdin.isTTY && stdout.isTTY ? { columnCount: stdout.columns, rowCount: stdout.rows } : undefined;

@@ -2,10 +2,11 @@
 import { mkdirSync, mkdtempSync, rmSync, symlinkSync } from 'node:fs';
 import os from 'node:os';
 import path from 'node:path';
+import { buildRuntimeFile } from '../../scripts/assets/runtime-files';
 import type { SpawnTarget } from '../../src/lib/engine/spawn';
 import { getVolumeRootPath } from '../../src/lib/files/file-service';
+import type { RuntimeSources } from '../../src/lib/runtimes/runtime-sources';
 import { type Services, startServices } from '../../src/lib/services';
-import { BUNDLED_RUNTIME_VERSION } from '../../src/protocol/assets';
 import { PROJECT_DIRECTORY } from '../../src/protocol/paths';
 import { createNodeDevice, type NodeDevice } from '../node/node-device';
 import type { Browser, BrowserName } from './browsers';
@@ -21,10 +22,15 @@ export interface HeadlessApp {
   close(): Promise<void>;
 }
 
-/** Starts the app with empty, temporary storage. */
-export async function startHeadlessApp(browserName: BrowserName): Promise<HeadlessApp> {
+/** Starts the app with empty, temporary storage. Each extra runtime is built when a process first needs it. */
+export async function startHeadlessApp(
+  browserName: BrowserName,
+  runtimeSources: RuntimeSources = { extraVersions: [] },
+): Promise<HeadlessApp> {
   const dataDirectory = mkdtempSync(path.join(os.tmpdir(), 'howdah-data-'));
-  const device = createNodeDevice(dataDirectory);
+  const device = { ...createNodeDevice(dataDirectory), runtimeSources };
+  device.assets.readExtraRuntimeFile = async (version, fileName): Promise<string> =>
+    (await buildRuntimeFile(version, fileName)).toString('base64');
   const services = await startServices(device);
 
   const { page } = services.engine;
@@ -42,7 +48,7 @@ export async function startHeadlessApp(browserName: BrowserName): Promise<Headle
       const volumeDirectory = path.join(device.filesDirectory, rootPath);
       mkdirSync(volumeDirectory, { recursive: true });
       symlinkSync(path.resolve(directory), path.join(volumeDirectory, PROJECT_DIRECTORY));
-      return { rootPath, runtimeVersion: BUNDLED_RUNTIME_VERSION };
+      return { rootPath };
     },
     close: async () => {
       unsubscribe();

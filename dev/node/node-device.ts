@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { readFile } from 'node:fs/promises';
 import path from 'node:path';
 import { version } from '../../package.json';
-import { getAssetPath } from '../../scripts/assets/locations';
+import { getAssetPath, getExtraRuntimePath } from '../../scripts/assets/locations';
 import { adaptFetch } from '../../src/lib/platform/fetch-adapter';
 import type { AppActivity, Device } from '../../src/lib/platform/platform';
 import { type NodeSqlConnection, openNodeDatabase } from './node-database';
@@ -28,7 +28,12 @@ export function createNodeDevice(dataDirectory: string): NodeDevice {
 
   return {
     appVersion: version,
-    assets: { readAsset: (name) => readFile(getAssetPath(name), 'base64') },
+    runtimeSources: { extraVersions: [] },
+    assets: {
+      readAsset: (name) => readFile(getAssetPath(name), 'base64'),
+      readExtraRuntimeFile: (runtimeVersion, fileName) =>
+        readFile(getExtraRuntimePath(runtimeVersion, fileName), 'base64'),
+    },
     files: createNodeFileStore(filesDirectory),
     filesDirectory,
     sockets: createNodeSockets(),

@@ -1,5 +1,6 @@
 import { version } from '../../package.json';
 import type { Platform } from '../../src/lib/platform/platform';
+import { parseExtraVersions } from '../../src/lib/runtimes/runtime-sources';
 import { createBrowserPickers, downloadFile } from './file-dialogs';
 import { createIframeWebView } from './iframe-web-view';
 import { connectRemoteDevice } from './remote-device';
@@ -16,6 +17,10 @@ export function createPreviewPlatform(hostUrl: string): Platform {
   return {
     ...remoteDevice,
     appVersion: version,
+    runtimeSources: {
+      manifestUrl: `http://127.0.0.1:${new URL(hostUrl).port}/runtimes/manifest.json`,
+      extraVersions: parseExtraVersions(process.env.EXPO_PUBLIC_EXTRA_RUNTIMES),
+    },
     network: { isOnline: async () => navigator.onLine, fetch },
     pickers: createBrowserPickers(remoteDevice.files),
     createUuid: () => crypto.randomUUID(),

@@ -3,10 +3,11 @@ import { existsSync, mkdirSync, readFileSync, renameSync, writeFileSync } from '
 import path from 'node:path';
 import { type AssetName, BUNDLED_RUNTIME_VERSION } from '../../src/protocol/assets';
 import { buildDemoArchive } from './demo-archive';
+import { buildExtraRuntimes, EXTRA_VERSIONS } from './extra-runtimes';
 import { listFiles } from './list-files';
 import { GENERATED_DIRECTORY, getAssetPath, getPackagePath, REPOSITORY_DIRECTORY } from './locations';
 import { collectPackageLicenses } from './package-licenses';
-import { bundlePageScript, WEB_VIEW_TARGETS } from './page-bundles';
+import { bundlePageScript } from './page-bundles';
 import {
   arePhpPackagesInstalled,
   buildFromPhpPackages,
@@ -14,7 +15,7 @@ import {
   PhpPackageInstallError,
   readComposerPhar,
 } from './php-packages';
-import { buildPhpBinary, buildPhpLoader } from './php-runtime';
+import { buildRuntimeFile } from './runtime-files';
 
 type AssetContent = string | Uint8Array;
 
@@ -38,10 +39,12 @@ const ASSET_BUILDERS: Record<AssetName, () => AssetContent | Promise<AssetConten
   'editor-page.js': () => bundlePageScript('webview/editor/main.ts'),
   'engine.html': () => readSource('webview/engine/page/engine.html'),
   'engine-page.js': () => bundlePageScript('webview/engine/page/main.ts'),
+  'intl.so': () => buildRuntimeFile(BUNDLED_RUNTIME_VERSION, 'intl.so'),
   'licenses.json': () => JSON.stringify(collectPackageLicenses()),
-  'php-loader.js': () => buildPhpLoader(BUNDLED_RUNTIME_VERSION, WEB_VIEW_TARGETS),
+  'php-loader.js': () => buildRuntimeFile(BUNDLED_RUNTIME_VERSION, 'php-loader.js'),
   'php-worker.js': () => bundlePageScript('webview/engine/php/worker.ts'),
-  'php.wasm': () => buildPhpBinary(BUNDLED_RUNTIME_VERSION),
+  'php.wasm': () => buildRuntimeFile(BUNDLED_RUNTIME_VERSION, 'php.wasm'),
+  'xdebug.so': () => buildRuntimeFile(BUNDLED_RUNTIME_VERSION, 'xdebug.so'),
 };
 
 /** Writes the assets to `generated/`, unless their inputs are unchanged. Several builds may run at once. */
@@ -56,6 +59,7 @@ export async function buildAssets(missingPackagePolicy: MissingPackagePolicy = '
       writeAtomically(getAssetPath(name as AssetName), await buildAsset());
     }),
   );
+  await buildExtraRuntimes(writeAtomically);
   writeAtomically(INPUT_HASH_PATH, inputHash);
 }
 
@@ -71,7 +75,7 @@ function preparePhpPackages(missingPackagePolicy: MissingPackagePolicy): void {
 }
 
 function hashInputs(): string {
-  const hash = createHash('sha256').update(readSource('package-lock.json'));
+  const hash = createHash('sha256').update(readSource('package-lock.json')).update(EXTRA_VERSIONS.join());
   hash.update(String(arePhpPackagesInstalled()));
   for (const filePath of INPUT_DIRECTORIES.flatMap((directory) =>
     listFiles(path.join(REPOSITORY_DIRECTORY, directory)),

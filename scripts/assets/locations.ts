@@ -9,6 +9,12 @@ export function getAssetPath(name: AssetName): string {
   return path.join(GENERATED_DIRECTORY, `${name}.bin`);
 }
 
+export const EXTRA_RUNTIME_PREFIX = 'runtime-';
+
+export function getExtraRuntimePath(version: string, fileName: string): string {
+  return path.join(GENERATED_DIRECTORY, `${EXTRA_RUNTIME_PREFIX}${version}-${fileName}.bin`);
+}
+
 export function getPackagePath(packageName: string, ...segments: string[]): string {
   return path.join(REPOSITORY_DIRECTORY, 'node_modules', packageName, ...segments);
 }

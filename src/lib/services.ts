@@ -6,6 +6,7 @@ import { FileService } from './files/file-service';
 import { Gateway } from './gateway/gateway';
 import type { Device } from './platform/platform';
 import { ProjectService } from './projects/project-service';
+import { VolumeDisposal } from './projects/volume-disposal';
 import { RuntimeService } from './runtimes/runtime-service';
 import { SessionService } from './sessions/session-service';
 import { closeStoredSessions } from './sessions/session-table';
@@ -17,7 +18,6 @@ export interface Services extends WorkspaceDependencies {
   gateway: Gateway;
   engine: Engine;
   settings: SettingsService;
-  runtimes: RuntimeService;
   projects: ProjectService;
   workspaces: WorkspaceService;
 }
@@ -27,21 +27,24 @@ export async function startServices(device: Device): Promise<Services> {
   const database = await AppDatabase.open(await device.openDatabase());
   await closeStoredSessions(database);
   const settings = await SettingsService.load(database);
-  const runtimes = await RuntimeService.load(database);
+  const runtimes = await RuntimeService.load(device, database, settings);
   const files = new FileService(device.files, database);
-  const projects = new ProjectService(device, database, files, runtimes);
-  await projects.loadProjects();
 
   const toasts = new ToastService();
   const prompts = new PromptService();
-  const gateway = await Gateway.start(device);
-  const engine = new Engine(gateway, files, device.sockets);
+  const gateway = await Gateway.start(device, runtimes);
+  const engine = new Engine(gateway, files, device.sockets, (target) => projects.getPhpConfiguration(target));
+  const volumeDisposal = new VolumeDisposal(database, files, engine);
+  volumeDisposal.disposeRecordedVolumes().catch(toasts.showError);
+  const projects: ProjectService = new ProjectService(device, database, files, runtimes, volumeDisposal);
+  await projects.loadProjects();
+
   const sessions = new SessionService(database, device.createUuid, toasts.showError);
-  const dependencies = { device, database, files, gateway, engine, sessions, toasts, prompts };
+  const dependencies = { device, database, files, gateway, engine, runtimes, sessions, toasts, prompts };
   const workspaces = new WorkspaceService(dependencies, projects);
   await workspaces.restoreLastProject().catch(toasts.showError);
 
-  const services = { ...dependencies, settings, runtimes, projects, workspaces };
+  const services = { ...dependencies, settings, projects, workspaces };
   device.subscribeToActivity((activity) => {
     if (activity === 'background') workspaces.store.getState().workspace?.flushState();
     else resumeServices(services).catch(toasts.showError);

@@ -7,12 +7,16 @@ import editorScript from '../../generated/editor-page.js.bin';
 import editorHtml from '../../generated/editor.html.bin';
 import engineScript from '../../generated/engine-page.js.bin';
 import engineHtml from '../../generated/engine.html.bin';
+import intlExtension from '../../generated/intl.so.bin';
 import licenses from '../../generated/licenses.json.bin';
 import phpLoader from '../../generated/php-loader.js.bin';
 import phpWorker from '../../generated/php-worker.js.bin';
 import phpBinary from '../../generated/php.wasm.bin';
+import xdebugExtension from '../../generated/xdebug.so.bin';
+import type { Assets } from '../lib/platform/platform';
 import type { AssetName } from '../protocol/assets';
 import type { Base64 } from '../protocol/files';
+import { getExtraRuntimeAssetId } from './extra-runtimes';
 
 const ASSET_IDS: Record<AssetName, number> = {
   'composer.phar': composer,
@@ -22,15 +26,24 @@ const ASSET_IDS: Record<AssetName, number> = {
   'editor-page.js': editorScript,
   'engine.html': engineHtml,
   'engine-page.js': engineScript,
+  'intl.so': intlExtension,
   'licenses.json': licenses,
   'php-loader.js': phpLoader,
   'php-worker.js': phpWorker,
   'php.wasm': phpBinary,
+  'xdebug.so': xdebugExtension,
 };
 
-export async function readNativeAsset(name: AssetName): Promise<Base64> {
+export function createNativeAssets(): Assets {
+  return {
+    readAsset: (name) => readAssetById(ASSET_IDS[name]),
+    readExtraRuntimeFile: (version, fileName) => readAssetById(getExtraRuntimeAssetId(version, fileName)),
+  };
+}
+
+async function readAssetById(assetId: number): Promise<Base64> {
   // In a release build this needs no network: on Android it copies the asset from the package to the cache.
-  const { localUri } = await Asset.fromModule(ASSET_IDS[name]).downloadAsync();
+  const { localUri, name } = await Asset.fromModule(assetId).downloadAsync();
   if (!localUri) throw new Error(`Asset ${name} has no local file`);
   return new File(localUri).base64();
 }

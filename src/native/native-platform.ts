@@ -6,8 +6,9 @@ import { shareAsync } from 'expo-sharing';
 import { setBackgroundColorAsync } from 'expo-system-ui';
 import { Appearance } from 'react-native';
 import type { Platform } from '../lib/platform/platform';
+import { parseExtraVersions } from '../lib/runtimes/runtime-sources';
 import { subscribeToActivity } from './app-activity';
-import { readNativeAsset } from './assets';
+import { createNativeAssets } from './assets';
 import { openNativeDatabase } from './database';
 import { createNativeFileStore } from './file-store';
 import { NativeBridgedWebView } from './NativeBridgedWebView';
@@ -17,10 +18,19 @@ import { createNativeSecretStore } from './secret-store';
 import { createNativeSockets } from './sockets';
 import { toStorageUri } from './storage-uri';
 
+/** Expo replaces these with the values that they have during the build. */
+declare const process: {
+  env: { EXPO_PUBLIC_RUNTIME_MANIFEST_URL?: string; EXPO_PUBLIC_EXTRA_RUNTIMES?: string };
+};
+
 export function createNativePlatform(): Platform {
   return {
     appVersion: Constants.expoConfig?.version ?? '',
-    assets: { readAsset: readNativeAsset },
+    runtimeSources: {
+      manifestUrl: process.env.EXPO_PUBLIC_RUNTIME_MANIFEST_URL,
+      extraVersions: parseExtraVersions(process.env.EXPO_PUBLIC_EXTRA_RUNTIMES),
+    },
+    assets: createNativeAssets(),
     files: createNativeFileStore(),
     sockets: createNativeSockets(),
     secrets: createNativeSecretStore(),

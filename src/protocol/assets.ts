@@ -7,10 +7,12 @@ export const ASSET_MEDIA_TYPES = {
   'editor-page.js': 'text/javascript; charset=utf-8',
   'engine.html': 'text/html; charset=utf-8',
   'engine-page.js': 'text/javascript; charset=utf-8',
+  'intl.so': 'application/wasm',
   'licenses.json': 'application/json',
   'php-loader.js': 'text/javascript; charset=utf-8',
   'php-worker.js': 'text/javascript; charset=utf-8',
   'php.wasm': 'application/wasm',
+  'xdebug.so': 'application/wasm',
 } as const;
 
 export type AssetName = keyof typeof ASSET_MEDIA_TYPES;

@@ -1,4 +1,5 @@
 import type { Base64, FileOperation } from './files';
+import type { PhpConfiguration } from './runtimes';
 
 /**
  * A process's reference to something that the app holds for it, such as one end of a pipe. Handles 0, 1 and 2
@@ -36,6 +37,7 @@ export interface ProcessDescription {
   command: string[];
   cwd: string;
   env: Record<string, string>;
+  phpConfiguration: PhpConfiguration;
   inheritedHandles: InheritedHandle[];
   /** Holds the process's token. */
   gatewayUrl: string;

@@ -4,6 +4,7 @@ import { after, afterEach, before } from 'node:test';
 import { type HeadlessApp, startHeadlessApp } from '../../dev/headless/headless-app';
 import { collectOutput } from '../../src/lib/engine/collect-output';
 import type { SpawnedProcess, SpawnOptions } from '../../src/lib/engine/spawn';
+import type { RuntimeSources } from '../../src/lib/runtimes/runtime-sources';
 import type { GatewayRequest } from '../../src/protocol/gateway';
 import { createTemporaryDirectory, type FileMap } from './temporary-files';
 import { waitUntil } from './wait-until';
@@ -14,14 +15,17 @@ interface RunOptions extends SpawnOptions {
 }
 
 /** Starts the real engine for the tests of one file, in the browser that HOWDAH_BROWSER names. */
-export function setUpEngine() {
+export function setUpEngine(runtimeSources?: RuntimeSources) {
   let app: HeadlessApp;
   const startedProcesses: SpawnedProcess[] = [];
   /** The gateway requests of the current test, in order of arrival. */
   const gatewayCalls: { request: GatewayRequest; responseByteCount?: number }[] = [];
 
   before(async () => {
-    app = await startHeadlessApp(process.env.HOWDAH_BROWSER === 'webkit' ? 'webkit' : 'chromium');
+    app = await startHeadlessApp(
+      process.env.HOWDAH_BROWSER === 'webkit' ? 'webkit' : 'chromium',
+      runtimeSources,
+    );
     const { gateway } = app.services;
     const registerClient = gateway.registerClient.bind(gateway);
     gateway.registerClient = (handleRequest) =>
@@ -40,9 +44,10 @@ export function setUpEngine() {
   });
   after(() => app.close());
 
-  function createProject(files: FileMap = {}) {
+  /** `fixedRuntimeVersion` is the bundled version or one of `runtimeSources.extraVersions`. */
+  function createProject(files: FileMap = {}, fixedRuntimeVersion?: string) {
     const directory = createTemporaryDirectory(files);
-    const target = app.linkProject(directory);
+    const target = { ...app.linkProject(directory), fixedRuntimeVersion };
     const spawn = app.services.engine.createSpawn(target);
     const spawnCommand = (command: string[], { cwd = '/project', env = {}, ...options }: RunOptions = {}) => {
       const spawnedProcess = spawn(command, cwd, env, options);

@@ -119,4 +119,12 @@ export const MIGRATIONS: readonly string[] = [
     PRIMARY KEY (rootPath, path)
   ) WITHOUT ROWID;
   `,
+
+  // 3: each project's PHP settings, and the volumes that are unfinished or deleted.
+  `
+  ALTER TABLE projects ADD COLUMN isIntlEnabled INTEGER NOT NULL DEFAULT 0;
+  ALTER TABLE projects ADD COLUMN iniOverrides TEXT NOT NULL DEFAULT '';
+
+  CREATE TABLE disposableVolumes (rootPath TEXT PRIMARY KEY);
+  `,
 ];

@@ -1,8 +1,8 @@
 import { createStore } from 'zustand/vanilla';
-import { BUNDLED_RUNTIME_VERSION } from '../../protocol/assets';
 import type { EngineCommand, EngineFailure, EngineMessage } from '../../protocol/engine';
 import { FileError } from '../../protocol/files';
 import { HOME_DIRECTORY, TEMPORARY_DIRECTORY } from '../../protocol/paths';
+import type { PhpConfiguration } from '../../protocol/runtimes';
 import { ConditionVariable } from '../async/condition-variable';
 import { toError } from '../errors/to-error';
 import type { FileService } from '../files/file-service';
@@ -15,7 +15,6 @@ import {
   EngineTerminatedError,
   EngineUnavailableError,
   ProcessLimitError,
-  RuntimeMissingError,
 } from './errors';
 import { findProgram } from './programs';
 import { EXIT_CODES, type Spawn, type SpawnFactory, type SpawnTarget } from './spawn';
@@ -37,6 +36,8 @@ export class Engine implements SpawnFactory {
   readonly store = createStore<EngineState>(() => ({ status: 'starting' }));
   readonly page: PageConnection<EngineMessage, EngineCommand>;
   private readonly processes = new Map<number, EngineProcess>();
+  /** Also holds the processes that still wait for a worker. */
+  private readonly unendedProcesses = new Set<EngineProcess>();
   private readonly stateChanges = new ConditionVariable();
   private lastProcessId = 100;
 
@@ -44,6 +45,7 @@ export class Engine implements SpawnFactory {
     private readonly gateway: Gateway,
     private readonly files: FileService,
     private readonly sockets: Sockets,
+    private readonly getPhpConfiguration: (project: SpawnTarget) => PhpConfiguration,
   ) {
     this.page = new PageConnection(() => gateway.getPageUrl('engine.html'), {
       onMessage: (message) => this.handleMessage(message),
@@ -76,6 +78,15 @@ export class Engine implements SpawnFactory {
     };
   }
 
+  /** Kills every process of the volume at `rootPath`. */
+  async stopProcesses(rootPath: string): Promise<void> {
+    const processes = [...this.unendedProcesses].filter(
+      ({ request }) => request.project.rootPath === rootPath,
+    );
+    for (const process of processes) process.stop({ exitCode: EXIT_CODES.killed });
+    await Promise.all(processes.map(({ ended }) => ended));
+  }
+
   private createProcess(request: ProcessRequest): EngineProcess {
     this.lastProcessId += 1;
     const volume = this.files.openVolume(request.project.rootPath);
@@ -84,6 +95,8 @@ export class Engine implements SpawnFactory {
       sockets: this.sockets,
       createProcess: (childRequest): EngineProcess => this.createProcess(childRequest),
     });
+    this.unendedProcesses.add(process);
+    void process.ended.then(() => this.unendedProcesses.delete(process));
     this.runProcess(process, request).catch((error: unknown) => {
       const exitCode = error instanceof CommandNotFoundError ? EXIT_CODES.notFound : EXIT_CODES.cannotExecute;
       process.stop({ exitCode, error: toError(error) });
@@ -98,8 +111,7 @@ export class Engine implements SpawnFactory {
   ): Promise<void> {
     const volume = await process.volume;
     const program = findProgram(command);
-    if (project.runtimeVersion !== BUNDLED_RUNTIME_VERSION)
-      throw new RuntimeMissingError(project.runtimeVersion);
+    const phpConfiguration = this.getPhpConfiguration(project);
     if ((await volume.getStatus(cwd))?.type !== 'directory') throw new FileError('ENOENT', cwd);
     await this.waitUntilReady();
     if (!process.isAlive) return;
@@ -115,6 +127,7 @@ export class Engine implements SpawnFactory {
         command,
         cwd,
         env,
+        phpConfiguration,
         inheritedHandles: process.handles.describeHandles(),
         gatewayUrl: registration.url,
         volumeVersion: volume.version,

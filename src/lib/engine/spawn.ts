@@ -47,7 +47,8 @@ export type Spawn = (
 
 export interface SpawnTarget {
   rootPath: string;
-  runtimeVersion: string;
+  /** Runs this version with the app's own php.ini, in place of the project's PHP settings. */
+  fixedRuntimeVersion?: string;
 }
 
 export interface SpawnFactory {

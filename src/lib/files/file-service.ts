@@ -1,5 +1,8 @@
+import { FileError } from '../../protocol/files';
+import { PROJECT_DIRECTORY } from '../../protocol/paths';
 import type { AppDatabase } from '../database/app-database';
 import type { FileStore } from '../platform/file-store';
+import { removeIfPresent } from '../platform/remove-if-present';
 import { Volume } from './volume';
 
 const VOLUMES_DIRECTORY = 'projects';
@@ -11,6 +14,8 @@ export function getVolumeRootPath(projectId: string): string {
 /** Owns the volumes, so that each project has exactly one writer. */
 export class FileService {
   private readonly volumes = new Map<string, Promise<Volume>>();
+  /** Opening one of these would create it again. */
+  private readonly deletedRootPaths = new Set<string>();
 
   constructor(
     private readonly store: FileStore,
@@ -18,6 +23,7 @@ export class FileService {
   ) {}
 
   async openVolume(rootPath: string): Promise<Volume> {
+    if (this.deletedRootPaths.has(rootPath)) throw new FileError('ESTALE', PROJECT_DIRECTORY);
     const volume = this.volumes.get(rootPath) ?? Volume.open(this.store, this.database, rootPath);
     this.volumes.set(rootPath, volume);
     try {
@@ -29,8 +35,9 @@ export class FileService {
   }
 
   async deleteVolume(rootPath: string): Promise<void> {
+    this.deletedRootPaths.add(rootPath);
     this.volumes.delete(rootPath);
-    if (await this.store.exists(rootPath)) await this.store.remove(rootPath);
+    await removeIfPresent(this.store, rootPath);
     await this.database.execute({
       sql: 'DELETE FROM fileMetadata WHERE rootPath = ?',
       parameters: [rootPath],

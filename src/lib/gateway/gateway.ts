@@ -2,6 +2,7 @@ import { ASSET_MEDIA_TYPES, type AssetName, isAssetName } from '../../protocol/a
 import type { Base64 } from '../../protocol/files';
 import type { GatewayRequest } from '../../protocol/gateway';
 import { splitPath } from '../../protocol/paths';
+import { RUNTIMES_DIRECTORY } from '../../protocol/runtimes';
 import { TaskQueue } from '../async/task-queue';
 import { encodeText } from '../encoding/base64';
 import { LoopbackServer } from '../http/loopback-server';
@@ -9,6 +10,8 @@ import type { ParsedRequest } from '../http/request-parser';
 import type { BufferedResponse } from '../http/response-encoding';
 import type { Device } from '../platform/platform';
 import { PortInUseError } from '../platform/sockets';
+import type { RuntimeService } from '../runtimes/runtime-service';
+import { serveRuntimeFile } from '../runtimes/serve-runtime-file';
 
 /** WebKit opens about six connections to one origin, and a waiting process occupies one of them. */
 const CLIENTS_PER_SERVER = 4;
@@ -41,7 +44,10 @@ export class Gateway {
   private readonly listenerQueue = new TaskQueue();
   private pageToken: string;
 
-  private constructor(private readonly device: Pick<Device, 'sockets' | 'assets' | 'createUuid'>) {
+  private constructor(
+    private readonly device: Pick<Device, 'sockets' | 'assets' | 'createUuid'>,
+    private readonly runtimes: RuntimeService,
+  ) {
     const createServer = (): LoopbackServer =>
       new LoopbackServer(device.sockets, (request) => this.routeRequest(request).catch(describeFailure));
     this.pageServer = createServer();
@@ -49,8 +55,11 @@ export class Gateway {
     this.pageToken = device.createUuid();
   }
 
-  static async start(device: Pick<Device, 'sockets' | 'assets' | 'createUuid'>): Promise<Gateway> {
-    const gateway = new Gateway(device);
+  static async start(
+    device: Pick<Device, 'sockets' | 'assets' | 'createUuid'>,
+    runtimes: RuntimeService,
+  ): Promise<Gateway> {
+    const gateway = new Gateway(device, runtimes);
     await gateway.reopenListeners();
     return gateway;
   }
@@ -98,7 +107,7 @@ export class Gateway {
   }
 
   private async routeRequest({ method, target, body }: ParsedRequest): Promise<BufferedResponse> {
-    const [token = '', assetName = ''] = splitPath(target);
+    const [token = '', assetName = '', ...runtimePath] = splitPath(target);
     const client = this.clientsByToken.get(token);
     if (method === 'POST' && client) {
       const responseBody = await client.handleRequest(JSON.parse(body.toString('utf8')) as GatewayRequest);
@@ -108,6 +117,7 @@ export class Gateway {
 
     if (method !== 'GET' || token !== this.pageToken)
       return { statusCode: 403, headers: CROSS_ORIGIN_HEADERS };
+    if (assetName === RUNTIMES_DIRECTORY) return serveRuntimeFile(this.runtimes, runtimePath);
     if (!isAssetName(assetName)) return { statusCode: 404 };
     const headers = { 'Content-Type': ASSET_MEDIA_TYPES[assetName] };
     return { statusCode: 200, headers, body: await this.device.assets.readAsset(assetName) };

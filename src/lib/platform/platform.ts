@@ -1,6 +1,7 @@
 import type { ComponentType } from 'react';
 import type { AssetName } from '../../protocol/assets';
 import type { Base64 } from '../../protocol/files';
+import type { RuntimeSources } from '../runtimes/runtime-sources';
 import type { FileStore } from './file-store';
 import type { Sockets } from './sockets';
 import type { SqlConnection } from './sql-database';
@@ -8,6 +9,8 @@ import type { BridgedWebViewProps } from './web-view';
 
 export interface Assets {
   readAsset(name: AssetName): Promise<Base64>;
+  /** `version` is one of `runtimeSources.extraVersions`. */
+  readExtraRuntimeFile(version: string, fileName: string): Promise<Base64>;
 }
 
 /** Keys consist of letters, digits, `.`, `-` and `_`. Values may have any length. */
@@ -50,6 +53,7 @@ export type AppActivity = 'foreground' | 'background';
 /** What a device provides to the services. */
 export interface Device {
   appVersion: string;
+  runtimeSources: RuntimeSources;
   assets: Assets;
   files: FileStore;
   sockets: Sockets;

@@ -1,6 +1,7 @@
 import { object, type ObjectSchema, string, type StringSchema } from 'yup';
 
 const MAX_NAME_LENGTH = 64;
+const FALLBACK_NAME = 'Project';
 
 export interface NewProjectValues {
   name: string;
@@ -29,9 +30,13 @@ export function createNewProjectSchema(
   });
 }
 
-/** Returns `name`, or the first of "name 2", "name 3" and so on that is free. */
-export function findFreeName(name: string, takenNames: string[]): string {
-  let candidate = name;
-  for (let suffix = 2; takenNames.includes(candidate); suffix++) candidate = `${name} ${suffix}`;
-  return candidate;
+/** Makes a valid name of `text`: the first of "text", "text 2", "text 3" and so on that is free, shortened to fit. */
+export function findFreeName(text: string, takenNames: string[]): string {
+  const characters = [...(text.trim().normalize('NFC') || FALLBACK_NAME)];
+  for (let number = 1; ; number++) {
+    const suffix = number === 1 ? '' : ` ${number}`;
+    const stem = characters.slice(0, MAX_NAME_LENGTH - suffix.length).join('');
+    const candidate = stem.trimEnd() + suffix;
+    if (!takenNames.includes(candidate)) return candidate;
+  }
 }

@@ -7,8 +7,17 @@ export interface Project {
   /** The project's volume in the `FileStore`. */
   rootPath: string;
   source: ProjectSource;
+  /** The version that runs. It is the default one while the chosen one is `missingRuntimeVersion`. */
   runtimeVersion: string;
+  missingRuntimeVersion?: string;
+  isIntlEnabled: boolean;
+  /** Lines in php.ini syntax. */
+  iniOverrides: string;
   createdAt: number;
   lastOpenedAt: number;
   isDemo: boolean;
 }
+
+export type ProjectChanges = Partial<
+  Pick<Project, 'name' | 'runtimeVersion' | 'isIntlEnabled' | 'iniOverrides' | 'lastOpenedAt'>
+>;

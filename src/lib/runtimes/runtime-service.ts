@@ -1,17 +1,158 @@
-import { createStore, type StoreApi } from 'zustand/vanilla';
+import { createStore } from 'zustand/vanilla';
+import { BUNDLED_RUNTIME_VERSION, isAssetName } from '../../protocol/assets';
+import type { Base64 } from '../../protocol/files';
+import { getRuntimeFileNames, ICU_DATA_VERSION, RUNTIMES_DIRECTORY } from '../../protocol/runtimes';
+import { TaskQueue } from '../async/task-queue';
 import type { AppDatabase } from '../database/app-database';
+import { RuntimeMissingError } from '../engine/errors';
+import type { Device } from '../platform/platform';
+import { removeIfPresent } from '../platform/remove-if-present';
+import type { SettingsService } from '../settings/settings-service';
+import { isRuntimeUsable, type Runtime } from './runtime';
+import { replaceRuntimes, selectRuntimes } from './runtime-table';
 
+type RuntimeDevice = Pick<Device, 'assets' | 'files' | 'runtimeSources'>;
+
+interface RuntimesState {
+  /** Newest first. */
+  runtimes: Runtime[];
+  /** The PHP versions that can run now. */
+  installedVersions: string[];
+}
+
+/** Knows the state of each runtime, and reads its files, whether the build ships it or the user has downloaded it. */
 export class RuntimeService {
-  readonly store: StoreApi<{ installedVersions: string[] }>;
+  readonly store = createStore<RuntimesState>(() => ({ runtimes: [], installedVersions: [] }));
+  private readonly updateQueue = new TaskQueue();
 
-  private constructor(installedVersions: string[]) {
-    this.store = createStore(() => ({ installedVersions }));
+  private constructor(
+    private readonly device: RuntimeDevice,
+    private readonly database: AppDatabase,
+    private readonly settings: SettingsService,
+  ) {}
+
+  /** The build decides what is bundled, and a download that a kill has interrupted has failed. */
+  static async load(
+    device: RuntimeDevice,
+    database: AppDatabase,
+    settings: SettingsService,
+  ): Promise<RuntimeService> {
+    const bundledVersions = [BUNDLED_RUNTIME_VERSION, ...device.runtimeSources.extraVersions];
+    const storedRuntimes = (await selectRuntimes(database)).filter(
+      ({ version, state }) => state !== 'bundled' && !bundledVersions.includes(version),
+    );
+    const service = new RuntimeService(device, database, settings);
+    await service.updateRuntimes(() => [
+      ...bundledVersions.map((version): Runtime => ({
+        version,
+        state: 'bundled',
+        sizeBytes: 0,
+        installPath: null,
+      })),
+      ...storedRuntimes.map((runtime): Runtime =>
+        runtime.state === 'downloading' ? { ...runtime, state: 'failed' } : runtime,
+      ),
+    ]);
+    return service;
   }
 
-  static async load(database: AppDatabase): Promise<RuntimeService> {
-    const rows = await database.query<{ version: string }>(
-      "SELECT version FROM runtimes WHERE state IN ('bundled', 'installed') ORDER BY version DESC",
+  getDefaultVersion(): string {
+    const { defaultRuntime } = this.settings.store.getState();
+    return this.isInstalled(defaultRuntime) ? defaultRuntime : BUNDLED_RUNTIME_VERSION;
+  }
+
+  /** Calls `listener` when a runtime or the default version may have changed. */
+  subscribeToChanges(listener: () => void): void {
+    this.store.subscribe(listener);
+    this.settings.store.subscribe(listener);
+  }
+
+  isInstalled(version: string): boolean {
+    const runtime = this.findRuntime(version);
+    return runtime !== undefined && isRuntimeUsable(runtime);
+  }
+
+  async hasExtension(version: string, name: 'intl' | 'xdebug'): Promise<boolean> {
+    const installPath = this.findRuntime(version)?.installPath;
+    return installPath ? this.device.files.exists(`${installPath}/${name}.so`) : this.isInstalled(version);
+  }
+
+  async readFile(version: string, fileName: string): Promise<Base64> {
+    const { assets, files } = this.device;
+    if (!this.isInstalled(version)) throw new RuntimeMissingError(version);
+    if (!getRuntimeFileNames(version).includes(fileName)) {
+      throw new Error(`Runtime ${version} has no file named ${fileName}`);
+    }
+    if (version === BUNDLED_RUNTIME_VERSION && isAssetName(fileName)) return assets.readAsset(fileName);
+    const installPath = this.findRuntime(version)?.installPath;
+    return installPath
+      ? files.readFile(`${installPath}/${fileName}`)
+      : assets.readExtraRuntimeFile(version, fileName);
+  }
+
+  /** Replaces what can be downloaded. A runtime that is usable or downloading stays as it is. */
+  offerDownloads(downloads: Pick<Runtime, 'version' | 'sizeBytes'>[]): Promise<void> {
+    return this.updateRuntimes((runtimes) => {
+      const keptRuntimes = runtimes.filter(
+        (runtime) => isRuntimeUsable(runtime) || runtime.state === 'downloading',
+      );
+      const offeredRuntimes = downloads
+        .filter(({ version }) => !keptRuntimes.some((runtime) => runtime.version === version))
+        .map(({ version, sizeBytes }): Runtime => {
+          const state = this.findRuntime(version)?.state ?? 'available';
+          return { version, state, sizeBytes, installPath: null };
+        });
+      return [...keptRuntimes, ...offeredRuntimes];
+    });
+  }
+
+  setDownloadState(version: string, state: 'available' | 'downloading' | 'failed'): Promise<void> {
+    return this.updateRuntime(version, { state });
+  }
+
+  /** Moves the unpacked files at `sourcePath` of the `FileStore` into place. */
+  async installRuntime(version: string, sourcePath: string): Promise<void> {
+    const { files } = this.device;
+    const statuses = await files.getFileStatuses(
+      getRuntimeFileNames(version).map((name) => `${sourcePath}/${name}`),
     );
-    return new RuntimeService(rows.map(({ version }) => version));
+    const sizeBytes = statuses.reduce((sum, { size }) => sum + size, 0);
+    const installPath = `${RUNTIMES_DIRECTORY}/${version}`;
+    await files.createDirectory(RUNTIMES_DIRECTORY);
+    await removeIfPresent(files, installPath);
+    await files.move(sourcePath, installPath);
+    await this.updateRuntime(version, { state: 'installed', sizeBytes, installPath });
+  }
+
+  /** The row goes first, so that a kill never leaves an installed runtime without its files. */
+  async deleteRuntime(version: string): Promise<void> {
+    const installPath = this.findRuntime(version)?.installPath;
+    if (!installPath) throw new Error(`Runtime ${version} was not downloaded, so it cannot be deleted`);
+    if (this.getDefaultVersion() === version) {
+      await this.settings.updateSettings({ defaultRuntime: BUNDLED_RUNTIME_VERSION });
+    }
+    await this.updateRuntimes((runtimes) => runtimes.filter((runtime) => runtime.version !== version));
+    await removeIfPresent(this.device.files, installPath);
+  }
+
+  private findRuntime(version: string): Runtime | undefined {
+    return this.store.getState().runtimes.find((runtime) => runtime.version === version);
+  }
+
+  private updateRuntime(version: string, changes: Partial<Runtime>): Promise<void> {
+    return this.updateRuntimes((runtimes) =>
+      runtimes.map((runtime) => (runtime.version === version ? { ...runtime, ...changes } : runtime)),
+    );
+  }
+
+  private updateRuntimes(getUpdatedRuntimes: (runtimes: Runtime[]) => Runtime[]): Promise<void> {
+    return this.updateQueue.enqueue(async () => {
+      await replaceRuntimes(this.database, getUpdatedRuntimes(this.store.getState().runtimes));
+      const runtimes = await selectRuntimes(this.database);
+      const installedVersions = runtimes
+        .filter((runtime) => isRuntimeUsable(runtime) && runtime.version !== ICU_DATA_VERSION)
+        .map(({ version }) => version);
+      this.store.setState({ runtimes, installedVersions });
+    });
   }
 }

@@ -1,4 +1,5 @@
 import { createStore } from 'zustand/vanilla';
+import { shallow } from 'zustand/vanilla/shallow';
 import { TaskQueue } from '../async/task-queue';
 import type { Project } from '../projects/project';
 import type { ProjectService } from '../projects/project-service';
@@ -15,7 +16,9 @@ export class WorkspaceService {
   constructor(
     private readonly dependencies: WorkspaceDependencies,
     private readonly projects: ProjectService,
-  ) {}
+  ) {
+    projects.store.subscribe(() => this.refreshProject());
+  }
 
   /** Returns false when the user chooses to stay with the unsaved changes of the open project. */
   openProject(project: Project): Promise<boolean> {
@@ -36,6 +39,25 @@ export class WorkspaceService {
   async restoreLastProject(): Promise<void> {
     const [lastProject] = this.projects.store.getState().projects;
     if (lastProject) await this.replaceWorkspace(lastProject);
+  }
+
+  /** Closes the project if it is open, whatever its unsaved changes, and forgets its terminal. */
+  discardProject(projectId: string): Promise<void> {
+    return this.switchQueue.enqueue(async () => {
+      this.terminalsByProjectId.delete(projectId);
+      const { workspace } = this.store.getState();
+      if (workspace?.project.id !== projectId) return;
+      workspace.close();
+      this.store.setState({ workspace: undefined });
+    });
+  }
+
+  private refreshProject(): void {
+    const { workspace } = this.store.getState();
+    const project = this.projects.store.getState().projects.find(({ id }) => id === workspace?.project.id);
+    if (workspace && project && !shallow(project, workspace.project)) {
+      this.store.setState({ workspace: { ...workspace, project } });
+    }
   }
 
   private async replaceWorkspace(project: Project): Promise<void> {

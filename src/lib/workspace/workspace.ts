@@ -14,6 +14,7 @@ import type { Gateway } from '../gateway/gateway';
 import type { Device } from '../platform/platform';
 import { ProblemList } from '../problems/problem-list';
 import type { Project } from '../projects/project';
+import type { RuntimeService } from '../runtimes/runtime-service';
 import type { SessionService } from '../sessions/session-service';
 import type { TerminalService } from '../terminal/terminal-service';
 
@@ -24,6 +25,7 @@ export interface WorkspaceDependencies {
   files: FileService;
   gateway: Pick<Gateway, 'getPageUrl'>;
   engine: SpawnFactory;
+  runtimes: RuntimeService;
   sessions: SessionService;
   toasts: ToastService;
   prompts: PromptService;
@@ -31,6 +33,7 @@ export interface WorkspaceDependencies {
 
 /** The services of the open project. */
 export interface Workspace {
+  /** When the project changes, the store gets a copy of the workspace with the same services. */
   project: Project;
   volume: Volume;
   spawn: Spawn;

@@ -1,8 +1,11 @@
 // The hidden engine page. It starts and ends workers, and relays their operations to the app.
 import { fromByteArray } from 'base64-js';
+import { BUNDLED_RUNTIME_VERSION } from '../../../src/protocol/assets';
 import type { EngineCommand, EngineMessage, Operation } from '../../../src/protocol/engine';
+import { createDefaultConfiguration } from '../../../src/protocol/runtimes';
 import { listenToApp, postToApp } from '../../bridge/app-bridge';
 import type { WorkerOperation } from '../process/worker-messages';
+import { RuntimeCache } from '../runtimes/runtime-cache';
 import { WorkerPool } from './worker-pool';
 
 const sendMessage: (message: EngineMessage) => void = postToApp;
@@ -12,8 +15,10 @@ function encodeOperation(operation: WorkerOperation): Operation {
 }
 
 async function startEngine(): Promise<void> {
-  const phpModule = await WebAssembly.compileStreaming(fetch('php.wasm'));
-  const pool = new WorkerPool(phpModule, (processId, operations) => {
+  const runtimes = new RuntimeCache();
+  const defaultConfiguration = createDefaultConfiguration(BUNDLED_RUNTIME_VERSION);
+  await runtimes.loadRuntime(defaultConfiguration);
+  const pool = new WorkerPool(runtimes, (processId, operations) => {
     sendMessage({ type: 'operations', processId, operations: operations.map(encodeOperation) });
   });
   listenToApp((command: EngineCommand) => {
@@ -26,7 +31,7 @@ async function startEngine(): Promise<void> {
         return pool.terminateProcess(command.processId, command.isCacheValid);
     }
   });
-  pool.prewarmWorkers();
+  pool.prewarmWorkers(defaultConfiguration);
   sendMessage({ type: 'ready' });
 }
 

@@ -1,11 +1,14 @@
 import type { AssetName } from '../../../src/protocol/assets';
 import type { ProcessDescription, Program } from '../../../src/protocol/engine';
+import { isSameConfiguration, type PhpConfiguration } from '../../../src/protocol/runtimes';
 import type { CacheSnapshot } from '../files/entry-tree';
 import type { WorkerCommand, WorkerOperation } from '../process/worker-messages';
+import type { RuntimeCache } from '../runtimes/runtime-cache';
 
 interface PooledWorker {
   worker: Worker;
   operationPort: MessagePort;
+  phpConfiguration: PhpConfiguration;
 }
 
 /** The programs whose start a user waits for. Any other gets its worker on demand. */
@@ -21,20 +24,20 @@ export class WorkerPool {
   private latestSnapshot: CacheSnapshot | undefined;
 
   constructor(
-    private readonly phpModule: WebAssembly.Module,
+    private readonly runtimes: RuntimeCache,
     private readonly onOperations: (processId: number, operations: WorkerOperation[]) => void,
   ) {}
 
-  prewarmWorkers(): void {
+  prewarmWorkers(phpConfiguration: PhpConfiguration): void {
     for (const program of PREWARMED_PROGRAMS) {
-      if (!this.spareWorkers.has(program)) this.spareWorkers.set(program, this.createWorker(program));
+      if (!this.spareWorkers.has(program))
+        this.spareWorkers.set(program, this.createWorker(program, phpConfiguration));
     }
   }
 
   startProcess(description: ProcessDescription): void {
-    const { processId, program } = description;
-    const pooledWorker = this.spareWorkers.get(program) ?? this.createWorker(program);
-    this.spareWorkers.delete(program);
+    const { processId, program, phpConfiguration } = description;
+    const pooledWorker = this.takeWorker(program, phpConfiguration);
     this.busyWorkers.set(processId, pooledWorker);
 
     const { worker, operationPort } = pooledWorker;
@@ -45,7 +48,7 @@ export class WorkerPool {
       this.onOperations(processId, [{ type: 'crash', cause: 'trap', detail }]);
     };
     sendCommand(worker, { type: 'run', description });
-    setTimeout(() => this.prewarmWorkers(), PREWARM_DELAY_MS);
+    setTimeout(() => this.prewarmWorkers(phpConfiguration), PREWARM_DELAY_MS);
   }
 
   sendMessage(processId: number, message: unknown): void {
@@ -77,7 +80,16 @@ export class WorkerPool {
       sendCommand(worker, { type: 'adoptCache', snapshot });
   }
 
-  private createWorker(program: Program): PooledWorker {
+  private takeWorker(program: Program, phpConfiguration: PhpConfiguration): PooledWorker {
+    const spareWorker = this.spareWorkers.get(program);
+    this.spareWorkers.delete(program);
+    if (spareWorker && isSameConfiguration(spareWorker.phpConfiguration, phpConfiguration))
+      return spareWorker;
+    spareWorker?.worker.terminate();
+    return this.createWorker(program, phpConfiguration);
+  }
+
+  private createWorker(program: Program, phpConfiguration: PhpConfiguration): PooledWorker {
     const worker = new Worker(getWorkerScript(program));
     // A spare worker fails to load when the gateway's listeners are closed. The next process creates another.
     worker.onerror = (): void => {
@@ -85,9 +97,13 @@ export class WorkerPool {
       this.spareWorkers.delete(program);
     };
     const { port1, port2 } = new MessageChannel();
-    sendCommand(worker, { type: 'prewarm', port: port2, phpModule: this.phpModule }, [port2]);
+    sendCommand(worker, { type: 'prewarm', port: port2 }, [port2]);
+    void this.runtimes
+      .loadRuntime(phpConfiguration)
+      .catch((error: unknown) => new Error(String(error)))
+      .then((outcome) => sendCommand(worker, { type: 'provideRuntime', outcome }));
     if (this.latestSnapshot) sendCommand(worker, { type: 'adoptCache', snapshot: this.latestSnapshot });
-    return { worker, operationPort: port1 };
+    return { worker, operationPort: port1, phpConfiguration };
   }
 }
 

@@ -96,6 +96,8 @@ export type WasmImport = ((...values: number[]) => number | void) & { sig?: stri
 export interface PhpExports {
   memory: WebAssembly.Memory;
   run_cli(): number;
+  malloc(byteCount: number): number;
+  free(address: number): void;
   emscripten_builtin_memalign(alignment: number, byteCount: number): number;
   _emscripten_timeout(timerId: number, nowMs: number): void;
 }

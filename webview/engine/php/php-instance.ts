@@ -1,3 +1,6 @@
+import { getRuntimeFileUrl } from '../../../src/protocol/runtimes';
+import { createAllocationImports, getRuntimeEnvironment } from '../runtimes/extensions';
+import type { LoadedRuntime } from '../runtimes/loaded-runtime';
 import type { EmscriptenFs, EmscriptenModule, PhpExports, PhpLoader, WasmImport } from './emscripten';
 
 declare const phpLoader: PhpLoader;
@@ -30,22 +33,25 @@ export interface PhpInstance {
 }
 
 /** Instantiates PHP without starting it. */
-export async function createPhpInstance(phpModule: WebAssembly.Module): Promise<PhpInstance> {
+export async function createPhpInstance(loadedRuntime: LoadedRuntime): Promise<PhpInstance> {
+  const { version, phpModule } = loadedRuntime;
   disableJspiInstrumentation();
-  importScripts('php-loader.js');
+  importScripts(getRuntimeFileUrl(version, 'php-loader.js'));
 
   let hostImports: HostImports | undefined;
   let loaderImports: Record<string, WasmImport> = {};
   let exports!: PhpExports;
   let runtime!: EmscriptenModule;
+  const allocationImports = createAllocationImports(() => exports);
 
   await new Promise<void>((resolve, reject) => {
     runtime = phpLoader.init('WORKER', {
-      ENV: { LOGNAME: undefined, _: undefined },
+      ENV: { LOGNAME: undefined, _: undefined, ...getRuntimeEnvironment(loadedRuntime) },
       onAbort: reject,
       onRuntimeInitialized: resolve,
       instantiateWasm: (imports, receiveInstance) => {
         loaderImports = { ...imports.env };
+        Object.assign(imports.env, allocationImports);
         for (const name of HOST_IMPORT_NAMES) {
           const forwardCall: WasmImport = (...values) => hostImports?.[name](...values);
           imports.env[name] = Object.assign(forwardCall, { sig: loaderImports[name]?.sig });

@@ -1,4 +1,6 @@
 import { getParentPath } from '../../../src/protocol/paths';
+import { createExtensionFiles, getRuntimeIni } from '../runtimes/extensions';
+import type { LoadedRuntime } from '../runtimes/loaded-runtime';
 import type { EmscriptenFs } from './emscripten';
 import phpIni from './php.ini';
 
@@ -6,10 +8,11 @@ export const PHP_BINARY_PATH = '/usr/bin/php';
 export const PHP_INI_PATH = '/etc/php.ini';
 
 /** Creates the in-memory files that PHP expects outside the volume. */
-export function createSystemFiles(fs: EmscriptenFs): void {
+export function createSystemFiles(fs: EmscriptenFs, runtime: LoadedRuntime): void {
   // PHP_BINARY is empty unless argv[0] names an executable file.
   writeSystemFile(fs, PHP_BINARY_PATH, '', 0o555);
-  writeSystemFile(fs, PHP_INI_PATH, phpIni, 0o444);
+  writeSystemFile(fs, PHP_INI_PATH, phpIni + getRuntimeIni(runtime), 0o444);
+  createExtensionFiles(fs, runtime);
 
   // @php-wasm 3.1.56 registers its output device under the number of /dev/random.
   fs.unlink('/dev/random');

@@ -28,8 +28,9 @@ function isExitStatus(value: unknown): value is { status: number } {
   return value instanceof Object && 'name' in value && value.name === 'ExitStatus';
 }
 
-serveProgram(async (phpModule) => {
-  const php = await createPhpInstance(phpModule);
-  createSystemFiles(php.fs);
+serveProgram(async (getRuntime) => {
+  const runtime = await getRuntime();
+  const php = await createPhpInstance(runtime);
+  createSystemFiles(php.fs, runtime);
   return (context) => runCommandLine(php, context);
 });

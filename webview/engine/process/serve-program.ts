@@ -1,6 +1,8 @@
 import type { CrashCause, ProcessDescription } from '../../../src/protocol/engine';
 import { type CacheSnapshot, EntryTree } from '../files/entry-tree';
 import { LazyFileSystem } from '../files/lazy-file-system';
+import type { LoadedRuntime } from '../runtimes/loaded-runtime';
+import { createPendingRuntime } from '../runtimes/pending-runtime';
 import { HandleStreams } from './handle-streams';
 import { HostConnection } from './host-connection';
 import type { WorkerCommand } from './worker-messages';
@@ -18,10 +20,11 @@ export interface ProcessContext {
 export type ProgramRunner = (context: ProcessContext) => number | Promise<number>;
 
 /** Does all the work that does not depend on the process. */
-export type ProgramLoader = (phpModule: WebAssembly.Module) => Promise<ProgramRunner>;
+export type ProgramLoader = (getRuntime: () => Promise<LoadedRuntime>) => Promise<ProgramRunner>;
 
 /** The entry point of a worker. */
 export function serveProgram(loadProgram: ProgramLoader): void {
+  const { getRuntime, receiveOutcome } = createPendingRuntime();
   let prewarmed: { port: MessagePort; runner: Promise<ProgramRunner> } | undefined;
   let snapshot: CacheSnapshot | undefined;
   let context: ProcessContext | undefined;
@@ -29,7 +32,10 @@ export function serveProgram(loadProgram: ProgramLoader): void {
   self.onmessage = ({ data: command }: MessageEvent<WorkerCommand>): void => {
     switch (command.type) {
       case 'prewarm':
-        prewarmed = { port: command.port, runner: loadProgram(command.phpModule) };
+        prewarmed = { port: command.port, runner: loadProgram(getRuntime) };
+        break;
+      case 'provideRuntime':
+        receiveOutcome(command.outcome);
         break;
       case 'adoptCache':
         snapshot = command.snapshot;

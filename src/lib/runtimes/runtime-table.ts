@@ -1,0 +1,14 @@
+import { type AppDatabase, createInsertStatement } from '../database/app-database';
+import type { Runtime } from './runtime';
+
+/** Returns the newest version first. */
+export function selectRuntimes(database: AppDatabase): Promise<Runtime[]> {
+  return database.query<Runtime>('SELECT * FROM runtimes ORDER BY version DESC');
+}
+
+export function replaceRuntimes(database: AppDatabase, runtimes: Runtime[]): Promise<void> {
+  return database.execute(
+    { sql: 'DELETE FROM runtimes' },
+    createInsertStatement('runtimes', ['version', 'state', 'sizeBytes', 'installPath'], runtimes),
+  );
+}
