@@ -1,11 +1,9 @@
-import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useStore } from 'zustand';
 import { formatCount } from '../../lib/text/format';
 import { BUNDLED_RUNTIME_VERSION } from '../../protocol/assets';
 import { useServices } from '../app/app-context';
 import { ActiveSessions } from '../sessions/ActiveSessions';
-import { Button } from '../ui/Button';
 import { Header } from '../ui/Header';
 import { Screen } from '../ui/Screen';
 import { ScrollBody } from '../ui/ScrollBody';
@@ -13,10 +11,10 @@ import { Section } from '../ui/Section';
 import { DemoCard } from './DemoCard';
 import { OpenDemoButton } from './OpenDemoButton';
 import { ProjectList } from './ProjectList';
+import { ProjectSourceButtons } from './ProjectSourceButtons';
 
 export function ProjectsScreen(): ReactElement {
   const { projects } = useStore(useServices().projects.store);
-  const openNewProjectForm = (): void => router.navigate('/new-project');
 
   if (projects.length === 0) {
     return (
@@ -25,7 +23,7 @@ export function ProjectsScreen(): ReactElement {
         <ScrollBody>
           <DemoCard />
           <Section title="Or start your own">
-            <Button label="New" icon="plus" onPress={openNewProjectForm} />
+            <ProjectSourceButtons />
           </Section>
         </ScrollBody>
       </Screen>
@@ -36,7 +34,7 @@ export function ProjectsScreen(): ReactElement {
     <Screen>
       <Header title="Projects" subtitle={formatCount(projects.length, 'project')} />
       <ScrollBody>
-        <Button label="New" icon="plus" variant="primary" onPress={openNewProjectForm} />
+        <ProjectSourceButtons hasPrimaryButton />
         <Section title="Recent">
           <ProjectList projects={projects} />
         </Section>

@@ -1,0 +1,24 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Button } from '../ui/Button';
+
+/** The ways to start a project, two to a row. */
+export function ProjectSourceButtons({ hasPrimaryButton }: { hasPrimaryButton?: boolean }): ReactElement {
+  return (
+    <View style={styles.grid}>
+      <Button
+        label="New"
+        icon="plus"
+        variant={hasPrimaryButton ? 'primary' : 'secondary'}
+        onPress={() => router.navigate('/new-project')}
+        style={styles.button}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  grid: { flexDirection: 'row', flexWrap: 'wrap', gap: 8 },
+  button: { flexBasis: '40%', flexGrow: 1, paddingHorizontal: 8 },
+});
