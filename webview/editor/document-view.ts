@@ -1,42 +1,77 @@
-import { redo, redoDepth, undo, undoDepth } from '@codemirror/commands';
-import { indentUnit } from '@codemirror/language';
+import { isolateHistory, redoDepth, undoDepth } from '@codemirror/commands';
 import {
-  type ChangeSet,
+  Annotation,
+  ChangeSet,
   Compartment,
   EditorState,
   type Extension,
   type StateEffect,
+  type Transaction,
+  type TransactionSpec,
 } from '@codemirror/state';
-import { type Command, EditorView } from '@codemirror/view';
+import { EditorView } from '@codemirror/view';
 import { clsx } from 'clsx';
 import type {
   DocumentContent,
   DocumentUpdate,
-  EditorAction,
   EditorAppearance,
+  Revision,
+  SerializedChanges,
   TextPosition,
 } from '../../src/protocol/editor';
-import { createDocumentState } from './document-state';
+import { createAppearanceExtension, createDocumentState } from './document-state';
+import { getLanguageExtension } from './languages';
+import type { PageDocuments, PageFeature } from './page-feature';
 import { toOffset, toPosition } from './positions';
 
-const COMMAND_BY_ACTION: Record<EditorAction, Command> = { undo, redo };
+interface PageDocument {
+  id: string;
+  path: string;
+  state: EditorState;
+  revision: Revision;
+  /** Where the document was scrolled to when another one took its place. */
+  scrollEffect?: StateEffect<unknown>;
+}
+
+/** Marks a change that the app has made to its own copy already. */
+const appChange = Annotation.define<true>();
 
 /** One CodeMirror view, and the state of each open document with its history and scroll position. */
-export class DocumentView {
-  private readonly view: EditorView;
-  private readonly hiddenDocuments = new Map<
-    string,
-    { state: EditorState; scrollEffect?: StateEffect<unknown> }
-  >();
+export class DocumentView implements PageDocuments {
+  readonly view: EditorView;
+  private readonly documentsById = new Map<string, PageDocument>();
   private readonly appearanceCompartment = new Compartment();
+  private readonly pathCompartment = new Compartment();
   private appearance: EditorAppearance | undefined;
-  private visiblePath: string | undefined;
+  private visibleDocument: PageDocument | undefined;
 
   constructor(
     private readonly container: HTMLElement,
+    private readonly features: ReadonlyMap<string, PageFeature<unknown>>,
     private readonly onUpdate: (update: DocumentUpdate) => void,
   ) {
-    this.view = new EditorView({ parent: container });
+    this.view = new EditorView({
+      parent: container,
+      dispatchTransactions: (transactions, view) => {
+        // The app hears of a change first, so that it has the text before any message that a feature sends about it.
+        for (const transaction of transactions)
+          if (this.visibleDocument) this.recordTransaction(this.visibleDocument, transaction);
+        view.update(transactions);
+      },
+    });
+  }
+
+  getVisiblePath(): string | undefined {
+    return this.visibleDocument?.path;
+  }
+
+  getState(path: string): EditorState | undefined {
+    return this.findByPath(path)?.state;
+  }
+
+  dispatchTo(path: string, transaction: TransactionSpec): void {
+    const pageDocument = this.findByPath(path);
+    if (pageDocument) this.applyTransaction(pageDocument, transaction);
   }
 
   setAppearance(appearance: EditorAppearance): void {
@@ -47,75 +82,118 @@ export class DocumentView {
     this.applyAppearance();
   }
 
-  openDocument(path: string, content: DocumentContent): void {
-    const updateListener = EditorView.updateListener.of(({ docChanged, selectionSet, changes }) => {
-      if (docChanged || selectionSet) this.reportUpdate(docChanged ? changes : undefined);
-    });
-    const state = createDocumentState(path, content, [this.appearanceCompartment.of([]), updateListener]);
-    this.hiddenDocuments.set(path, { state });
+  openDocument(id: string, content: DocumentContent): void {
+    const { path, input } = content;
+    const state = createDocumentState(content, [
+      this.appearanceCompartment.of([]),
+      input ? getLanguageExtension(path) : this.pathCompartment.of(this.createPathExtension(path)),
+    ]);
+    this.documentsById.set(id, { id, path, state, revision: { appChangeCount: 0, pageChangeCount: 0 } });
   }
 
-  showDocument(path: string): void {
-    const shownDocument = this.hiddenDocuments.get(path);
-    if (!shownDocument) return;
-    if (this.visiblePath !== undefined) {
-      this.hiddenDocuments.set(this.visiblePath, {
-        state: this.view.state,
-        scrollEffect: this.view.scrollSnapshot(),
-      });
-    }
-    this.hiddenDocuments.delete(path);
-    this.visiblePath = path;
+  showDocument(id: string): void {
+    const pageDocument = this.documentsById.get(id);
+    if (!pageDocument || pageDocument === this.visibleDocument) return;
+    if (this.visibleDocument) this.visibleDocument.scrollEffect = this.view.scrollSnapshot();
+    this.visibleDocument = pageDocument;
 
-    const { state, scrollEffect } = shownDocument;
+    const { state, scrollEffect } = pageDocument;
     this.view.setState(state);
     this.applyAppearance();
     this.view.dispatch({
       effects: scrollEffect ?? EditorView.scrollIntoView(state.selection.main, { y: 'center' }),
     });
-    this.reportUpdate();
+    this.reportUpdate(pageDocument);
   }
 
-  closeDocument(path: string): void {
-    this.hiddenDocuments.delete(path);
-    if (this.visiblePath !== path) return;
-    this.visiblePath = undefined;
-    this.view.setState(EditorState.create());
-    this.applyAppearance();
+  renameDocument(id: string, path: string): void {
+    const pageDocument = this.documentsById.get(id);
+    if (!pageDocument) return;
+    for (const feature of this.features.values()) feature.onDocumentClose?.(pageDocument.path);
+    pageDocument.path = path;
+    const effects = this.pathCompartment.reconfigure(this.createPathExtension(path));
+    this.applyTransaction(pageDocument, { effects });
   }
 
-  revealPosition(position: TextPosition): void {
+  /** Rejects a change that the app made before it knew of the user's latest edit, and sends it the whole text. */
+  changeDocument(id: string, changes: SerializedChanges, revision: Revision): void {
+    const pageDocument = this.documentsById.get(id);
+    if (!pageDocument) return;
+    pageDocument.revision.appChangeCount = revision.appChangeCount;
+    if (revision.pageChangeCount === pageDocument.revision.pageChangeCount) {
+      const annotations = [appChange.of(true), isolateHistory.of('full')];
+      this.applyTransaction(pageDocument, { changes: ChangeSet.fromJSON(changes), annotations, filter: false });
+    } else {
+      this.reportUpdate(pageDocument, { divergedText: pageDocument.state.doc.toString() });
+    }
+  }
+
+  closeDocument(id: string): void {
+    const pageDocument = this.documentsById.get(id);
+    if (!pageDocument) return;
+    this.documentsById.delete(id);
+    if (pageDocument === this.visibleDocument) {
+      this.visibleDocument = undefined;
+      this.view.setState(EditorState.create());
+      this.applyAppearance();
+    }
+    for (const feature of this.features.values()) feature.onDocumentClose?.(pageDocument.path);
+  }
+
+  revealPosition(position: TextPosition, shouldFocus: boolean): void {
     const offset = toOffset(this.view.state.doc, position);
     this.view.dispatch({
       selection: { anchor: offset },
       effects: EditorView.scrollIntoView(offset, { y: 'center' }),
     });
-    this.view.focus();
+    if (shouldFocus) this.view.focus();
   }
 
-  runAction(action: EditorAction): void {
-    COMMAND_BY_ACTION[action](this.view);
+  private findByPath(path: string): PageDocument | undefined {
+    return [...this.documentsById.values()].find((pageDocument) => pageDocument.path === path);
+  }
+
+  private createPathExtension(path: string): Extension {
+    return [
+      [...this.features.values()].map((feature) => feature.createExtension?.(path) ?? []),
+      getLanguageExtension(path),
+      EditorView.contentAttributes.of({ 'aria-label': path }),
+    ];
   }
 
   private applyAppearance(): void {
     if (!this.appearance) return;
-    const { isDark, tabWidth } = this.appearance;
-    this.container.className = clsx({ dark: isDark, empty: this.visiblePath === undefined });
-    const extension: Extension = [
-      EditorView.darkTheme.of(isDark),
-      EditorState.tabSize.of(tabWidth),
-      indentUnit.of(' '.repeat(tabWidth)),
-    ];
+    this.container.className = clsx({ dark: this.appearance.isDark, empty: !this.visibleDocument });
+    const extension = createAppearanceExtension(this.appearance, this.view.state.doc);
     this.view.dispatch({ effects: this.appearanceCompartment.reconfigure(extension) });
     this.view.requestMeasure();
   }
 
-  private reportUpdate(changes?: ChangeSet): void {
-    if (this.visiblePath === undefined) return;
-    const { state } = this.view;
+  private applyTransaction(pageDocument: PageDocument, spec: TransactionSpec): void {
+    if (pageDocument === this.visibleDocument) return this.view.dispatch(spec);
+    const transaction = pageDocument.state.update(spec);
+    pageDocument.scrollEffect = pageDocument.scrollEffect?.map(transaction.changes);
+    this.recordTransaction(pageDocument, transaction);
+  }
+
+  private recordTransaction(pageDocument: PageDocument, transaction: Transaction): void {
+    pageDocument.state = transaction.state;
+    if (transaction.docChanged && !transaction.annotation(appChange)) {
+      pageDocument.revision.pageChangeCount++;
+      this.reportUpdate(pageDocument, { changes: transaction.changes.toJSON() });
+    } else if (transaction.docChanged || transaction.selection) {
+      this.reportUpdate(pageDocument);
+    }
+  }
+
+  private reportUpdate(
+    { id, state, revision }: PageDocument,
+    textUpdate: Pick<DocumentUpdate, 'changes' | 'divergedText'> = {},
+  ): void {
     this.onUpdate({
-      path: this.visiblePath,
-      changes: changes?.toJSON(),
+      id,
+      revision,
+      ...textUpdate,
       cursor: toPosition(state.doc, state.selection.main.head),
       canUndo: undoDepth(state) > 0,
       canRedo: redoDepth(state) > 0,

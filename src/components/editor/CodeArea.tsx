@@ -1,15 +1,15 @@
-import { type ReactElement, useEffect } from 'react';
+import { type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 import { selectActiveTab } from '../../lib/editor/editor-service';
-import type { TabContent } from '../../lib/editor/editor-tab';
+import type { TabContent } from '../../lib/editor/tab-content';
 import { describeError } from '../../lib/errors/describe-error';
 import type { Workspace } from '../../lib/workspace/workspace';
-import { useServices } from '../app/app-context';
 import { PageHost } from '../app/PageHost';
 import { EmptyState } from '../ui/EmptyState';
 import { SkeletonRows } from '../ui/SkeletonRows';
-import { createStylesHook, useTheme } from '../ui/theme-context';
+import { createStylesHook } from '../ui/theme-context';
+import { useEditorAppearance } from './use-editor-appearance';
 
 interface CodeAreaProps {
   workspace: Workspace;
@@ -20,12 +20,7 @@ interface CodeAreaProps {
 /** The editor's WebView. It stays mounted, and is covered while there is no text to show. */
 export function CodeArea({ workspace: { editor }, onShowFiles }: CodeAreaProps): ReactElement {
   const styles = useStyles();
-  const theme = useTheme();
-  const { fontSize, tabWidth } = useStore(useServices().settings.store);
-  useEffect(
-    () => editor.page.setAppearance({ ...theme, fontSize, tabWidth }),
-    [editor, theme, fontSize, tabWidth],
-  );
+  useEditorAppearance(editor.page);
 
   const { isReady } = useStore(editor.page.store);
   const content = useStore(editor.store, (state) => selectActiveTab(state)?.content);
@@ -61,13 +56,13 @@ function CoverContent({
       />
     );
   }
-  if (content.status !== 'failed') return <SkeletonRows accessibilityLabel="Opening the file" />;
+  if (content.status === 'unloaded' || content.status === 'loaded') return <SkeletonRows accessibilityLabel="Opening the file" />;
   return (
     <EmptyState
       icon="file"
       color="textSecondary"
       title="This file cannot be shown"
-      message={describeError(content.error)}
+      message={content.status === 'failed' ? describeError(content.error) : 'It is not UTF-8 text.'}
     />
   );
 }

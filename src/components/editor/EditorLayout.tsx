@@ -11,10 +11,14 @@ import { Screen } from '../ui/Screen';
 import { createStylesHook } from '../ui/theme-context';
 import { useBackButton } from '../ui/use-back-button';
 import { useBreakpoint } from '../ui/use-breakpoint';
+import { BottomPanel } from './BottomPanel';
 import { CodeArea } from './CodeArea';
 import { EditorStatusLine } from './EditorStatusLine';
 import { EditorTabBar } from './EditorTabBar';
 import { EditorToolbar } from './EditorToolbar';
+import { SidePanel } from './SidePanel';
+import { OVERLAYS, PHONE_PANELS } from './slots/panels';
+import { useFileCommands } from './use-file-commands';
 
 const PERMANENT_TREE_WIDTH = 260;
 const MAX_DRAWER_WIDTH = 320;
@@ -25,6 +29,8 @@ export function EditorLayout({ workspace }: { workspace: Workspace }): ReactElem
   const styles = useStyles();
   const { width } = useWindowDimensions();
   const isTreePermanent = useBreakpoint('permanentFileTree');
+  const isTablet = useBreakpoint('tablet');
+  const fileCommands = useFileCommands(workspace);
   const [isDrawerOpen, setIsDrawerOpen] = useState(false);
   const [areProblemsOpen, setAreProblemsOpen] = useState(false);
 
@@ -35,7 +41,7 @@ export function EditorLayout({ workspace }: { workspace: Workspace }): ReactElem
   };
   const openFile = (path: string): void => {
     closeDrawer();
-    void workspace.editor.openFile(path);
+    fileCommands.openFile(path);
   };
   const showFiles = isTreePermanent ? undefined : openDrawer;
   const drawerWidth = isTreePermanent
@@ -63,12 +69,15 @@ export function EditorLayout({ workspace }: { workspace: Workspace }): ReactElem
           )}
         >
           <EditorToolbar workspace={workspace} onShowFiles={showFiles} />
+<View style={styles.columns}><View style={styles.fill}>
           <EditorTabBar workspace={workspace} />
           <EngineBanner />
           <CodeArea workspace={workspace} onShowFiles={showFiles} />
-          <EditorStatusLine workspace={workspace} onShowProblems={() => setAreProblemsOpen(true)} />
+{isTablet ? <BottomPanel workspace={workspace} /> : PHONE_PANELS.map((Panel, index) => <Panel key={index} workspace={workspace} />)}
+          <EditorStatusLine workspace={workspace} onShowProblems={() => setAreProblemsOpen(true)} /></View>{isTablet && <SidePanel workspace={workspace} />}</View>
         </Drawer>
         {areProblemsOpen && <ProblemsSheet workspace={workspace} onClose={() => setAreProblemsOpen(false)} />}
+{OVERLAYS.map((Overlay, index) => <Overlay key={index} workspace={workspace} />)}
       </Screen>
     </KeyboardAvoidingView>
   );
@@ -76,6 +85,7 @@ export function EditorLayout({ workspace }: { workspace: Workspace }): ReactElem
 
 const useStyles = createStylesHook(({ colors }) => ({
   fill: { flex: 1 },
+  columns: { flex: 1, flexDirection: 'row' },
   drawer: { borderRightWidth: 1, borderRightColor: colors.border, backgroundColor: colors.surface },
   overlay: { backgroundColor: colors.scrim },
 }));

@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
@@ -9,6 +8,10 @@ import type { Workspace } from '../../lib/workspace/workspace';
 import { useServices } from '../app/app-context';
 import { Header } from '../ui/Header';
 import { IconButton } from '../ui/IconButton';
+import { useBreakpoint } from '../ui/use-breakpoint';
+import { useHeaderSubtitle } from './slots/decorations';
+import { SIDE_PANELS } from './slots/panels';
+import { useFileCommands } from './use-file-commands';
 
 interface EditorToolbarProps {
   workspace: Workspace;
@@ -17,10 +20,15 @@ interface EditorToolbarProps {
 }
 
 export function EditorToolbar({
-  workspace: { project, editor, editorActions },
+  workspace,
   onShowFiles,
 }: EditorToolbarProps): ReactElement {
+  const { project, editor, editorActions } = workspace;
   const { toasts } = useServices();
+  const { runFile } = useFileCommands(workspace);
+  const subtitle = useHeaderSubtitle(workspace);
+  const sidePanels = useBreakpoint('tablet') ? SIDE_PANELS : [];
+  const { sidePanelId } = useStore(editor.panels.store);
   const { path, isEditable, isDirty, canUndo, canRedo } = useStore(
     editor.store,
     useShallow((state) => {
@@ -30,13 +38,9 @@ export function EditorToolbar({
     }),
   );
 
-  const runFile = async (): Promise<void> => {
-    if (await editorActions.runFile(path)) router.navigate('/terminal');
-  };
-
   return (
     <Header
-      title={project.name}
+      title={project.name} subtitle={subtitle}
       leading={
         onShowFiles && (
           <IconButton
@@ -49,6 +53,7 @@ export function EditorToolbar({
       }
       actions={
         <>
+{sidePanels.map(({ id, title, icon }) => (<IconButton key={id} icon={icon} accessibilityLabel={`${id === sidePanelId ? 'Hide' : 'Show'} ${title}`} color={id === sidePanelId ? 'accentText' : 'textSecondary'} onPress={() => editor.panels.showSidePanel(id === sidePanelId ? undefined : id)} />))}
           <IconButton
             icon="corner-up-left"
             accessibilityLabel="Undo"
@@ -73,7 +78,7 @@ export function EditorToolbar({
             accessibilityLabel="Run"
             isPrimary
             isDisabled={!isPhpFile(path)}
-            onPress={() => void runFile().catch(toasts.showError)}
+            onPress={() => runFile(path)}
           />
         </>
       }

@@ -15,9 +15,10 @@ interface FilePanelProps {
 }
 
 export function FilePanel({
-  workspace: { project, fileTree, editor },
+  workspace,
   onOpenFile,
 }: FilePanelProps): ReactElement {
+  const { project, fileTree, editor } = workspace;
   const { toasts } = useServices();
   const { rows } = useStore(fileTree.store);
   const activePath = useStore(editor.store, (state) => state.activePath);
@@ -38,7 +39,7 @@ export function FilePanel({
           extraData={activePath}
           keyExtractor={(row) => row.path}
           renderItem={({ item }) => (
-            <FileTreeRow row={item} isActive={item.path === activePath} onPress={() => openRow(item)} />
+            <FileTreeRow workspace={workspace} row={item} isActive={item.path === activePath} onPress={() => openRow(item)} />
           )}
         />
       )}

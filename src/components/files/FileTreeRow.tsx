@@ -1,7 +1,9 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import type { TreeRow } from '../../lib/files/file-tree';
+import type { Workspace } from '../../lib/workspace/workspace';
 import { getTint } from '../../theme';
+import { TREE_ROW_DECORATIONS } from '../editor/slots/decorations';
 import { Icon } from '../ui/Icon';
 import { Text } from '../ui/Text';
 import { createStylesHook } from '../ui/theme-context';
@@ -13,12 +15,13 @@ const INDENT_WIDTH = 16;
 const MAX_INDENT_DEPTH = 8;
 
 interface FileTreeRowProps {
+  workspace: Workspace;
   row: TreeRow;
   isActive: boolean;
   onPress: () => void;
 }
 
-export function FileTreeRow({ row, isActive, onPress }: FileTreeRowProps): ReactElement {
+export function FileTreeRow({ workspace, row, isActive, onPress }: FileTreeRowProps): ReactElement {
   const styles = useStyles();
   const isDirectory = row.type === 'directory';
   const { icon, color } = getFileIcon(row.path);
@@ -38,6 +41,7 @@ export function FileTreeRow({ row, isActive, onPress }: FileTreeRowProps): React
       <Text variant="code" numberOfLines={1} ellipsizeMode="middle" style={styles.name}>
         {row.name}
       </Text>
+{TREE_ROW_DECORATIONS.map((Decoration, index) => <Decoration key={index} workspace={workspace} row={row} />)}
     </Touchable>
   );
 }

@@ -9,7 +9,7 @@ import { ProblemRow } from './ProblemRow';
 interface ProblemsViewProps extends Pick<FlashListProps<Problem>, 'renderScrollComponent'> {
   workspace: Workspace;
   /** Called when a problem is opened, to bring the Editor forward. */
-  onShowEditor: () => void;
+  onShowEditor?: () => void;
 }
 
 export function ProblemsView({
@@ -30,7 +30,7 @@ export function ProblemsView({
   }
 
   const openProblem = ({ file, line, column }: Problem): void => {
-    onShowEditor();
+    onShowEditor?.();
     void workspace.editor.openFile(file, { line, column });
   };
   return (

@@ -1,110 +1,113 @@
-import { createStore } from 'zustand/vanilla';
-import type { DocumentUpdate, TextPosition } from '../../protocol/editor';
-import { toVolumePath } from '../../protocol/paths';
-import { applyWrite } from '../files/apply-write';
+import type { Text } from '@codemirror/state';
+import type { StoreApi } from 'zustand/vanilla';
+import type { TextPosition } from '../../protocol/editor';
 import type { Volume } from '../files/volume';
-import { EditorPage } from './editor-page';
-import { createTab, type EditorTab, getDocument, type TabContent } from './editor-tab';
-import { MAX_VIEWABLE_BYTES, TextDocument } from './text-document';
+import { BufferStorage } from './buffer-storage';
+import type { EditorPage } from './editor-page';
+import { EditorPanels } from './editor-panels';
+import { createTab, type EditorTab, getDocument } from './editor-tab';
+import { type BufferObserver, type EditorState, TabList } from './tab-list';
+import type { Encoding } from './text-encoding';
 
-export interface EditorState {
-  tabs: EditorTab[];
-  activePath?: string;
-}
-
-const WRITER_ID = 'editor';
-
-export function selectActiveTab({ tabs, activePath }: EditorState): EditorTab | undefined {
-  return tabs.find((tab) => tab.path === activePath);
-}
+export { selectActiveTab } from './tab-list';
 
 /** The open files of one project. Paths are relative to the project root. */
 export class EditorService {
-  readonly store = createStore<EditorState>(() => ({ tabs: [] }));
+  readonly store: StoreApi<EditorState>;
   readonly page: EditorPage;
+  readonly panels = new EditorPanels();
+  private readonly tabList: TabList;
+  private readonly storage: BufferStorage;
 
   constructor(
-    private readonly volume: Volume,
+    volume: Volume,
     private readonly createUuid: () => string,
     getPageUrl: () => string,
   ) {
-    this.page = new EditorPage(getPageUrl, {
-      getActiveTab: () => selectActiveTab(this.store.getState()),
-      applyUpdate: (update) => this.applyUpdate(update),
-    });
+    this.tabList = new TabList(getPageUrl);
+    this.storage = new BufferStorage(volume, this.tabList);
+    this.store = this.tabList.store;
+    this.page = this.tabList.page;
+  }
+
+  /** Returns a function that ends the subscription. */
+  subscribeToBuffers(observer: BufferObserver): () => void {
+    this.tabList.observers.add(observer);
+    return () => this.tabList.observers.delete(observer);
+  }
+
+  /** Keeps the tabs current while others change their files. Returns a function that stops it. */
+  watchVolume(): () => void {
+    return this.storage.watchVolume();
+  }
+
+  /** Resolves when the tabs reflect every change that has been made to their files so far. */
+  refreshTabs(): Promise<void> {
+    return this.storage.refreshStaleTabs();
+  }
+
+  findTab(path: string): EditorTab | undefined {
+    return this.tabList.findByPath(path);
+  }
+
+  /** Returns the current text with "\n" line breaks, or undefined when `path` has no buffer. */
+  getBufferText(path: string): string | undefined {
+    return getDocument(this.findTab(path))?.text.toString();
   }
 
   getDirtyPaths(): string[] {
-    return this.store.getState().tabs.flatMap((tab) => (tab.isDirty ? [tab.path] : []));
+    return this.tabList.tabs.flatMap((tab) => (tab.isDirty ? [tab.path] : []));
   }
 
-  async restoreTabs(tabs: EditorTab[]): Promise<void> {
+  async restoreTabs({ tabs, activePath = tabs[0]?.path }: EditorState): Promise<void> {
     this.store.setState({ tabs });
-    if (tabs[0]) await this.openFile(tabs[0].path);
+    if (activePath !== undefined) await this.openFile(activePath);
   }
 
-  /** Never rejects: a file that cannot be read gets a tab that says why. */
-  async openFile(path: string, position?: TextPosition): Promise<void> {
+  /**
+   * With `position`, it moves the caret there and, unless `shouldFocus` is false, brings up the keyboard.
+   * Never rejects: a file that cannot be read gets a tab that says why.
+   */
+  async openFile(path: string, position?: TextPosition, { shouldFocus = true } = {}): Promise<void> {
     const tab = this.findTab(path) ?? createTab(this.createUuid(), path);
     this.store.setState(({ tabs }) => ({
       tabs: tabs.includes(tab) ? tabs : [...tabs, tab],
       activePath: path,
     }));
 
-    if (tab.content.status === 'unloaded' || tab.content.status === 'failed') {
-      this.updateTab(tab.id, { content: { status: 'loading' } });
-      this.updateTab(tab.id, { content: await this.readContent(path) });
-    }
-    if (this.store.getState().activePath === path) this.page.showActiveTab(position);
+    if (!getDocument(tab)) await this.storage.loadTab(tab.id);
+    if (this.store.getState().activePath === path)
+      this.page.showActiveDocument(position && { position, shouldFocus });
   }
 
   /** Discards the tab's unsaved changes. */
   async closeTab(path: string): Promise<void> {
     const { tabs, activePath } = this.store.getState();
-    const remainingTabs = tabs.filter((tab) => tab.path !== path);
-    this.store.setState({ tabs: remainingTabs, activePath: activePath === path ? undefined : activePath });
-    this.page.closeDocument(path);
+    const tab = this.findTab(path);
+    if (!tab) return;
+    this.tabList.removeTab(tab);
 
-    const neighborTab = remainingTabs[tabs.findIndex((tab) => tab.path === path)] ?? remainingTabs.at(-1);
+    const neighborTab = tabs[tabs.indexOf(tab) + 1] ?? tabs[tabs.indexOf(tab) - 1];
     if (activePath === path && neighborTab) await this.openFile(neighborTab.path);
   }
 
-  /** Rejects with `WriteFailedError`, and the tab then stays dirty. */
-  async saveFile(path: string): Promise<void> {
+  /** Overwrites the file, also in a conflict. Rejects with `WriteFailedError`, and the tab then stays dirty. */
+  async saveFile(path: string, newEncoding?: Encoding): Promise<void> {
     const tab = this.findTab(path);
-    const document = getDocument(tab);
-    if (!tab || !document?.isDirty) return;
-
-    await document.save((data) =>
-      applyWrite(this.volume, { type: 'replaceFile', path: toVolumePath(path), data }, WRITER_ID),
-    );
-    this.updateTab(tab.id, { isDirty: document.isDirty });
+    if (tab) await this.storage.saveTab(tab.id, newEncoding);
   }
 
-  private async readContent(path: string): Promise<TabContent> {
-    try {
-      const data = await this.volume.readFile(toVolumePath(path), MAX_VIEWABLE_BYTES);
-      return { status: 'loaded', document: TextDocument.decode(data) };
-    } catch (error) {
-      return { status: 'failed', error };
-    }
-  }
-
-  private applyUpdate({ path, changes, cursor, canUndo, canRedo }: DocumentUpdate): void {
+  /** Reads the file again, in `chosenEncoding` when it is given, and discards the tab's unsaved changes. */
+  async revertFile(path: string, chosenEncoding?: Encoding): Promise<void> {
     const tab = this.findTab(path);
-    const document = getDocument(tab);
-    if (!tab || !document) return;
-    if (changes) document.applyChanges(changes);
-    this.updateTab(tab.id, { cursor, canUndo, canRedo, isDirty: changes ? document.isDirty : tab.isDirty });
+    if (!tab) return;
+    if (chosenEncoding) this.tabList.updateTab(tab.id, { chosenEncoding });
+    await this.storage.revertTab(tab.id);
   }
 
-  private findTab(path: string): EditorTab | undefined {
-    return this.store.getState().tabs.find((tab) => tab.path === path);
-  }
-
-  private updateTab(tabId: string, changes: Partial<EditorTab>): void {
-    this.store.setState(({ tabs }) => ({
-      tabs: tabs.map((tab) => (tab.id === tabId ? { ...tab, ...changes } : tab)),
-    }));
+  /** Changes a buffer without saving it. */
+  replaceBufferText(path: string, text: Text): void {
+    const tab = this.findTab(path);
+    if (tab) this.tabList.replaceText(tab, text);
   }
 }

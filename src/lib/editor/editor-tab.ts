@@ -1,20 +1,20 @@
 import type { TextPosition } from '../../protocol/editor';
+import type { TabContent } from './tab-content';
 import type { TextDocument } from './text-document';
+import type { Encoding } from './text-encoding';
 
-export type TabContent =
-  /** A restored tab is read when it is first shown. */
-  | { status: 'unloaded' }
-  | { status: 'loading' }
-  | { status: 'loaded'; document: TextDocument }
-  | { status: 'failed'; error: unknown };
+/** What something else did to the file while its buffer had unsaved changes. */
+export type DiskConflict = 'changed' | 'deleted';
 
 export interface EditorTab {
   id: string;
   /** Relative to the project root. */
   path: string;
   content: TabContent;
+  chosenEncoding?: Encoding;
   cursor: TextPosition;
   isDirty: boolean;
+  conflict?: DiskConflict;
   canUndo: boolean;
   canRedo: boolean;
 }
@@ -35,6 +35,6 @@ export function createTab(
   };
 }
 
-export function getDocument(tab: EditorTab | undefined): TextDocument | undefined {
+export function getDocument(tab: Pick<EditorTab, 'content'> | undefined): TextDocument | undefined {
   return tab?.content.status === 'loaded' ? tab.content.document : undefined;
 }

@@ -1,0 +1,20 @@
+// Where other features take over opening or running a file.
+import type { Services } from '../../../lib/services';
+import type { Workspace } from '../../../lib/workspace/workspace';
+
+export interface FileRequest {
+  services: Services;
+  workspace: Workspace;
+  /** Relative to the project root. */
+  path: string;
+  isTablet: boolean;
+}
+
+/** Returns true when it has dealt with the request, so that the Editor does nothing more. */
+export type FileHandler = (request: FileRequest) => boolean | Promise<boolean>;
+
+/** Asked in order when the user picks a file in the tree or in "Go to file". */
+export const OPEN_HANDLERS: FileHandler[] = [];
+
+/** Asked in order when the user presses Run, before anything is saved. */
+export const RUN_HANDLERS: FileHandler[] = [];

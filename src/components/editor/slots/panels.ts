@@ -1,0 +1,29 @@
+// What other features show around the code.
+import type { ComponentType } from 'react';
+import type { DimensionValue } from 'react-native';
+import type { BottomPanelId, SidePanelId } from '../../../lib/editor/editor-panels';
+import { ProblemsPanel } from '../../problems/ProblemsPanel';
+import { TerminalPanel } from '../../terminal/TerminalPanel';
+import type { IconName } from '../../ui/Icon';
+import type { SlotProps } from './slot-props';
+
+interface Panel<Id> {
+  id: Id;
+  title: string;
+  Content: ComponentType<SlotProps>;
+}
+
+/** On a tablet, right of the code, one at a time. Each gets a toolbar button, and a heading with its title. */
+export const SIDE_PANELS: (Panel<SidePanelId> & { icon: IconName; width: DimensionValue })[] = [];
+
+/** On a tablet, the tabs of the panel under the code. */
+export const BOTTOM_PANELS: Panel<BottomPanelId>[] = [
+  { id: 'terminal', title: 'Terminal', Content: TerminalPanel },
+  { id: 'problems', title: 'Problems', Content: ProblemsPanel },
+];
+
+/** On a phone, under the code. Each sets its own height, and renders null while it has nothing to show. */
+export const PHONE_PANELS: ComponentType<SlotProps>[] = [];
+
+/** Mounted with the screen at every width, for a feature's sheets and dialogs. */
+export const OVERLAYS: ComponentType<SlotProps>[] = [];

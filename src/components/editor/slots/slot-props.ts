@@ -1,0 +1,5 @@
+import type { Workspace } from '../../../lib/workspace/workspace';
+
+export interface SlotProps {
+  workspace: Workspace;
+}

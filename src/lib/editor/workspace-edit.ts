@@ -1,0 +1,155 @@
+import { ChangeSet, type Text } from '@codemirror/state';
+import type { TextEdit } from '../../protocol/editor';
+import { FileError, type FileOperation } from '../../protocol/files';
+import { getParentPath, toVolumePath } from '../../protocol/paths';
+import { applyWrite } from '../files/apply-write';
+import type { Volume } from '../files/volume';
+import type { EditorService } from './editor-service';
+import { getDocument } from './editor-tab';
+import { EditRefusedError, UndecodableFileError } from './errors';
+import { MAX_EDITABLE_BYTES } from './tab-content';
+import { DEFAULT_ENCODING, type Encoding } from './text-encoding';
+import { decodeTextFile, encodeTextFile, replaceFileText, type TextFile } from './text-file';
+
+/** Paths are relative to the project root, as they are before `renames`. */
+export interface WorkspaceEdit {
+  /** One element for each file. Its edits do not overlap, and their positions refer to the text before any of them. */
+  files: { path: string; edits: TextEdit[] }[];
+  renames?: FileRename[];
+}
+
+interface FileRename {
+  path: string;
+  targetPath: string;
+}
+
+interface Dependencies {
+  volume: Volume;
+  editor: EditorService;
+}
+
+interface SourceFile {
+  path: string;
+  file: TextFile;
+  /** Whether `file` holds unsaved changes, which an edit must not write. */
+  isUnsaved: boolean;
+  isEncodingKnown: boolean;
+}
+
+type FileRewrite = SourceFile & { newFile: TextFile };
+
+const WRITER_ID = 'workspace-edit';
+/** It maps each byte to one character, so ASCII can be edited in a file of unknown encoding and the rest survives. */
+const BYTE_PRESERVING_ENCODING: Encoding = 'ISO-8859-1';
+const NON_ASCII_PATTERN = /[\u0080-\uffff]/;
+
+/**
+ * Applies all of `edit` or none of it. A buffer with unsaved changes is edited and stays unsaved; every other file is
+ * written. Returns a function that undoes it in the same way, and that refuses once any of the files has changed.
+ */
+export async function applyWorkspaceEdit(
+  dependencies: Dependencies,
+  { files, renames = [] }: WorkspaceEdit,
+): Promise<() => Promise<void>> {
+  await dependencies.editor.refreshTabs();
+  const rewrites: FileRewrite[] = [];
+  for (const { path, edits } of files) {
+    const source = await readSourceFile(dependencies, path);
+    rewrites.push({ ...source, newFile: replaceFileText(source.file, applyEdits(source, edits)) });
+  }
+  await commitRewrites(dependencies, rewrites, renames);
+  return () => undoRewrites(dependencies, rewrites, renames);
+}
+
+async function undoRewrites(
+  dependencies: Dependencies,
+  rewrites: FileRewrite[],
+  renames: FileRename[],
+): Promise<void> {
+  await dependencies.editor.refreshTabs();
+  const inverseRewrites: FileRewrite[] = [];
+  for (const { path, file, newFile } of rewrites) {
+    const currentPath = renames.find((rename) => rename.path === path)?.targetPath ?? path;
+    const source = await readSourceFile(dependencies, currentPath, file.encoding);
+    if (!source.file.text.eq(newFile.text)) throw new EditRefusedError('staleText', currentPath);
+    inverseRewrites.push({ ...source, newFile: file });
+  }
+  const inverseRenames = renames.map(({ path, targetPath }) => ({ path: targetPath, targetPath: path }));
+  await commitRewrites(dependencies, inverseRewrites, inverseRenames.reverse());
+}
+
+async function readSourceFile(
+  { volume, editor }: Dependencies,
+  path: string,
+  encoding: Encoding = editor.findTab(path)?.chosenEncoding ?? DEFAULT_ENCODING,
+): Promise<SourceFile> {
+  const tab = editor.findTab(path);
+  const document = getDocument(tab);
+  if (tab?.isDirty && document) return { path, file: document.toFile(), isUnsaved: true, isEncodingKnown: true };
+
+  const status = await volume.getStatus(toVolumePath(path));
+  if (status && status.size > MAX_EDITABLE_BYTES) throw new EditRefusedError('readOnly', path);
+  const data = await volume.readFile(toVolumePath(path), MAX_EDITABLE_BYTES);
+  try {
+    return { path, file: decodeTextFile(data, encoding), isUnsaved: false, isEncodingKnown: true };
+  } catch (error) {
+    if (!(error instanceof UndecodableFileError)) throw error;
+    const file = decodeTextFile(data, BYTE_PRESERVING_ENCODING);
+    return { path, file, isUnsaved: false, isEncodingKnown: false };
+  }
+}
+
+function applyEdits({ path, file: { text }, isEncodingKnown }: SourceFile, edits: TextEdit[]): Text {
+  const changes = edits.map(({ start, oldText, newText }) => {
+    if (!isEncodingKnown && NON_ASCII_PATTERN.test(oldText + newText))
+      throw new EditRefusedError('unknownEncoding', path);
+    if (start.line > text.lines) throw new EditRefusedError('staleText', path);
+
+    const line = text.line(start.line);
+    const from = line.from + start.column - 1;
+    const to = from + oldText.length;
+    if (from > line.to || text.sliceString(from, to) !== oldText) throw new EditRefusedError('staleText', path);
+    return { from, to, insert: newText };
+  });
+  return ChangeSet.of(
+    changes.sort((first, second) => first.from - second.from),
+    text.length,
+  ).apply(text);
+}
+
+async function commitRewrites(
+  { volume, editor }: Dependencies,
+  rewrites: FileRewrite[],
+  renames: FileRename[],
+): Promise<void> {
+  const writeOperation = (operation: FileOperation): Promise<void> => applyWrite(volume, operation, WRITER_ID);
+  const storeFile = async ({ path, isUnsaved }: SourceFile, file: TextFile): Promise<void> => {
+    if (isUnsaved) editor.replaceBufferText(path, file.text);
+    else await writeOperation({ type: 'replaceFile', path: toVolumePath(path), data: encodeTextFile(file) });
+  };
+  const renameFile = async (path: string, targetPath: string): Promise<void> => {
+    if (await volume.getStatus(targetPath)) throw new FileError('EEXIST', targetPath);
+    await writeOperation({ type: 'createDirectory', path: getParentPath(targetPath) });
+    await writeOperation({ type: 'rename', path, targetPath });
+  };
+
+  const rollbackSteps: (() => Promise<void>)[] = [];
+  try {
+    for (const rewrite of rewrites) {
+      const bufferText = getDocument(editor.findTab(rewrite.path))?.text;
+      if (rewrite.isUnsaved && bufferText !== rewrite.file.text)
+        throw new EditRefusedError('staleText', rewrite.path);
+      await storeFile(rewrite, rewrite.newFile);
+      rollbackSteps.push(() => storeFile(rewrite, rewrite.file));
+    }
+    for (const { path, targetPath } of renames) {
+      await renameFile(toVolumePath(path), toVolumePath(targetPath));
+      rollbackSteps.push(() => renameFile(toVolumePath(targetPath), toVolumePath(path)));
+    }
+  } catch (error) {
+    for (const rollBack of rollbackSteps.reverse()) await rollBack();
+    throw error;
+  } finally {
+    await editor.refreshTabs();
+  }
+}

@@ -1,0 +1,10 @@
+import type { ProblemsCommand } from './editor-problems';
+
+/** Each feature that has a module in the editor page: a `command` goes to that module, a `message` comes from it. */
+export interface EditorFeatures {
+  problems: { command: ProblemsCommand; message: never };
+}
+
+export type FeatureName = keyof EditorFeatures;
+export type FeatureCommand<Name extends FeatureName> = EditorFeatures[Name]['command'];
+export type FeatureMessage<Name extends FeatureName> = EditorFeatures[Name]['message'];

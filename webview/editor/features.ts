@@ -1,0 +1,12 @@
+import type { FeatureCommand, FeatureMessage, FeatureName } from '../../src/protocol/editor-features';
+import type { FeatureContext, PageFeature } from './page-feature';
+import { createProblemsFeature } from './problems/problems-feature';
+
+type FeatureFactories = {
+  [Name in FeatureName]: (context: FeatureContext<FeatureMessage<Name>>) => PageFeature<FeatureCommand<Name>>;
+};
+
+/** The module of each feature in `EditorFeatures`. Their extensions apply in this order. */
+export const FEATURE_FACTORIES: FeatureFactories = {
+  problems: createProblemsFeature,
+};
