@@ -122,7 +122,11 @@ export class DocumentView implements PageDocuments {
     pageDocument.revision.appChangeCount = revision.appChangeCount;
     if (revision.pageChangeCount === pageDocument.revision.pageChangeCount) {
       const annotations = [appChange.of(true), isolateHistory.of('full')];
-      this.applyTransaction(pageDocument, { changes: ChangeSet.fromJSON(changes), annotations, filter: false });
+      this.applyTransaction(pageDocument, {
+        changes: ChangeSet.fromJSON(changes),
+        annotations,
+        filter: false,
+      });
     } else {
       this.reportUpdate(pageDocument, { divergedText: pageDocument.state.doc.toString() });
     }

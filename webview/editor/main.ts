@@ -9,7 +9,9 @@ import type { PageFeature } from './page-feature';
 
 const sendMessage: (message: EditorMessage) => void = postToApp;
 const features = new Map<FeatureName, PageFeature<unknown>>();
-const documents = new DocumentView(document.body, features, (update) => sendMessage({ type: 'update', update }));
+const documents = new DocumentView(document.body, features, (update) =>
+  sendMessage({ type: 'update', update }),
+);
 
 for (const name of Object.keys(FEATURE_FACTORIES) as FeatureName[]) {
   const sendFeatureMessage = (message: unknown): void => sendMessage({ type: 'feature', name, message });

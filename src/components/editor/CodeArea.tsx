@@ -56,7 +56,8 @@ function CoverContent({
       />
     );
   }
-  if (content.status === 'unloaded' || content.status === 'loaded') return <SkeletonRows accessibilityLabel="Opening the file" />;
+  if (content.status === 'unloaded' || content.status === 'loaded')
+    return <SkeletonRows accessibilityLabel="Opening the file" />;
   return (
     <EmptyState
       icon="file"

@@ -44,5 +44,11 @@ export function CodeInput({ ref, onChange, style, ...props }: CodeInputProps): R
 }
 
 const useStyles = createStylesHook(({ colors }) => ({
-  frame: { height: 132, overflow: 'hidden', borderWidth: 1, borderColor: colors.border, borderRadius: RADIUS },
+  frame: {
+    height: 132,
+    overflow: 'hidden',
+    borderWidth: 1,
+    borderColor: colors.border,
+    borderRadius: RADIUS,
+  },
 }));

@@ -69,15 +69,25 @@ export function EditorLayout({ workspace }: { workspace: Workspace }): ReactElem
           )}
         >
           <EditorToolbar workspace={workspace} onShowFiles={showFiles} />
-<View style={styles.columns}><View style={styles.fill}>
-          <EditorTabBar workspace={workspace} />
-          <EngineBanner />
-          <CodeArea workspace={workspace} onShowFiles={showFiles} />
-{isTablet ? <BottomPanel workspace={workspace} /> : PHONE_PANELS.map((Panel, index) => <Panel key={index} workspace={workspace} />)}
-          <EditorStatusLine workspace={workspace} onShowProblems={() => setAreProblemsOpen(true)} /></View>{isTablet && <SidePanel workspace={workspace} />}</View>
+          <View style={styles.columns}>
+            <View style={styles.fill}>
+              <EditorTabBar workspace={workspace} />
+              <EngineBanner />
+              <CodeArea workspace={workspace} onShowFiles={showFiles} />
+              {isTablet ? (
+                <BottomPanel workspace={workspace} />
+              ) : (
+                PHONE_PANELS.map((Panel, index) => <Panel key={index} workspace={workspace} />)
+              )}
+              <EditorStatusLine workspace={workspace} onShowProblems={() => setAreProblemsOpen(true)} />
+            </View>
+            {isTablet && <SidePanel workspace={workspace} />}
+          </View>
         </Drawer>
         {areProblemsOpen && <ProblemsSheet workspace={workspace} onClose={() => setAreProblemsOpen(false)} />}
-{OVERLAYS.map((Overlay, index) => <Overlay key={index} workspace={workspace} />)}
+        {OVERLAYS.map((Overlay, index) => (
+          <Overlay key={index} workspace={workspace} />
+        ))}
       </Screen>
     </KeyboardAvoidingView>
   );

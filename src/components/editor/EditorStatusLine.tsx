@@ -51,7 +51,10 @@ function describeTab(tab: EditorTab | undefined): string[] {
   const document = getDocument(tab);
   if (!tab || !document) return [];
   if (document.isReadOnly) return ['Read-only: over 5 MB'];
-  return [`Ln ${tab.cursor.line}, Col ${tab.cursor.column}`, document.lineSeparator === '\n' ? 'LF' : 'CRLF'];
+  return [
+    `Ln ${tab.cursor.line}, Col ${tab.cursor.column}`,
+    document.savedFile.lineEnding === '\n' ? 'LF' : 'CRLF',
+  ];
 }
 
 const useStyles = createStylesHook(({ colors }) => ({

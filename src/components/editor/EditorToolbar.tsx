@@ -19,10 +19,7 @@ interface EditorToolbarProps {
   onShowFiles?: () => void;
 }
 
-export function EditorToolbar({
-  workspace,
-  onShowFiles,
-}: EditorToolbarProps): ReactElement {
+export function EditorToolbar({ workspace, onShowFiles }: EditorToolbarProps): ReactElement {
   const { project, editor, editorActions } = workspace;
   const { toasts } = useServices();
   const { runFile } = useFileCommands(workspace);
@@ -40,7 +37,8 @@ export function EditorToolbar({
 
   return (
     <Header
-      title={project.name} subtitle={subtitle}
+      title={project.name}
+      subtitle={subtitle}
       leading={
         onShowFiles && (
           <IconButton
@@ -53,7 +51,15 @@ export function EditorToolbar({
       }
       actions={
         <>
-{sidePanels.map(({ id, title, icon }) => (<IconButton key={id} icon={icon} accessibilityLabel={`${id === sidePanelId ? 'Hide' : 'Show'} ${title}`} color={id === sidePanelId ? 'accentText' : 'textSecondary'} onPress={() => editor.panels.showSidePanel(id === sidePanelId ? undefined : id)} />))}
+          {sidePanels.map(({ id, title, icon }) => (
+            <IconButton
+              key={id}
+              icon={icon}
+              accessibilityLabel={`${id === sidePanelId ? 'Hide' : 'Show'} ${title}`}
+              color={id === sidePanelId ? 'accentText' : 'textSecondary'}
+              onPress={() => editor.panels.showSidePanel(id === sidePanelId ? undefined : id)}
+            />
+          ))}
           <IconButton
             icon="corner-up-left"
             accessibilityLabel="Undo"

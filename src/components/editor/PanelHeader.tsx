@@ -16,6 +16,11 @@ export function PanelHeader({ title, children }: { title: string; children: Reac
 }
 
 const styles = StyleSheet.create({
-  header: { flexDirection: 'row', alignItems: 'center', minHeight: MIN_TOUCH_SIZE, paddingLeft: SCREEN_PADDING },
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    minHeight: MIN_TOUCH_SIZE,
+    paddingLeft: SCREEN_PADDING,
+  },
   title: { flex: 1 },
 });

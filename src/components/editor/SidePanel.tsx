@@ -18,7 +18,11 @@ export function SidePanel({ workspace }: SlotProps): ReactElement | null {
   return (
     <View role="complementary" aria-label={title} style={[styles.panel, { width }]}>
       <PanelHeader title={title}>
-        <IconButton icon="x" accessibilityLabel={`Close ${title}`} onPress={() => panels.showSidePanel(undefined)} />
+        <IconButton
+          icon="x"
+          accessibilityLabel={`Close ${title}`}
+          onPress={() => panels.showSidePanel(undefined)}
+        />
       </PanelHeader>
       <Content workspace={workspace} />
     </View>

@@ -14,10 +14,7 @@ interface FilePanelProps {
   onOpenFile: (path: string) => void;
 }
 
-export function FilePanel({
-  workspace,
-  onOpenFile,
-}: FilePanelProps): ReactElement {
+export function FilePanel({ workspace, onOpenFile }: FilePanelProps): ReactElement {
   const { project, fileTree, editor } = workspace;
   const { toasts } = useServices();
   const { rows } = useStore(fileTree.store);
@@ -39,7 +36,12 @@ export function FilePanel({
           extraData={activePath}
           keyExtractor={(row) => row.path}
           renderItem={({ item }) => (
-            <FileTreeRow workspace={workspace} row={item} isActive={item.path === activePath} onPress={() => openRow(item)} />
+            <FileTreeRow
+              workspace={workspace}
+              row={item}
+              isActive={item.path === activePath}
+              onPress={() => openRow(item)}
+            />
           )}
         />
       )}

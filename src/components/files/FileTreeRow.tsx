@@ -41,7 +41,9 @@ export function FileTreeRow({ workspace, row, isActive, onPress }: FileTreeRowPr
       <Text variant="code" numberOfLines={1} ellipsizeMode="middle" style={styles.name}>
         {row.name}
       </Text>
-{TREE_ROW_DECORATIONS.map((Decoration, index) => <Decoration key={index} workspace={workspace} row={row} />)}
+      {TREE_ROW_DECORATIONS.map((Decoration, index) => (
+        <Decoration key={index} workspace={workspace} row={row} />
+      ))}
     </Touchable>
   );
 }

@@ -91,7 +91,10 @@ export class BufferStorage {
   }
 
   /** Passes the tab as it is after the read, during which the user may have typed in it or closed it. */
-  private async readTab(id: string, applyContent: (tab: EditorTab, content: TabContent) => void): Promise<void> {
+  private async readTab(
+    id: string,
+    applyContent: (tab: EditorTab, content: TabContent) => void,
+  ): Promise<void> {
     const { path, chosenEncoding } = this.tabList.findById(id) ?? {};
     if (path === undefined) return;
     const content = await readTabContent(this.volume, path, chosenEncoding);

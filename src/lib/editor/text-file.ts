@@ -25,14 +25,22 @@ export function decodeTextFile(data: Base64, encoding: Encoding): TextFile {
   const lineEndings: string[] = content.match(LINE_BREAK_PATTERN) ?? [];
   const lineEnding = findMostFrequentEnding(lineEndings);
   const isMixed = lineEndings.some((ending) => ending !== lineEnding);
-  return { text, encoding, hasByteOrderMark, lineEnding, mixedLineEndings: isMixed ? lineEndings : undefined };
+  return {
+    text,
+    encoding,
+    hasByteOrderMark,
+    lineEnding,
+    mixedLineEndings: isMixed ? lineEndings : undefined,
+  };
 }
 
 export function encodeTextFile(file: TextFile): Base64 {
   const { text, encoding, hasByteOrderMark, lineEnding, mixedLineEndings } = file;
   const lines = text
     .toJSON()
-    .map((line, index) => (index === text.lines - 1 ? line : line + (mixedLineEndings?.[index] ?? lineEnding)));
+    .map((line, index) =>
+      index === text.lines - 1 ? line : line + (mixedLineEndings?.[index] ?? lineEnding),
+    );
   return encodeContent((hasByteOrderMark ? BYTE_ORDER_MARK : '') + lines.join(''), encoding);
 }
 
@@ -60,5 +68,7 @@ export function replaceFileText(file: TextFile, text: Text): TextFile {
 
 function findMostFrequentEnding(lineEndings: string[]): string {
   const countEnding = (ending: string): number => lineEndings.filter((other) => other === ending).length;
-  return ['\n', '\r\n', '\r'].reduce((best, ending) => (countEnding(ending) > countEnding(best) ? ending : best));
+  return ['\n', '\r\n', '\r'].reduce((best, ending) =>
+    countEnding(ending) > countEnding(best) ? ending : best,
+  );
 }

@@ -85,7 +85,8 @@ async function readSourceFile(
 ): Promise<SourceFile> {
   const tab = editor.findTab(path);
   const document = getDocument(tab);
-  if (tab?.isDirty && document) return { path, file: document.toFile(), isUnsaved: true, isEncodingKnown: true };
+  if (tab?.isDirty && document)
+    return { path, file: document.toFile(), isUnsaved: true, isEncodingKnown: true };
 
   const status = await volume.getStatus(toVolumePath(path));
   if (status && status.size > MAX_EDITABLE_BYTES) throw new EditRefusedError('readOnly', path);
@@ -108,7 +109,8 @@ function applyEdits({ path, file: { text }, isEncodingKnown }: SourceFile, edits
     const line = text.line(start.line);
     const from = line.from + start.column - 1;
     const to = from + oldText.length;
-    if (from > line.to || text.sliceString(from, to) !== oldText) throw new EditRefusedError('staleText', path);
+    if (from > line.to || text.sliceString(from, to) !== oldText)
+      throw new EditRefusedError('staleText', path);
     return { from, to, insert: newText };
   });
   return ChangeSet.of(
@@ -122,7 +124,8 @@ async function commitRewrites(
   rewrites: FileRewrite[],
   renames: FileRename[],
 ): Promise<void> {
-  const writeOperation = (operation: FileOperation): Promise<void> => applyWrite(volume, operation, WRITER_ID);
+  const writeOperation = (operation: FileOperation): Promise<void> =>
+    applyWrite(volume, operation, WRITER_ID);
   const storeFile = async ({ path, isUnsaved }: SourceFile, file: TextFile): Promise<void> => {
     if (isUnsaved) editor.replaceBufferText(path, file.text);
     else await writeOperation({ type: 'replaceFile', path: toVolumePath(path), data: encodeTextFile(file) });

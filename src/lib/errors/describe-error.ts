@@ -1,7 +1,7 @@
 import type { CrashCause, EngineFailure } from '../../protocol/engine';
 import { FileError, type FileErrorCode } from '../../protocol/files';
 import { toProjectPath } from '../../protocol/paths';
-import { NotTextError } from '../editor/text-document';
+import { describeEditorError } from '../editor/describe-editor-error';
 import {
   CommandNotFoundError,
   EngineTerminatedError,
@@ -48,7 +48,8 @@ export function describeError(error: unknown): string {
   if (error instanceof FileError) return `${quotePath(error.path)} ${FILE_ERROR_PREDICATES[error.code]}.`;
   if (error instanceof WriteFailedError)
     return `Could not save ${quotePath(error.path)}. ${describeError(error.cause)}`;
-  if (error instanceof NotTextError) return 'This file is not UTF-8 text.';
+  const editorMessage = describeEditorError(error);
+  if (editorMessage) return editorMessage;
   if (error instanceof LintFailedError) return `The syntax check did not run. ${describeError(error.cause)}`;
   if (error instanceof CommandNotFoundError) return `${error.commandName}: command not found`;
   if (error instanceof RuntimeMissingError) return `PHP ${error.version} is not installed.`;

@@ -13,6 +13,7 @@ import type { Volume } from '../files/volume';
 import type { Gateway } from '../gateway/gateway';
 import type { Device } from '../platform/platform';
 import { ProblemList } from '../problems/problem-list';
+import { showProblemMarks } from '../problems/problem-marks';
 import type { Project } from '../projects/project';
 import type { RuntimeService } from '../runtimes/runtime-service';
 import type { SessionService } from '../sessions/session-service';
@@ -64,7 +65,7 @@ export async function openWorkspace(
   const editorActions = new EditorActions({ ...dependencies, editor, problems, spawn, terminal });
 
   const storedTabs = await selectTabs(database, project.id);
-  if (storedTabs.length > 0) await editor.restoreTabs(storedTabs);
+  if (storedTabs.length > 0) await editor.restoreTabs({ tabs: storedTabs });
   else if (await volume.getStatus(toVolumePath(ENTRY_FILE_PATH))) await editor.openFile(ENTRY_FILE_PATH);
   await Promise.all([fileTree.refreshRows(), problems.loadProblems()]);
 
@@ -73,6 +74,8 @@ export async function openWorkspace(
   }, TAB_STORE_DELAY_MS);
   const subscriptions = [
     editor.store.subscribe(tabThrottle.schedule),
+    editor.watchVolume(),
+    showProblemMarks(problems, editor),
     fileTree.watchVolume(toasts.showError),
   ];
   const close = (): void => {
