@@ -7,7 +7,7 @@ import { buildExtraRuntimes, EXTRA_VERSIONS } from './extra-runtimes';
 import { listFiles } from './list-files';
 import { GENERATED_DIRECTORY, getAssetPath, getPackagePath, REPOSITORY_DIRECTORY } from './locations';
 import { collectPackageLicenses } from './package-licenses';
-import { bundlePageScript } from './page-bundles';
+import { bundlePageScript, NODE_POLYFILLS } from './page-bundles';
 import {
   arePhpPackagesInstalled,
   buildFromPhpPackages,
@@ -45,6 +45,7 @@ const ASSET_BUILDERS: Record<AssetName, () => AssetContent | Promise<AssetConten
   'php-worker.js': () => bundlePageScript('webview/engine/php/worker.ts'),
   'php.wasm': () => buildRuntimeFile(BUNDLED_RUNTIME_VERSION, 'php.wasm'),
   'xdebug.so': () => buildRuntimeFile(BUNDLED_RUNTIME_VERSION, 'xdebug.so'),
+  'ssh-keys-worker.js': () => bundlePageScript('webview/engine/ssh/keys/worker.ts', NODE_POLYFILLS),
 };
 
 /** Writes the assets to `generated/`, unless their inputs are unchanged. Several builds may run at once. */

@@ -1,3 +1,5 @@
+import { CredentialService } from './credentials/credential-service';
+import { createKeyProgram } from './credentials/key-program';
 import { AppDatabase } from './database/app-database';
 import { Engine } from './engine/engine';
 import { PromptService } from './feedback/prompt-service';
@@ -40,7 +42,20 @@ export async function startServices(device: Device): Promise<Services> {
   await projects.loadProjects();
 
   const sessions = new SessionService(database, device.createUuid, toasts.showError);
-  const dependencies = { device, database, files, gateway, engine, runtimes, sessions, toasts, prompts };
+  const credentials = new CredentialService(device, database, createKeyProgram(engine), prompts);
+  await credentials.loadCredentials();
+  const dependencies = {
+    credentials,
+    device,
+    database,
+    files,
+    gateway,
+    engine,
+    runtimes,
+    sessions,
+    toasts,
+    prompts,
+  };
   const workspaces = new WorkspaceService(dependencies, projects);
   await workspaces.restoreLastProject().catch(toasts.showError);
 

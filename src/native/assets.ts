@@ -12,6 +12,7 @@ import licenses from '../../generated/licenses.json.bin';
 import phpLoader from '../../generated/php-loader.js.bin';
 import phpWorker from '../../generated/php-worker.js.bin';
 import phpBinary from '../../generated/php.wasm.bin';
+import sshKeysWorker from '../../generated/ssh-keys-worker.js.bin';
 import xdebugExtension from '../../generated/xdebug.so.bin';
 import type { Assets } from '../lib/platform/platform';
 import type { AssetName } from '../protocol/assets';
@@ -32,6 +33,7 @@ const ASSET_IDS: Record<AssetName, number> = {
   'php-worker.js': phpWorker,
   'php.wasm': phpBinary,
   'xdebug.so': xdebugExtension,
+  'ssh-keys-worker.js': sshKeysWorker,
 };
 
 export function createNativeAssets(): Assets {

@@ -13,6 +13,7 @@ export const ASSET_MEDIA_TYPES = {
   'php-worker.js': 'text/javascript; charset=utf-8',
   'php.wasm': 'application/wasm',
   'xdebug.so': 'application/wasm',
+  'ssh-keys-worker.js': 'text/javascript; charset=utf-8',
 } as const;
 
 export type AssetName = keyof typeof ASSET_MEDIA_TYPES;

@@ -12,7 +12,7 @@ export const STDOUT_HANDLE = 1;
 export const STDERR_HANDLE = 2;
 
 /** Each program has its own worker script. */
-export type Program = 'php';
+export type Program = 'php' | 'ssh-keys';
 
 export interface TerminalSize {
   columnCount: number;

@@ -1,6 +1,8 @@
 import type { ReactElement } from 'react';
 import { useStore } from 'zustand';
+import { Card } from '../ui/Card';
 import { Dialog } from '../ui/Dialog';
+import { LabeledCode } from '../ui/LabeledCode';
 import { Toast } from '../ui/Toast';
 import { useServices } from './app-context';
 
@@ -22,7 +24,15 @@ export function FeedbackOverlay(): ReactElement {
             onPress: () => prompt.submitAnswer(answer),
           }))}
           onCancel={() => prompt.submitAnswer(undefined)}
-        />
+        >
+          {prompt.details && (
+            <Card isInset>
+              {prompt.details.map((detail) => (
+                <LabeledCode key={detail.label} {...detail} />
+              ))}
+            </Card>
+          )}
+        </Dialog>
       )}
     </>
   );

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { usePlatform } from '../app/app-context';
 import { DetailLinkRow } from '../app/DetailLinkRow';
+import { CredentialsSettingsRow } from '../credentials/CredentialsSettingsRow';
 import { Card } from '../ui/Card';
 import { Header } from '../ui/Header';
 import { ListRow } from '../ui/ListRow';
@@ -31,6 +32,11 @@ export function SettingsList(): ReactElement {
         ) : (
           <AppearanceSettings />
         )}
+        <Section title="Access">
+          <Card>
+            <CredentialsSettingsRow />
+          </Card>
+        </Section>
         <Section title="About">
           <Card>
             <ListRow title="Howdah" detail={`Version ${appVersion}`} leading={<AppMark />} />

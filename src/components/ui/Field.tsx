@@ -44,6 +44,7 @@ export function Field({ label, errorMessage, isMonospaced, ...inputProps }: Fiel
         onBlur={() => setIsFocused(false)}
         style={[
           styles.input,
+          inputProps.multiline && styles.multiline,
           isMonospaced && MONO_FONT,
           isFocused && styles.focused,
           !!errorMessage && styles.invalid,
@@ -73,6 +74,7 @@ const useStyles = createStylesHook(({ colors }) => ({
     outlineStyle: 'solid',
     outlineWidth: 0,
   },
+  multiline: { height: 132, paddingVertical: 12, textAlignVertical: 'top' },
   focused: { borderColor: colors.accentFill },
   invalid: { borderColor: colors.error },
 }));

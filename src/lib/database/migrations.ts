@@ -127,4 +127,19 @@ export const MIGRATIONS: readonly string[] = [
 
   CREATE TABLE disposableVolumes (rootPath TEXT PRIMARY KEY);
   `,
+
+  // 4: the host of a token, the public half of an SSH key, and accepted host keys.
+  `
+  ALTER TABLE credentials ADD COLUMN host TEXT;
+  ALTER TABLE credentials ADD COLUMN publicKey TEXT;
+  ALTER TABLE credentials ADD COLUMN fingerprint TEXT;
+
+  CREATE TABLE knownHosts (
+    host TEXT NOT NULL,
+    port INTEGER NOT NULL,
+    publicKey TEXT NOT NULL,
+    fingerprint TEXT NOT NULL,
+    PRIMARY KEY (host, port)
+  );
+  `,
 ];

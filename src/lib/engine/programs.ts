@@ -1,7 +1,10 @@
 import type { Program } from '../../protocol/engine';
 import { CommandNotFoundError } from './errors';
 
-const PROGRAM_BY_COMMAND_NAME = new Map<string, Program>([['php', 'php']]);
+const PROGRAM_BY_COMMAND_NAME = new Map<string, Program>([
+  ['php', 'php'],
+  ['ssh-keys', 'ssh-keys'],
+]);
 
 /** `/usr/bin/php`, which is the value of `PHP_BINARY`, names the same program as `php`. */
 export function findProgram([commandName = '']: string[]): Program {

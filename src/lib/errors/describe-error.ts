@@ -1,6 +1,7 @@
 import type { CrashCause, EngineFailure } from '../../protocol/engine';
 import { FileError, type FileErrorCode } from '../../protocol/files';
 import { toProjectPath } from '../../protocol/paths';
+import { describeCredentialError } from '../credentials/describe-credential-error';
 import { describeEditorError } from '../editor/describe-editor-error';
 import {
   CommandNotFoundError,
@@ -48,6 +49,8 @@ export function describeError(error: unknown): string {
   if (error instanceof FileError) return `${quotePath(error.path)} ${FILE_ERROR_PREDICATES[error.code]}.`;
   if (error instanceof WriteFailedError)
     return `Could not save ${quotePath(error.path)}. ${describeError(error.cause)}`;
+  const credentialMessage = describeCredentialError(error);
+  if (credentialMessage) return credentialMessage;
   const editorMessage = describeEditorError(error);
   if (editorMessage) return editorMessage;
   if (error instanceof LintFailedError) return `The syntax check did not run. ${describeError(error.cause)}`;

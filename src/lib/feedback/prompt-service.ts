@@ -10,6 +10,8 @@ export interface PromptChoice<Answer> {
 export interface Prompt<Answer> {
   title: string;
   message: string;
+  /** Texts that the user must read exactly, such as a fingerprint. */
+  details?: { label: string; text: string }[];
   /** The dialog adds Cancel. */
   choices: PromptChoice<Answer>[];
 }

@@ -1,5 +1,6 @@
 import { toVolumePath } from '../../protocol/paths';
 import { createThrottle } from '../async/throttle';
+import type { CredentialService } from '../credentials/credential-service';
 import type { AppDatabase } from '../database/app-database';
 import { EditorActions } from '../editor/editor-actions';
 import { EditorService } from '../editor/editor-service';
@@ -26,6 +27,7 @@ export interface WorkspaceDependencies {
   files: FileService;
   gateway: Pick<Gateway, 'getPageUrl'>;
   engine: SpawnFactory;
+  credentials: CredentialService;
   runtimes: RuntimeService;
   sessions: SessionService;
   toasts: ToastService;

@@ -1,0 +1,1 @@
+export { CredentialsModalScreen as default } from '../src/components/credentials/CredentialsScreen';

@@ -1,0 +1,1 @@
+export { GenerateSshKeyScreen as default } from '../src/components/credentials/GenerateSshKeyScreen';

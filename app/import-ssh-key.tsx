@@ -1,0 +1,1 @@
+export { ImportSshKeyScreen as default } from '../src/components/credentials/ImportSshKeyScreen';
