@@ -11,7 +11,8 @@ const TRANSFORMED_PACKAGES = [
 ];
 
 module.exports = {
-  testTimeout: 60_000,
+  // The first test of a run also transforms React Native.
+  testTimeout: 240_000,
   forceExit: true,
   projects: ['ios', 'android'].map((platform) => ({
     preset: `jest-expo/${platform}`,

@@ -23,7 +23,14 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
   measureItemLayout: () => ({ x: 0, y: 0, width: 390, height: 44 }),
 }));
 
+// A native build embeds the app config.
+jest.mock('expo-constants', () => ({
+  ...jest.requireActual('expo-constants'),
+  __esModule: true,
+  default: { executionEnvironment: 'bare', expoConfig: jest.requireActual('../../app.json').expo },
+}));
+
 // Only Metro has `require.context`.
 jest.mock('../../src/route-context', () => ({
-  routeContext: jest.requireActual('expo-router/build/testing-library/context-stubs').requireContext('./app'),
+  routeContext: jest.requireActual('expo-router/build/testing-library/context-stubs').requireContext(`${process.cwd()}/app`),
 }));
