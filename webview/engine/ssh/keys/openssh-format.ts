@@ -88,7 +88,7 @@ async function readRsaKey(reader: SshDataReader): Promise<KeyPair> {
     p: reader.readBigInt(),
     q: reader.readBigInt(),
   };
-  const keyPair = new Rsa.KeyPair();
+  const keyPair = new Rsa(Rsa.rsaWithSha512, 'SHA2-512').createKeyPair();
   await keyPair.importParameters({
     ...fields,
     dp: computeCrtExponent(fields.d, fields.p),
