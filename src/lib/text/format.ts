@@ -32,3 +32,12 @@ export function formatCommand(command: string[]): string {
     )
     .join(' ');
 }
+
+const BYTE_UNITS = ['B', 'KB', 'MB', 'GB'];
+
+/** Such as "212 KB" or "7.4 MB". */
+export function formatByteCount(byteCount: number): string {
+  const exponent = Math.min(Math.floor(Math.log2(Math.max(byteCount, 1)) / 10), BYTE_UNITS.length - 1);
+  const value = byteCount / 1024 ** exponent;
+  return `${value.toFixed(exponent > 0 && value < 10 ? 1 : 0)} ${BYTE_UNITS[exponent]}`;
+}
