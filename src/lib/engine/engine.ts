@@ -1,5 +1,5 @@
 import { createStore } from 'zustand/vanilla';
-import type { EngineCommand, EngineFailure, EngineMessage } from '../../protocol/engine';
+import type { EngineCommand, EngineFailure, EngineMessage, Program } from '../../protocol/engine';
 import { FileError } from '../../protocol/files';
 import { HOME_DIRECTORY, TEMPORARY_DIRECTORY } from '../../protocol/paths';
 import type { PhpConfiguration } from '../../protocol/runtimes';
@@ -16,6 +16,7 @@ import {
   EngineUnavailableError,
   ProcessLimitError,
 } from './errors';
+import { answerCalls, type ProgramHost } from './program-host';
 import { findProgram } from './programs';
 import { EXIT_CODES, type Spawn, type SpawnFactory, type SpawnTarget } from './spawn';
 import { createStandardStreams } from './standard-streams';
@@ -38,6 +39,9 @@ export class Engine implements SpawnFactory {
   private readonly processes = new Map<number, EngineProcess>();
   /** Also holds the processes that still wait for a worker. */
   private readonly unendedProcesses = new Set<EngineProcess>();
+  private readonly programHosts = new Map<Program, ProgramHost>();
+  /** The program of each process, followed by those of its ancestors. */
+  private readonly programChains = new WeakMap<EngineProcess, Program[]>();
   private readonly stateChanges = new ConditionVariable();
   private lastProcessId = 100;
 
@@ -76,6 +80,11 @@ export class Engine implements SpawnFactory {
         kill: () => process.stop({ exitCode: EXIT_CODES.killed }),
       };
     };
+  }
+
+  /** Lets `program` reach the app's functions when nothing else receives its messages, as when it is a child. */
+  registerProgramHost(program: Program, host: ProgramHost): void {
+    this.programHosts.set(program, host);
   }
 
   /** Kills every process of the volume at `rootPath`. */
@@ -119,6 +128,7 @@ export class Engine implements SpawnFactory {
     const registration = this.gateway.registerClient((request) => process.answerRequest(request));
     if (!registration) throw new ProcessLimitError(MAX_CLIENT_COUNT);
     this.processes.set(process.id, process);
+    this.attachProgramHost(process, program);
     this.page.sendCommand({
       type: 'start',
       description: {
@@ -138,6 +148,18 @@ export class Engine implements SpawnFactory {
     registration.unregister();
     this.processes.delete(process.id);
     this.page.sendCommand({ type: 'terminate', processId: process.id, isCacheValid: hasExitedItself });
+  }
+
+  private attachProgramHost(process: EngineProcess, program: Program): void {
+    const { request, ended, id: processId } = process;
+    const ancestorPrograms = (request.parent && this.programChains.get(request.parent)) ?? [];
+    this.programChains.set(process, [program, ...ancestorPrograms]);
+    const host = this.programHosts.get(program);
+    if (!host) return;
+    request.onMessage ??= answerCalls(
+      host({ project: request.project, ancestorPrograms, ended }),
+      (message) => this.page.sendCommand({ type: 'message', processId, message }),
+    );
   }
 
   private async waitUntilReady(): Promise<void> {
