@@ -44,6 +44,11 @@ const ASSET_BUILDERS: Record<AssetName, () => AssetContent | Promise<AssetConten
   'php-loader.js': () => buildRuntimeFile(BUNDLED_RUNTIME_VERSION, 'php-loader.js'),
   'php-worker.js': () => bundlePageScript('webview/engine/php/worker.ts'),
   'php.wasm': () => buildRuntimeFile(BUNDLED_RUNTIME_VERSION, 'php.wasm'),
+  'shell-utilities.js': () =>
+    bundlePageScript('webview/engine/shell/buffered/main.ts', {
+      alias: { 'node:zlib': './webview/engine/shell/buffered/missing-zlib.ts' },
+    }),
+  'shell-worker.js': () => bundlePageScript('webview/engine/shell/worker.ts'),
   'xdebug.so': () => buildRuntimeFile(BUNDLED_RUNTIME_VERSION, 'xdebug.so'),
   'ssh-keys-worker.js': () => bundlePageScript('webview/engine/ssh/keys/worker.ts', NODE_POLYFILLS),
 };

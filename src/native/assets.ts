@@ -12,6 +12,8 @@ import licenses from '../../generated/licenses.json.bin';
 import phpLoader from '../../generated/php-loader.js.bin';
 import phpWorker from '../../generated/php-worker.js.bin';
 import phpBinary from '../../generated/php.wasm.bin';
+import shellUtilities from '../../generated/shell-utilities.js.bin';
+import shellWorker from '../../generated/shell-worker.js.bin';
 import sshKeysWorker from '../../generated/ssh-keys-worker.js.bin';
 import xdebugExtension from '../../generated/xdebug.so.bin';
 import type { Assets } from '../lib/platform/platform';
@@ -32,6 +34,8 @@ const ASSET_IDS: Record<AssetName, number> = {
   'php-loader.js': phpLoader,
   'php-worker.js': phpWorker,
   'php.wasm': phpBinary,
+  'shell-utilities.js': shellUtilities,
+  'shell-worker.js': shellWorker,
   'xdebug.so': xdebugExtension,
   'ssh-keys-worker.js': sshKeysWorker,
 };

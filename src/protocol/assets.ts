@@ -12,6 +12,8 @@ export const ASSET_MEDIA_TYPES = {
   'php-loader.js': 'text/javascript; charset=utf-8',
   'php-worker.js': 'text/javascript; charset=utf-8',
   'php.wasm': 'application/wasm',
+  'shell-utilities.js': 'text/javascript; charset=utf-8',
+  'shell-worker.js': 'text/javascript; charset=utf-8',
   'xdebug.so': 'application/wasm',
   'ssh-keys-worker.js': 'text/javascript; charset=utf-8',
 } as const;

@@ -12,12 +12,21 @@ export const STDOUT_HANDLE = 1;
 export const STDERR_HANDLE = 2;
 
 /** Each program has its own worker script. */
-export type Program = 'php' | 'ssh-keys';
+export type Program = 'php' | 'shell' | 'ssh-keys';
 
 export interface TerminalSize {
   columnCount: number;
   rowCount: number;
 }
+
+/** How a terminal treats what the user types. `stty` changes it. */
+export interface TerminalMode {
+  isEchoEnabled: boolean;
+  /** When false, the program gets each key at once. */
+  isLineBuffered: boolean;
+}
+
+export const DEFAULT_TERMINAL_MODE: TerminalMode = { isEchoEnabled: true, isLineBuffered: true };
 
 /** Identifies one state of a project's files. */
 export interface VolumeVersion {
@@ -29,6 +38,8 @@ export interface InheritedHandle {
   handle: Handle;
   /** Present when the handle is connected to a terminal. */
   terminalSize?: TerminalSize;
+  /** Present for the input of a terminal. */
+  terminalMode?: TerminalMode;
 }
 
 export interface ProcessDescription {
@@ -59,6 +70,7 @@ export type Operation<Data = Base64> =
   | { type: 'reportStart' }
   | { type: 'write'; handle: Handle; data: Data }
   | { type: 'close'; handle: Handle }
+  | { type: 'setTerminalMode'; handle: Handle; mode: TerminalMode }
   | { type: 'createPipe'; readHandle: Handle; writeHandle: Handle }
   /** For a child's redirected stream. Reading starts at `offset`, and writing appends. */
   | { type: 'openFile'; handle: Handle; path: string; offset: number }

@@ -1,4 +1,5 @@
-import type { TerminalSize } from '../../protocol/engine';
+import type { StoreApi } from 'zustand/vanilla';
+import type { TerminalMode, TerminalSize } from '../../protocol/engine';
 import type { Base64 } from '../../protocol/files';
 
 export type ReadResult = { type: 'data'; data: Base64 } | { type: 'end'; exitCode?: number };
@@ -22,6 +23,7 @@ export interface Endpoint {
   reader?: Reader;
   writer?: Writer;
   terminalSize?: TerminalSize;
+  terminalMode?: StoreApi<TerminalMode>;
   /** May be called twice. */
   close(): void;
 }

@@ -132,6 +132,8 @@ export class EngineProcess {
         return handles.writeData(operation.handle, operation.data);
       case 'close':
         return handles.closeHandle(operation.handle);
+      case 'setTerminalMode':
+        return handles.setTerminalMode(operation.handle, operation.mode);
       case 'createPipe': {
         const pipe = new Pipe(kernel.stateChanges);
         handles.openHandle(operation.readHandle, pipe.openReadingEnd());

@@ -1,12 +1,5 @@
 import type { CrashCause, EngineFailure } from '../../protocol/engine';
 
-export class CommandNotFoundError extends Error {
-  constructor(readonly commandName: string) {
-    super(`Command not found: ${commandName}`);
-    this.name = 'CommandNotFoundError';
-  }
-}
-
 export class RuntimeMissingError extends Error {
   constructor(readonly version: string) {
     super(`Runtime ${version} is not installed`);

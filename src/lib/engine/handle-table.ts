@@ -5,6 +5,7 @@ import {
   STDERR_HANDLE,
   STDIN_HANDLE,
   STDOUT_HANDLE,
+  type TerminalMode,
 } from '../../protocol/engine';
 import type { Base64 } from '../../protocol/files';
 import type { GatewayCalls, HandleEvent } from '../../protocol/gateway';
@@ -46,7 +47,15 @@ export class HandleTable {
   }
 
   describeHandles(): InheritedHandle[] {
-    return [...this.endpoints].map(([handle, { terminalSize }]) => ({ handle, terminalSize }));
+    return [...this.endpoints].map(([handle, { terminalSize, terminalMode }]) => ({
+      handle,
+      terminalSize,
+      terminalMode: terminalMode?.getState(),
+    }));
+  }
+
+  setTerminalMode(handle: Handle, mode: TerminalMode): void {
+    this.endpoints.get(handle)?.terminalMode?.setState(mode);
   }
 
   async writeData(handle: Handle, data: Base64): Promise<void> {

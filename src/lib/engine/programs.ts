@@ -1,14 +1,14 @@
+import { PROGRAM_BY_COMMAND_NAME, removeSystemDirectory } from '../../protocol/commands';
 import type { Program } from '../../protocol/engine';
-import { CommandNotFoundError } from './errors';
 
-const PROGRAM_BY_COMMAND_NAME = new Map<string, Program>([
-  ['php', 'php'],
-  ['ssh-keys', 'ssh-keys'],
-]);
+/** The programs that serve the app's screens, and have no command line for a user. */
+const INTERNAL_PROGRAM_BY_COMMAND_NAME = new Map<string, Program>([['ssh-keys', 'ssh-keys']]);
 
-/** `/usr/bin/php`, which is the value of `PHP_BINARY`, names the same program as `php`. */
+/** The shell takes every other command: its utilities, the project's scripts, and names that do not exist. */
 export function findProgram([commandName = '']: string[]): Program {
-  const program = PROGRAM_BY_COMMAND_NAME.get(commandName.replace(/^(\/usr)?\/bin\//, ''));
-  if (!program) throw new CommandNotFoundError(commandName);
-  return program;
+  return (
+    PROGRAM_BY_COMMAND_NAME.get(removeSystemDirectory(commandName)) ??
+    INTERNAL_PROGRAM_BY_COMMAND_NAME.get(commandName) ??
+    'shell'
+  );
 }

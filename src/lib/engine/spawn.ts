@@ -1,4 +1,5 @@
-import type { TerminalSize } from '../../protocol/engine';
+import type { StoreApi } from 'zustand/vanilla';
+import type { TerminalMode, TerminalSize } from '../../protocol/engine';
 import type { Base64 } from '../../protocol/files';
 
 export type OutputStreamName = 'stdout' | 'stderr';
@@ -33,6 +34,8 @@ export interface SpawnedProcess {
 export interface SpawnOptions {
   /** Connects the standard streams to a terminal of this size. */
   terminalSize?: TerminalSize;
+  /** The mode of that terminal, which the process and its descendants may change. */
+  terminalMode?: StoreApi<TerminalMode>;
   /** Receives the program's JSON messages, each after the file writes that preceded it are stored. */
   onMessage?: (message: unknown) => void;
 }

@@ -1,14 +1,8 @@
-import {
-  type Handle,
-  STDERR_HANDLE,
-  STDIN_HANDLE,
-  STDOUT_HANDLE,
-  type TerminalSize,
-} from '../../protocol/engine';
+import { type Handle, STDERR_HANDLE, STDIN_HANDLE, STDOUT_HANDLE } from '../../protocol/engine';
 import type { ConditionVariable } from '../async/condition-variable';
 import type { Endpoint } from './endpoint';
 import { Pipe } from './pipe';
-import type { OutputChunk, SpawnedProcess } from './spawn';
+import type { OutputChunk, SpawnedProcess, SpawnOptions } from './spawn';
 
 export interface StandardStreams {
   processEnds: Map<Handle, Endpoint>;
@@ -18,7 +12,7 @@ export interface StandardStreams {
 /** Creates the pipes between the caller of `spawn` and its process. */
 export function createStandardStreams(
   stateChanges: ConditionVariable,
-  terminalSize?: TerminalSize,
+  { terminalSize, terminalMode }: SpawnOptions = {},
 ): StandardStreams {
   const inputPipe = new Pipe(stateChanges);
   const inputEnd = inputPipe.openWritingEnd();
@@ -40,7 +34,7 @@ export function createStandardStreams(
 
   return {
     processEnds: new Map<Handle, Endpoint>([
-      [STDIN_HANDLE, { ...inputPipe.openReadingEnd(), terminalSize }],
+      [STDIN_HANDLE, { ...inputPipe.openReadingEnd(), terminalSize, terminalMode }],
       [STDOUT_HANDLE, { ...outputPipe.openWritingEnd('stdout'), terminalSize }],
       [STDERR_HANDLE, { ...outputPipe.openWritingEnd('stderr'), terminalSize }],
     ]),

@@ -4,7 +4,6 @@ import { toProjectPath } from '../../protocol/paths';
 import { describeCredentialError } from '../credentials/describe-credential-error';
 import { describeEditorError } from '../editor/describe-editor-error';
 import {
-  CommandNotFoundError,
   EngineTerminatedError,
   EngineUnavailableError,
   ProcessCrashError,
@@ -54,7 +53,6 @@ export function describeError(error: unknown): string {
   const editorMessage = describeEditorError(error);
   if (editorMessage) return editorMessage;
   if (error instanceof LintFailedError) return `The syntax check did not run. ${describeError(error.cause)}`;
-  if (error instanceof CommandNotFoundError) return `${error.commandName}: command not found`;
   if (error instanceof RuntimeMissingError) return `PHP ${error.version} is not installed.`;
   if (error instanceof ProcessLimitError)
     return `No more than ${error.maxProcessCount} processes can run at once.`;

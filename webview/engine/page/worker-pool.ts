@@ -12,7 +12,7 @@ interface PooledWorker {
 }
 
 /** The programs whose start a user waits for. Any other gets its worker on demand. */
-const PREWARMED_PROGRAMS: Program[] = ['php'];
+const PREWARMED_PROGRAMS: Program[] = ['php', 'shell'];
 
 /** Lets a short run finish before the next worker's start-up competes with it for the processor. */
 const PREWARM_DELAY_MS = 40;

@@ -1,0 +1,14 @@
+import type { Program } from './engine';
+
+/** The programs that a user can name on a command line. The shell spawns these, and completes their names. */
+export const PROGRAM_BY_COMMAND_NAME: ReadonlyMap<string, Program> = new Map<string, Program>([
+  ['php', 'php'],
+]);
+
+/** Where every command appears to be installed. */
+export const SYSTEM_DIRECTORY = '/usr/bin';
+
+/** `/usr/bin/php`, which is the value of `PHP_BINARY`, names the same command as `php`. */
+export function removeSystemDirectory(commandPath: string): string {
+  return commandPath.replace(/^(\/usr(\/local)?)?\/bin\//, '');
+}

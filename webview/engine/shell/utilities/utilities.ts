@@ -1,0 +1,43 @@
+import type { UtilityName } from '../../../../src/protocol/shell';
+import { printCommandPaths } from '../builtins/command-names';
+import { type Command, printLines } from '../command';
+import { createDirectories, printRealPaths, removePaths } from './file-commands';
+import { printSequence, repeatLine } from './generators';
+import { searchFiles } from './grep';
+import { printHead, printTail } from './head-tail';
+import { runNewShell, runWithEnvironment, runWithTimeout, sleepForDuration } from './launchers';
+import { listFiles } from './ls';
+import { concatenateFiles, countContent, duplicateInput } from './stream-commands';
+import { configureTerminal } from './stty';
+import { printEnvironment, printSystemName } from './system-information';
+import { clearScreen } from './terminal-text';
+import { runWithInputArguments } from './xargs';
+
+export const UTILITIES: Record<UtilityName, Command> = {
+  bash: runNewShell,
+  cat: concatenateFiles,
+  clear: clearScreen,
+  env: runWithEnvironment,
+  grep: searchFiles,
+  head: printHead,
+  ls: listFiles,
+  mkdir: createDirectories,
+  // Tools size their worker pools by this, and their parallel modes need listening sockets, which PHP lacks here.
+  nproc: ({ shell }) => printLines(shell, ['1']),
+  printenv: printEnvironment,
+  realpath: printRealPaths,
+  rm: removePaths,
+  seq: printSequence,
+  sh: runNewShell,
+  sleep: sleepForDuration,
+  stty: configureTerminal,
+  tail: printTail,
+  tee: duplicateInput,
+  timeout: runWithTimeout,
+  uname: printSystemName,
+  wc: countContent,
+  which: printCommandPaths,
+  whoami: (invocation) => printEnvironment({ ...invocation, args: ['USER'] }),
+  xargs: runWithInputArguments,
+  yes: repeatLine,
+};
