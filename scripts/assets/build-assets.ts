@@ -1,6 +1,7 @@
 import { createHash } from 'node:crypto';
 import { existsSync, mkdirSync, readFileSync, renameSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
+import { rootCertificates } from 'node:tls';
 import { type AssetName, BUNDLED_RUNTIME_VERSION } from '../../src/protocol/assets';
 import { buildDemoArchive } from './demo-archive';
 import { buildExtraRuntimes, EXTRA_VERSIONS } from './extra-runtimes';
@@ -29,6 +30,8 @@ const readSource = (relativePath: string): Buffer =>
   readFileSync(path.join(REPOSITORY_DIRECTORY, relativePath));
 
 const ASSET_BUILDERS: Record<AssetName, () => AssetContent | Promise<AssetContent>> = {
+  // Node's built-in copy of Mozilla's list, without the certificates that the build machine adds.
+  'ca-certificates.crt': () => `${rootCertificates.join('\n')}\n`,
   'composer.phar': () => buildFromPhpPackages(readComposerPhar),
   'demo.json': () => JSON.stringify(buildDemoArchive()),
   'editor.html': () => readSource('webview/editor/editor.html'),

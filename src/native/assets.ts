@@ -1,5 +1,6 @@
 import { Asset } from 'expo-asset';
 import { File } from 'expo-file-system';
+import caBundle from '../../generated/ca-certificates.crt.bin';
 import composer from '../../generated/composer.phar.bin';
 import demo from '../../generated/demo.json.bin';
 import editorFont from '../../generated/editor-font.ttf.bin';
@@ -22,6 +23,7 @@ import type { Base64 } from '../protocol/files';
 import { getExtraRuntimeAssetId } from './extra-runtimes';
 
 const ASSET_IDS: Record<AssetName, number> = {
+  'ca-certificates.crt': caBundle,
   'composer.phar': composer,
   'demo.json': demo,
   'editor.html': editorHtml,

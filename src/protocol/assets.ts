@@ -1,5 +1,6 @@
 /** The files that `scripts/build-assets.ts` generates and the app ships, with their media types. */
 export const ASSET_MEDIA_TYPES = {
+  'ca-certificates.crt': 'application/x-pem-file',
   'composer.phar': 'application/octet-stream',
   'demo.json': 'application/json',
   'editor.html': 'text/html; charset=utf-8',
@@ -25,6 +26,9 @@ export function isAssetName(name: string): name is AssetName {
 }
 
 export const BUNDLED_RUNTIME_VERSION = '8.3';
+
+/** Mozilla's list of certificate authorities. */
+export const CA_BUNDLE_FILE_NAME: AssetName = 'ca-certificates.crt';
 
 /** Content of `demo.json`: the base64 content of each file, keyed by its path in the project. */
 export type DemoArchive = Record<string, string>;

@@ -1,4 +1,5 @@
 import type { Base64, FileOperation } from './files';
+import type { LockedRange, LockId } from './locks';
 import type { PhpConfiguration } from './runtimes';
 
 /**
@@ -78,6 +79,8 @@ export type Operation<Data = Base64> =
   | { type: 'connect'; handle: Handle; host: string; port: number; timeoutMs: number }
   | ({ type: 'spawn'; handle: Handle } & ChildRequest)
   | { type: 'kill'; handle: Handle; exitCode: number }
+  /** `keptRanges` are the owner's ranges of the lock's path that stay locked. The lock need not be held. */
+  | { type: 'releaseLock'; lock: LockId; keptRanges: LockedRange[] }
   /** JSON data for the caller of `spawn`. */
   | { type: 'message'; message: unknown }
   | { type: 'exit'; exitCode: number }

@@ -1,5 +1,6 @@
 import type { Handle } from './engine';
 import type { DirectoryListing, FileChange, FileErrorCode } from './files';
+import type { LockRequest, LockResponse } from './locks';
 
 /** WKWebView ends a request after 60 s, so a longer wait is a series of requests. */
 export const MAX_WAIT_MS = 20_000;
@@ -24,6 +25,7 @@ export interface GatewayCalls {
   readFiles: { parameters: { path: string; prefetchPaths: string[] }; result: { readPaths: string[] } };
   /** Answers with one blob. */
   readRange: { parameters: { path: string; offset: number; length: number }; result: object };
+  acquireLock: { parameters: LockRequest; result: LockResponse };
   /** Events are numbered from 1, and are sent again until `receivedEventCount` covers them. */
   poll: {
     parameters: {

@@ -48,6 +48,7 @@ export class EngineProcess {
   private readonly operationQueue = new TaskQueue();
   private readonly start = createDeferred();
   private readonly end = createDeferred<ProcessEnd>();
+  private receivedOperationCount = 0;
   private appliedOperationCount = 0;
   private state: 'alive' | 'stopping' | 'ended' = 'alive';
 
@@ -74,6 +75,7 @@ export class EngineProcess {
 
   receiveOperations(operations: Operation[]): void {
     if (!this.isAlive) return;
+    this.receivedOperationCount += operations.length;
     void this.operationQueue.enqueue(async () => {
       for (const operation of operations) {
         if (this.state === 'ended') return;
@@ -110,6 +112,16 @@ export class EngineProcess {
         { ...changeSet, outcome },
         events.flatMap(({ data }) => data ?? []),
       );
+    }
+
+    if (request.method === 'acquireLock') {
+      // The worker sends nothing while it waits, so a later operation means that it has stopped waiting.
+      const isAbandoned = (): boolean =>
+        !this.isAlive || this.receivedOperationCount > request.operationCount;
+      const result = await volume.locks.acquireLock(this.id, request.parameters, isAbandoned);
+      // Changes are collected last, so that they include the writes of the previous holder.
+      const changeSet = await volume.getChangesSince(request.changeSequence, this.id);
+      return encodeResponseFrame({ ...changeSet, outcome: { result } }, []);
     }
 
     // Changes are collected first, so that what is read is at least as new as they are.
@@ -152,6 +164,8 @@ export class EngineProcess {
         return this.spawnChild(operation.handle, operation);
       case 'kill':
         return this.children.get(operation.handle)?.stop({ exitCode: operation.exitCode });
+      case 'releaseLock':
+        return (await this.volume).locks.releaseLock(this.id, operation.lock, operation.keptRanges);
       case 'message':
         return this.request.onMessage?.(operation.message);
       case 'exit':
@@ -205,8 +219,12 @@ export class EngineProcess {
       ]);
     }
     this.handles.closeAllHandles();
+    const releaseVolume = (volume: Volume): Promise<void> => {
+      volume.locks.releaseAllLocks(this.id);
+      return volume.discardStagedChunks(this.id);
+    };
     // The staging directory is emptied at the next launch, should this fail.
-    void Promise.allSettled([this.volume.then((volume) => volume.discardStagedChunks(this.id))]);
+    void Promise.allSettled([this.volume.then(releaseVolume)]);
     this.start.resolve();
     this.end.resolve(processEnd);
   }

@@ -4,7 +4,7 @@ import { getBaseName, getParentPath } from '../../protocol/paths';
 import { ignoreFileError } from '../files/errors';
 import type { Volume } from '../files/volume';
 
-export type FileCall = Exclude<GatewayCall, { method: 'poll' }>;
+export type FileCall = Exclude<GatewayCall, { method: 'poll' | 'acquireLock' }>;
 
 export interface CallResult {
   result: object;

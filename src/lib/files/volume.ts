@@ -13,6 +13,7 @@ import { TaskQueue } from '../async/task-queue';
 import type { AppDatabase } from '../database/app-database';
 import type { FileStore } from '../platform/file-store';
 import { ChangeLog, type ChangeRecord, type WriterId } from './change-log';
+import { LockTable } from './lock-table';
 import { MetadataTable } from './metadata-table';
 import { MoveJournal } from './move-journal';
 import { StatusCache } from './status-cache';
@@ -26,6 +27,8 @@ export type ChangeListener = (records: ChangeRecord[]) => void;
  * through it, one call at a time, with volume paths. It does not follow symlinks.
  */
 export class Volume {
+  /** Advisory, as on POSIX: they stop no read or write. */
+  readonly locks = new LockTable();
   private readonly queue = new TaskQueue();
   private readonly changeLog = new ChangeLog();
   private readonly listeners = new Set<ChangeListener>();

@@ -18,11 +18,18 @@ export interface Entry {
 
 export const ROOT_NAME = '';
 
+/** Returns undefined when the entry or one of its ancestors has left the tree. */
+export function findEntryPath(entry: Entry): string | undefined {
+  if (!entry.parent) return entry.name === ROOT_NAME ? '' : undefined;
+  const parentPath = findEntryPath(entry.parent);
+  return parentPath === undefined ? undefined : `${parentPath}/${entry.name}`;
+}
+
 /** Throws ESTALE when another writer has removed or renamed the entry or one of its ancestors. */
 export function getEntryPath(entry: Entry): string {
-  if (entry.parent) return `${getEntryPath(entry.parent)}/${entry.name}`;
-  if (entry.name !== ROOT_NAME) throw new FileError('ESTALE', entry.name);
-  return '';
+  const path = findEntryPath(entry);
+  if (path === undefined) throw new FileError('ESTALE', entry.name);
+  return path;
 }
 
 export function getBlocks(entry: Entry): Blocks {

@@ -1,4 +1,5 @@
 // The parts of Emscripten's runtime that the engine uses, as @php-wasm 3.1.56 builds it.
+import type { ZendExports } from './zend/zend-exports';
 
 export interface FsNode {
   id: number;
@@ -12,6 +13,9 @@ export interface FsNode {
 }
 
 export interface FsStream {
+  fd: number;
+  /** Identifies the open file, which `dup()` shares between descriptors. */
+  shared: object;
   node: FsNode;
   flags: number;
   position: number;
@@ -62,16 +66,36 @@ export interface StreamOperations {
     position: number,
   ) => number;
   llseek: (stream: FsStream, offset: number, origin: number) => number;
-  mmap: (stream: FsStream, length: number, position: number) => { ptr: number; allocated: boolean };
+  mmap: (
+    stream: FsStream,
+    length: number,
+    position: number,
+    protection: number,
+    flags: number,
+  ) => { ptr: number; allocated: boolean };
+  getattr?: (stream: FsStream) => FsAttributes;
+  ioctl?: (stream: FsStream, request: number, valueAddress: number) => number;
 }
 
 export interface EmscriptenFs {
   root: FsNode;
+  streams: (FsStream | null)[];
+  devices: Record<number, unknown>;
+  MAX_OPEN_FDS: number;
   FSNode: new (parent: FsNode, name: string, mode: number, device: number) => FsNode;
-  ErrnoError: new (errno: number) => Error;
+  ErrnoError: new (errno: number) => Error & { errno: number };
   hashAddNode: (node: FsNode) => void;
   open: (path: string, flags: number, mode?: number) => FsStream;
+  mkdir: (path: string, mode?: number) => FsNode;
+  lookupPath: (path: string, options?: { follow?: boolean }) => { path: string; node: FsNode };
+  analyzePath(path: string): { exists: boolean };
+  stat(path: string): FsAttributes;
+  cwd(): string;
+  createStream(fields: Pick<FsStream, 'node' | 'flags' | 'position'>, descriptor?: number): FsStream;
+  read(stream: FsStream, buffer: Uint8Array, offset: number, length: number): number;
+  write(stream: FsStream, buffer: Uint8Array, offset: number, length: number): number;
   close(stream: FsStream): void;
+  getStreamChecked(descriptor: number): FsStream;
   getStream(descriptor: number): FsStream | null | undefined;
   isDir(mode: number): boolean;
   makedev(major: number, minor: number): number;
@@ -82,6 +106,7 @@ export interface EmscriptenFs {
   rmdir(path: string): void;
   unlink(path: string): void;
   symlink(linkTarget: string, path: string): void;
+  readFile(path: string, options: { encoding: 'utf8' }): string;
   writeFile(path: string, content: string | Uint8Array, options?: { mode: number }): void;
 }
 
@@ -93,9 +118,14 @@ export interface EmscriptenModule {
 /** Every parameter is a 32-bit integer or a double. `sig` is what the dynamic linker reads. */
 export type WasmImport = ((...values: number[]) => number | void) & { sig?: string };
 
-export interface PhpExports {
+export interface PhpExports extends ZendExports {
   memory: WebAssembly.Memory;
-  run_cli(): number;
+  __indirect_function_table: WebAssembly.Table;
+  run_cli: () => number;
+  wasm_sapi_handle_request: () => number;
+  __errno_location(): number;
+  emscripten_stack_get_current(): number;
+  _emscripten_stack_restore(stackPointer: number): void;
   malloc(byteCount: number): number;
   free(address: number): void;
   emscripten_builtin_memalign(alignment: number, byteCount: number): number;
@@ -103,7 +133,6 @@ export interface PhpExports {
 }
 
 export interface ModuleOptions {
-  ENV: Record<string, string | undefined>;
   onAbort(reason: unknown): void;
   onRuntimeInitialized(): void;
   instantiateWasm(

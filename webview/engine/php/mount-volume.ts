@@ -3,7 +3,7 @@ import type { LazyFileSystem } from '../files/lazy-file-system';
 import { OPEN_FLAGS } from './abi';
 import type { EmscriptenFs, FsNode, FsStream } from './emscripten';
 import type { PhpInstance } from './php-instance';
-import { UMASK, VolumeBackend } from './volume-backend';
+import type { VolumeBackend, VolumeObserver } from './volume-backend';
 
 const DEFAULT_CREATION_MODE = 0o666;
 const WRITE_PERMISSION_BITS = 0o222;
@@ -12,10 +12,12 @@ const WRITE_PERMISSION_BITS = 0o222;
  * Makes the volume's directories children of Emscripten's root. They are not mounts, so that a rename between two
  * of them is not a cross-device error. Call it last: afterwards nothing can be created outside the volume.
  */
-export function mountVolume(php: PhpInstance, files: LazyFileSystem): void {
-  const { fs } = php;
-  const backend = new VolumeBackend(php, files);
-
+export function mountVolume(
+  { fs }: PhpInstance,
+  files: LazyFileSystem,
+  backend: VolumeBackend,
+  observer: VolumeObserver,
+): void {
   for (const path of ['/tmp', '/home/web_user', '/home']) fs.rmdir(path);
   removeWritePermission(fs, fs.root);
   for (const entry of getKnownChildren(files.tree.root)) {
@@ -24,17 +26,22 @@ export function mountVolume(php: PhpInstance, files: LazyFileSystem): void {
     fs.hashAddNode(node);
   }
 
-  const { hashAddNode, open } = fs;
+  const { hashAddNode, mkdir, open } = fs;
   // Emscripten never revalidates its name table, so the backend's nodes stay out of it.
   fs.hashAddNode = (node): void => {
     if (!backend.findEntry(node)) hashAddNode(node);
   };
   // Emscripten applies no umask, and skips O_TRUNC for a file that it believes to be new.
   fs.open = (path, flags, mode = DEFAULT_CREATION_MODE): FsStream => {
-    const stream = open(path, flags & ~OPEN_FLAGS.O_TRUNC, mode & ~UMASK);
+    if (flags & OPEN_FLAGS.O_EXCL) observer.onExclusiveCreation();
+    const stream = open(path, flags & ~OPEN_FLAGS.O_TRUNC, mode & ~backend.umask);
     const entry = backend.findEntry(stream.node);
     if (entry && flags & OPEN_FLAGS.O_TRUNC) files.contents.resizeFile(entry, 0);
     return stream;
+  };
+  fs.mkdir = (path, mode): FsNode => {
+    observer.onExclusiveCreation();
+    return mkdir(path, mode);
   };
 }
 

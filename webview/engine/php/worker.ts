@@ -6,17 +6,16 @@ import { createSystemFiles, PHP_BINARY_PATH, PHP_INI_PATH } from './system-files
 
 const EXIT_CODE_MASK = 0xff;
 
-function runCommandLine(php: PhpInstance, context: ProcessContext): number {
-  const { command, cwd, env } = context.description;
+async function runCommandLine(php: PhpInstance, context: ProcessContext): Promise<number> {
+  const { command, cwd } = context.description;
   connectProcess(php, context);
   php.fs.chdir(cwd);
-  for (const [name, value] of Object.entries(env)) php.callWithStrings('wasm_add_ENV_entry', name, value);
   for (const argument of [PHP_BINARY_PATH, '-c', PHP_INI_PATH, ...command.slice(1)]) {
     php.callWithStrings('wasm_add_cli_arg', argument);
   }
 
   try {
-    return php.exports.run_cli() & EXIT_CODE_MASK;
+    return (await php.callEntryPoint('run_cli')) & EXIT_CODE_MASK;
   } catch (error) {
     if (isExitStatus(error)) return error.status & EXIT_CODE_MASK;
     throw error;

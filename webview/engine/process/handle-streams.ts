@@ -29,8 +29,10 @@ const IMMEDIATE_WRITES_PER_INTERVAL = 4;
 
 /** Opens, reads and writes the process's handles. Only `waitForHandles` blocks. */
 export class HandleStreams {
-  /** The total time spent in `waitForHandles`. */
+  /** The total time spent in `runBlockingCall`. */
   blockedDurationMs = 0;
+  /** Runs before the process waits for something outside itself. */
+  onBlock: (() => void) | undefined;
   private readonly states = new Map<Handle, StreamState>();
   private nextHandle = FIRST_ALLOCATED_HANDLE;
   private receivedEventCount = 0;
@@ -108,6 +110,11 @@ export class HandleStreams {
     return chunk.subarray(0, maxLength);
   }
 
+  /** Like `readBytes`, but the bytes stay unread. */
+  peekBytes(handle: Handle, maxLength: number): Uint8Array {
+    return this.getState(handle).receivedChunks[0]?.subarray(0, maxLength) ?? new Uint8Array();
+  }
+
   /** Writes as much of `bytes` as the window has room for, and returns that count. */
   writeBytes(handle: Handle, bytes: Uint8Array): number {
     const state = this.getState(handle);
@@ -135,14 +142,24 @@ export class HandleStreams {
   waitForHandles(interest: PollInterest, timeoutMs: number): boolean {
     if (this.isAnyReady(interest)) return true;
 
+    const deadlineMs = performance.now() + timeoutMs;
+    const getRemainingMs = (): number => Math.max(0, deadlineMs - performance.now());
+    const pollUntilReady = (): boolean => {
+      do {
+        const parameters = this.createPollParameters(interest, getRemainingMs());
+        this.applyPollResponse(parameters, this.host.tryCall('poll', parameters));
+      } while (!this.isAnyReady(interest) && getRemainingMs() > 0);
+      return this.isAnyReady(interest);
+    };
+    return timeoutMs > 0 ? this.runBlockingCall(pollUntilReady) : pollUntilReady();
+  }
+
+  runBlockingCall<Result>(makeCall: () => Result): Result {
+    this.onBlock?.();
     const startedAtMs = performance.now();
-    const getRemainingMs = (): number => Math.max(0, startedAtMs + timeoutMs - performance.now());
-    do {
-      const parameters = this.createPollParameters(interest, getRemainingMs());
-      this.applyPollResponse(parameters, this.host.tryCall('poll', parameters));
-    } while (!this.isAnyReady(interest) && getRemainingMs() > 0);
+    const result = makeCall();
     this.blockedDurationMs += performance.now() - startedAtMs;
-    return this.isAnyReady(interest);
+    return result;
   }
 
   /** Makes one poll without blocking. It ends the poll before it. */

@@ -4,7 +4,7 @@ import type { LoadedRuntime } from './loaded-runtime';
 declare const FileReaderSync: new () => { readAsArrayBuffer(blob: Blob): ArrayBuffer };
 
 /** As `extension_dir`, it lets `-d zend_extension=xdebug` load Xdebug into one process. */
-const EXTENSION_DIRECTORY = '/usr/lib/php';
+export const EXTENSION_DIRECTORY = '/usr/lib/php';
 const O_RDONLY = 0;
 
 /** Returns the lines that follow the app's php.ini. */

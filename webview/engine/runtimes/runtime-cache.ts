@@ -1,3 +1,4 @@
+import { CA_BUNDLE_FILE_NAME } from '../../../src/protocol/assets';
 import {
   getRuntimeFileUrl,
   ICU_DATA_FILE_NAME,
@@ -8,8 +9,8 @@ import type { LoadedRuntime } from './loaded-runtime';
 
 /** One for each session that may run at once. */
 const MAX_MODULE_COUNT = 3;
-/** Two extensions for each module, and the ICU data. */
-const MAX_BLOB_COUNT = 2 * MAX_MODULE_COUNT + 1;
+/** Two extensions for each module, the ICU data and the CA bundle. */
+const MAX_BLOB_COUNT = 2 * MAX_MODULE_COUNT + 2;
 
 /** Fetches and compiles each runtime once for all workers of the engine page. */
 export class RuntimeCache {
@@ -22,6 +23,7 @@ export class RuntimeCache {
     const { version, isIntlEnabled } = configuration;
     const phpModule = await this.getModule(getRuntimeFileUrl(version, 'php.wasm'));
     const extensionFiles = {
+      [CA_BUNDLE_FILE_NAME]: await this.getBlob(CA_BUNDLE_FILE_NAME),
       'xdebug.so': await this.getBlob(getRuntimeFileUrl(version, 'xdebug.so')),
       ...(isIntlEnabled && {
         'intl.so': await this.getBlob(getRuntimeFileUrl(version, 'intl.so')),
