@@ -13,6 +13,7 @@ import {
   arePhpPackagesInstalled,
   buildFromPhpPackages,
   installPhpPackages,
+  listPhpPackages,
   PhpPackageInstallError,
   readComposerPhar,
 } from './php-packages';
@@ -33,6 +34,8 @@ const ASSET_BUILDERS: Record<AssetName, () => AssetContent | Promise<AssetConten
   // Node's built-in copy of Mozilla's list, without the certificates that the build machine adds.
   'ca-certificates.crt': () => `${rootCertificates.join('\n')}\n`,
   'composer.phar': () => buildFromPhpPackages(readComposerPhar),
+  'composer-version.txt': () =>
+    listPhpPackages().find(({ name }) => name === 'composer/composer')?.version ?? '',
   'demo.json': () => JSON.stringify(buildDemoArchive()),
   'editor.html': () => readSource('webview/editor/editor.html'),
   'editor-font.ttf': () =>

@@ -1,5 +1,6 @@
 import { CredentialService } from './credentials/credential-service';
 import { createKeyProgram } from './credentials/key-program';
+import { createComposerLaunchHook } from './composer/composer-launch-hook';
 import { AppDatabase } from './database/app-database';
 import { Engine } from './engine/engine';
 import { PromptService } from './feedback/prompt-service';
@@ -9,6 +10,7 @@ import { Gateway } from './gateway/gateway';
 import type { Device } from './platform/platform';
 import { ProjectService } from './projects/project-service';
 import { VolumeDisposal } from './projects/volume-disposal';
+import { runToolInSingleProcess } from './quality/single-process-hook';
 import { RuntimeService } from './runtimes/runtime-service';
 import { SessionService } from './sessions/session-service';
 import { closeStoredSessions } from './sessions/session-table';
@@ -36,6 +38,8 @@ export async function startServices(device: Device): Promise<Services> {
   const prompts = new PromptService();
   const gateway = await Gateway.start(device, runtimes);
   const engine = new Engine(gateway, files, device.sockets, (target) => projects.getPhpConfiguration(target));
+  engine.registerLaunchHook(createComposerLaunchHook(device));
+  engine.registerLaunchHook(runToolInSingleProcess);
   const volumeDisposal = new VolumeDisposal(database, files, engine);
   volumeDisposal.disposeRecordedVolumes().catch(toasts.showError);
   const projects: ProjectService = new ProjectService(device, database, files, runtimes, volumeDisposal);

@@ -1,6 +1,7 @@
 import { Asset } from 'expo-asset';
 import { File } from 'expo-file-system';
 import caBundle from '../../generated/ca-certificates.crt.bin';
+import composerVersion from '../../generated/composer-version.txt.bin';
 import composer from '../../generated/composer.phar.bin';
 import demo from '../../generated/demo.json.bin';
 import editorFont from '../../generated/editor-font.ttf.bin';
@@ -25,6 +26,7 @@ import { getExtraRuntimeAssetId } from './extra-runtimes';
 const ASSET_IDS: Record<AssetName, number> = {
   'ca-certificates.crt': caBundle,
   'composer.phar': composer,
+  'composer-version.txt': composerVersion,
   'demo.json': demo,
   'editor.html': editorHtml,
   'editor-font.ttf': editorFont,

@@ -2,6 +2,7 @@
 export const ASSET_MEDIA_TYPES = {
   'ca-certificates.crt': 'application/x-pem-file',
   'composer.phar': 'application/octet-stream',
+  'composer-version.txt': 'text/plain; charset=utf-8',
   'demo.json': 'application/json',
   'editor.html': 'text/html; charset=utf-8',
   'editor-font.ttf': 'font/ttf',

@@ -2,11 +2,13 @@ import type { Program } from './engine';
 
 /** The programs that a user can name on a command line. The shell spawns these, and completes their names. */
 export const PROGRAM_BY_COMMAND_NAME: ReadonlyMap<string, Program> = new Map<string, Program>([
+  ['composer', 'php'],
   ['php', 'php'],
 ]);
 
 /** Where every command appears to be installed. */
 export const SYSTEM_DIRECTORY = '/usr/bin';
+export const COMPOSER_PATH = `${SYSTEM_DIRECTORY}/composer`;
 
 /** `/usr/bin/php`, which is the value of `PHP_BINARY`, names the same command as `php`. */
 export function removeSystemDirectory(commandPath: string): string {

@@ -8,6 +8,16 @@ export function splitPath(path: string): string[] {
   return path.split('/').filter((segment) => segment !== '');
 }
 
+/** Returns the absolute, normalised form of `path`. It does not follow symlinks. */
+export function resolvePath(basePath: string, path: string): string {
+  const segments: string[] = [];
+  for (const segment of splitPath(path.startsWith('/') ? path : `${basePath}/${path}`)) {
+    if (segment === '..') segments.pop();
+    else if (segment !== '.') segments.push(segment);
+  }
+  return `/${segments.join('/')}`;
+}
+
 /** Returns '' when `path` has a single segment. */
 export function getParentPath(path: string): string {
   return path.slice(0, Math.max(path.lastIndexOf('/'), 0));

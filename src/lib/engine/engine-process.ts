@@ -16,6 +16,7 @@ import { ProcessCrashError } from './errors';
 import { answerFileCall } from './file-calls';
 import { createFileEndpoint } from './file-endpoint';
 import { HandleTable } from './handle-table';
+import { finishLaunch, type Launch } from './launch-hook';
 import { Pipe } from './pipe';
 import { createSocketEndpoint } from './socket-endpoint';
 import { EXIT_CODES, type ProcessResult, type SpawnOptions, type SpawnTarget } from './spawn';
@@ -56,6 +57,7 @@ export class EngineProcess {
     readonly id: number,
     readonly request: ProcessRequest,
     readonly volume: Promise<Volume>,
+    readonly launch: Promise<Launch>,
     private readonly kernel: Kernel,
   ) {
     this.handles = new HandleTable(request.endpoints, kernel.stateChanges);
@@ -211,8 +213,8 @@ export class EngineProcess {
     for (const child of children) child.stop({ exitCode: EXIT_CODES.killed });
     await Promise.all(children.map((child) => child.ended));
 
+    const error = await finishLaunch(this.launch, processEnd, processEnd.hasExitedItself);
     // A parent sees only an exit code, so the user reads the reason on the child's standard error.
-    const { error } = processEnd;
     if (error && this.request.parent) {
       await Promise.allSettled([
         this.handles.writeData(STDERR_HANDLE, encodeText(`${describeError(error)}\n`)),
@@ -226,6 +228,6 @@ export class EngineProcess {
     // The staging directory is emptied at the next launch, should this fail.
     void Promise.allSettled([this.volume.then(releaseVolume)]);
     this.start.resolve();
-    this.end.resolve(processEnd);
+    this.end.resolve({ ...processEnd, error });
   }
 }

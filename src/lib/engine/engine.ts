@@ -12,6 +12,7 @@ import type { Sockets } from '../platform/sockets';
 import { EngineProcess, type ProcessRequest } from './engine-process';
 import { EngineTerminatedError, EngineUnavailableError, ProcessLimitError } from './errors';
 import { answerCalls, type ProgramHost } from './program-host';
+import { applyLaunchHooks, type LaunchHook } from './launch-hook';
 import { findProgram } from './programs';
 import { EXIT_CODES, type Spawn, type SpawnFactory, type SpawnTarget } from './spawn';
 import { createStandardStreams } from './standard-streams';
@@ -38,6 +39,7 @@ export class Engine implements SpawnFactory {
   /** The program of each process, followed by those of its ancestors. */
   private readonly programChains = new WeakMap<EngineProcess, Program[]>();
   private readonly stateChanges = new ConditionVariable();
+  private readonly launchHooks: LaunchHook[] = [];
   private lastProcessId = 100;
 
   constructor(
@@ -82,6 +84,10 @@ export class Engine implements SpawnFactory {
     this.programHosts.set(program, host);
   }
 
+  registerLaunchHook(hook: LaunchHook): void {
+    this.launchHooks.push(hook);
+  }
+
   /** Kills every process of the volume at `rootPath`. */
   async stopProcesses(rootPath: string): Promise<void> {
     const processes = [...this.unendedProcesses].filter(
@@ -94,7 +100,8 @@ export class Engine implements SpawnFactory {
   private createProcess(request: ProcessRequest): EngineProcess {
     this.lastProcessId += 1;
     const volume = this.files.openVolume(request.project.rootPath);
-    const process = new EngineProcess(this.lastProcessId, request, volume, {
+    const launch = volume.then((openVolume) => applyLaunchHooks(this.launchHooks, request, openVolume));
+    const process = new EngineProcess(this.lastProcessId, request, volume, launch, {
       stateChanges: this.stateChanges,
       sockets: this.sockets,
       createProcess: (childRequest): EngineProcess => this.createProcess(childRequest),
@@ -108,10 +115,8 @@ export class Engine implements SpawnFactory {
   }
 
   /** Rejects when the process cannot start. */
-  private async runProcess(
-    process: EngineProcess,
-    { project, command, cwd, env }: ProcessRequest,
-  ): Promise<void> {
+  private async runProcess(process: EngineProcess, { project }: ProcessRequest): Promise<void> {
+    const { command, cwd, env } = await process.launch;
     const volume = await process.volume;
     const program = findProgram(command);
     const phpConfiguration = this.getPhpConfiguration(project);

@@ -1,3 +1,4 @@
+import { COMPOSER_PATH } from '../../../src/protocol/commands';
 import { getParentPath } from '../../../src/protocol/paths';
 import { createExtensionFiles, getRuntimeIni } from '../runtimes/extensions';
 import type { LoadedRuntime } from '../runtimes/loaded-runtime';
@@ -11,6 +12,7 @@ export const PHP_INI_PATH = '/etc/php.ini';
 export function createSystemFiles(fs: EmscriptenFs, runtime: LoadedRuntime): void {
   // PHP_BINARY is empty unless argv[0] names an executable file.
   writeSystemFile(fs, PHP_BINARY_PATH, '', 0o555);
+  writeSystemFile(fs, COMPOSER_PATH, '', 0o555);
   writeSystemFile(fs, PHP_INI_PATH, phpIni + getRuntimeIni(runtime), 0o444);
   createExtensionFiles(fs, runtime);
 

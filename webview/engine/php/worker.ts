@@ -1,5 +1,6 @@
 // The worker that runs one PHP command-line process.
 import { type ProcessContext, serveProgram } from '../process/serve-program';
+import { loadComposerFile } from './composer-file';
 import { connectProcess } from './connect-process';
 import { createPhpInstance, type PhpInstance } from './php-instance';
 import { createSystemFiles, PHP_BINARY_PATH, PHP_INI_PATH } from './system-files';
@@ -8,6 +9,7 @@ const EXIT_CODE_MASK = 0xff;
 
 async function runCommandLine(php: PhpInstance, context: ProcessContext): Promise<number> {
   const { command, cwd } = context.description;
+  await loadComposerFile(php.fs, command);
   connectProcess(php, context);
   php.fs.chdir(cwd);
   for (const argument of [PHP_BINARY_PATH, '-c', PHP_INI_PATH, ...command.slice(1)]) {

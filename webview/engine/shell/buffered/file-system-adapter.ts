@@ -1,7 +1,7 @@
 import { Buffer } from 'buffer';
 import type { BufferEncoding, FileContent, FsStat, IFileSystem } from 'just-bash/browser';
 import { FileError } from '../../../../src/protocol/files';
-import { isVolumePath, splitPath } from '../../../../src/protocol/paths';
+import { isVolumePath, resolvePath } from '../../../../src/protocol/paths';
 import { type Entry, getEntryPath } from '../../files/entry';
 import type { PathFileSystem } from '../../files/path-file-system';
 import { MAX_BUFFERED_BYTES } from '../io/input';
@@ -95,13 +95,4 @@ function toStat(entry: Entry): FsStat {
     mtime: new Date(modifiedAtMs),
     identity: getEntryPath(entry) || '/',
   };
-}
-
-function resolvePath(basePath: string, path: string): string {
-  const segments: string[] = [];
-  for (const segment of splitPath(path.startsWith('/') ? path : `${basePath}/${path}`)) {
-    if (segment === '..') segments.pop();
-    else if (segment !== '.') segments.push(segment);
-  }
-  return `/${segments.join('/')}`;
 }

@@ -1,0 +1,16 @@
+import { decodeText } from '../encoding/base64';
+import type { Assets } from '../platform/platform';
+
+export class ComposerMissingError extends Error {
+  constructor() {
+    super(
+      'This build of Howdah has no Composer. Install PHP 8 and Composer 2 on the computer that builds the app, then build it again while online.',
+    );
+    this.name = 'ComposerMissingError';
+  }
+}
+
+/** Returns undefined when the asset build could not install Composer, which only a development build tolerates. */
+export async function readComposerVersion(assets: Pick<Assets, 'readAsset'>): Promise<string | undefined> {
+  return decodeText(await assets.readAsset('composer-version.txt')) || undefined;
+}

@@ -1,0 +1,30 @@
+/** A cause of failure for which the app can offer a next step. */
+export type ComposerFailure =
+  | { type: 'offline' }
+  | { type: 'missingExtensions'; extensionNames: string[] }
+  | { type: 'blockedPlugin'; pluginName: string };
+
+const COLOR_SEQUENCE_PATTERN = new RegExp(`${'\u001b'}\\[[\\d;]*m`, 'g');
+/** Composer breaks the text of an exception at the terminal's width, even inside a word, and pads each line. */
+const EXCEPTION_LINE_BREAK_PATTERN = / {2}\r?\n {2}/g;
+
+const MISSING_EXTENSION_PATTERN = /\bext-([\w-]+) .{0,60}?\b(?:is missing|is not present)/g;
+const BLOCKED_PLUGIN_PATTERN = /([\w.-]+\/[\w.-]+) contains a Composer plugin which is blocked/;
+/** The libcurl codes for a name that does not resolve, and for a connection that fails, stalls or is cut. */
+const CONNECTION_ERROR_PATTERN = /curl error (6|7|18|28|52|55|56) while downloading/;
+
+/** `output` is what a failed Composer command wrote to a terminal. */
+export function diagnoseFailure(output: string): ComposerFailure | undefined {
+  const text = output.replace(COLOR_SEQUENCE_PATTERN, '').replace(EXCEPTION_LINE_BREAK_PATTERN, '');
+
+  const pluginName = BLOCKED_PLUGIN_PATTERN.exec(text)?.[1];
+  if (pluginName) return { type: 'blockedPlugin', pluginName };
+  if (CONNECTION_ERROR_PATTERN.test(text)) return { type: 'offline' };
+
+  const extensionNames = new Set(
+    Array.from(text.matchAll(MISSING_EXTENSION_PATTERN), ([, name = '']) => name),
+  );
+  return extensionNames.size > 0
+    ? { type: 'missingExtensions', extensionNames: [...extensionNames] }
+    : undefined;
+}
