@@ -24,7 +24,12 @@ export interface HostFunctions
   extends Assets, FileStore, SecretStore, SqlConnection, SocketFunctions, FetchFunctions {
   /** Returns the URL at which an iframe finds the page with `bridgeScript` added. */
   proxyPage(pageUrl: string, bridgeScript: string): Promise<string>;
+  /** Returns the origin at which an iframe finds the site on `port`, with `frameScript` in each page. */
+  proxySite(port: number, frameScript: string): Promise<string>;
 }
+
+/** A request for this path of a site's proxy clears its cookies, as mounting an incognito WebView does. */
+export const COOKIE_RESET_PATH = '/howdah-cookie-reset';
 
 /** What the Node host tells the tab. */
 export interface TabEvents {

@@ -3,12 +3,20 @@ import type { WebSocket } from 'ws';
 import type { HttpResponse, Network } from '../../src/lib/platform/platform';
 import type { NodeDevice } from '../node/node-device';
 import { type PageProxy, startPageProxy } from '../node/page-proxy';
+import { startSiteProxy } from '../node/site-proxy';
 import { type FetchFunctions, type HostFunctions, RPC_OPTIONS, type TabEvents } from './host-protocol';
 import { createHostSockets } from './host-sockets';
 
+type StartedProxy = Pick<PageProxy, 'url' | 'close'>;
+
 /** Offers `device` to the tab behind `socket`. Returns a function that releases everything the tab holds. */
 export function serveTab(socket: WebSocket, device: NodeDevice): () => void {
-  const proxies = new Map<string, Promise<PageProxy>>();
+  const proxies = new Map<string | number, Promise<StartedProxy>>();
+  const getProxyUrl = async (key: string | number, startProxy: () => Promise<StartedProxy>): Promise<string> => {
+    const proxy = proxies.get(key) ?? startProxy();
+    proxies.set(key, proxy);
+    return (await proxy).url;
+  };
   const hostSockets = createHostSockets(device.sockets, () => tab);
 
   const functions: HostFunctions = {
@@ -19,11 +27,8 @@ export function serveTab(socket: WebSocket, device: NodeDevice): () => void {
     ...createFetchFunctions(device.network),
     executeScript: async (sql) => (await device.openDatabase()).executeScript(sql),
     query: async (sql, parameters) => (await device.openDatabase()).query(sql, parameters),
-    proxyPage: async (pageUrl, bridgeScript) => {
-      const proxy = proxies.get(pageUrl) ?? startPageProxy(pageUrl, bridgeScript);
-      proxies.set(pageUrl, proxy);
-      return (await proxy).url;
-    },
+    proxyPage: (pageUrl, bridgeScript) => getProxyUrl(pageUrl, () => startPageProxy(pageUrl, bridgeScript)),
+    proxySite: (port, frameScript) => getProxyUrl(port, () => startSiteProxy(port, frameScript)),
   };
   const tab: TabEvents = createBirpc<TabEvents, HostFunctions>(functions, {
     ...RPC_OPTIONS,

@@ -2,6 +2,7 @@ import { version } from '../../package.json';
 import type { Platform } from '../../src/lib/platform/platform';
 import { parseExtraVersions } from '../../src/lib/runtimes/runtime-sources';
 import { createBrowserPickers, downloadFile } from './file-dialogs';
+import { createIframePreviewView } from './iframe-preview-view';
 import { createIframeWebView } from './iframe-web-view';
 import { connectRemoteDevice } from './remote-device';
 
@@ -12,7 +13,7 @@ export function createPreviewPlatform(hostUrl: string): Platform {
     document.body.textContent =
       'The preview has stopped, or is open in another tab. Reload to continue here.';
   });
-  const { fetch, proxyPage, ...remoteDevice } = connectRemoteDevice(socket);
+  const { fetch, proxyPage, proxySite, ...remoteDevice } = connectRemoteDevice(socket);
 
   return {
     ...remoteDevice,
@@ -36,5 +37,6 @@ export function createPreviewPlatform(hostUrl: string): Platform {
       document.body.style.backgroundColor = backgroundColor;
     },
     BridgedWebView: createIframeWebView(proxyPage),
+    PreviewWebView: createIframePreviewView(proxySite),
   };
 }

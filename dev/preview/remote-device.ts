@@ -9,6 +9,7 @@ export interface RemoteDevice extends Pick<
 > {
   fetch: Network['fetch'];
   proxyPage: HostFunctions['proxyPage'];
+  proxySite: HostFunctions['proxySite'];
 }
 
 /** The parts of a device that the Node host provides. `socket` is still connecting; calls wait for it. */
@@ -28,6 +29,7 @@ export function connectRemoteDevice(socket: WebSocket): RemoteDevice {
     sockets,
     openDatabase: async () => host,
     proxyPage: (pageUrl, bridgeScript) => host.proxyPage(pageUrl, bridgeScript),
+    proxySite: (port, frameScript) => host.proxySite(port, frameScript),
     fetch: async (request) => {
       const responseId = crypto.randomUUID();
       return {

@@ -48,6 +48,7 @@ const ASSET_BUILDERS: Record<AssetName, () => AssetContent | Promise<AssetConten
   'intl.so': () => buildRuntimeFile(BUNDLED_RUNTIME_VERSION, 'intl.so'),
   'licenses.json': () => JSON.stringify(collectPackageLicenses()),
   'php-loader.js': () => buildRuntimeFile(BUNDLED_RUNTIME_VERSION, 'php-loader.js'),
+  'server-worker.js': () => bundlePageScript('webview/engine/server/worker.ts'),
   'php-worker.js': () => bundlePageScript('webview/engine/php/worker.ts'),
   'php.wasm': () => buildRuntimeFile(BUNDLED_RUNTIME_VERSION, 'php.wasm'),
   'shell-utilities.js': () =>

@@ -21,7 +21,7 @@ export async function bundlePageScript(entryPath: string, options: BuildOptions 
     minify: true,
     format: 'iife',
     target: WEB_VIEW_TARGETS,
-    loader: { '.ini': 'text' },
+    loader: { '.ini': 'text', '.php': 'text' },
     legalComments: 'none',
     write: false,
   });

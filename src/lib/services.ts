@@ -12,6 +12,7 @@ import { ProjectService } from './projects/project-service';
 import { VolumeDisposal } from './projects/volume-disposal';
 import { runToolInSingleProcess } from './quality/single-process-hook';
 import { RuntimeService } from './runtimes/runtime-service';
+import { ServerService } from './server/server-service';
 import { SessionService } from './sessions/session-service';
 import { closeStoredSessions } from './sessions/session-table';
 import { SettingsService } from './settings/settings-service';
@@ -37,7 +38,8 @@ export async function startServices(device: Device): Promise<Services> {
   const toasts = new ToastService();
   const prompts = new PromptService();
   const gateway = await Gateway.start(device, runtimes);
-  const engine = new Engine(gateway, files, device.sockets, (target) => projects.getPhpConfiguration(target));
+  const engine = new Engine(gateway, files, device.sockets, (target) => projects.getPhpConfiguration(target), (command) => servers.findAppProgram(command));
+  const servers: ServerService = new ServerService(device.sockets, engine, (target) => projects.getPhpConfiguration(target).version);
   engine.registerLaunchHook(createComposerLaunchHook(device));
   engine.registerLaunchHook(runToolInSingleProcess);
   const volumeDisposal = new VolumeDisposal(database, files, engine);
@@ -56,6 +58,7 @@ export async function startServices(device: Device): Promise<Services> {
     gateway,
     engine,
     runtimes,
+    servers,
     sessions,
     toasts,
     prompts,
@@ -72,8 +75,9 @@ export async function startServices(device: Device): Promise<Services> {
 }
 
 /** A page that was loading when the listeners closed never finishes, and one whose port is lost cannot go on. */
-async function resumeServices({ gateway, engine, workspaces }: Services): Promise<void> {
+async function resumeServices({ gateway, engine, servers, workspaces }: Services): Promise<void> {
   const havePortsSurvived = await gateway.reopenListeners();
+  await servers.reopenListeners();
   if (!havePortsSurvived || engine.store.getState().status !== 'ready') engine.page.restartPage();
 
   const editorPage = workspaces.store.getState().workspace?.editor.page;

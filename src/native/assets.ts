@@ -14,6 +14,7 @@ import licenses from '../../generated/licenses.json.bin';
 import phpLoader from '../../generated/php-loader.js.bin';
 import phpWorker from '../../generated/php-worker.js.bin';
 import phpBinary from '../../generated/php.wasm.bin';
+import serverWorker from '../../generated/server-worker.js.bin';
 import shellUtilities from '../../generated/shell-utilities.js.bin';
 import shellWorker from '../../generated/shell-worker.js.bin';
 import sshKeysWorker from '../../generated/ssh-keys-worker.js.bin';
@@ -38,6 +39,7 @@ const ASSET_IDS: Record<AssetName, number> = {
   'php-loader.js': phpLoader,
   'php-worker.js': phpWorker,
   'php.wasm': phpBinary,
+  'server-worker.js': serverWorker,
   'shell-utilities.js': shellUtilities,
   'shell-worker.js': shellWorker,
   'xdebug.so': xdebugExtension,

@@ -12,6 +12,7 @@ import { createNativeAssets } from './assets';
 import { openNativeDatabase } from './database';
 import { createNativeFileStore } from './file-store';
 import { NativeBridgedWebView } from './NativeBridgedWebView';
+import { NativePreviewWebView } from './NativePreviewWebView';
 import { createNativeNetwork } from './network';
 import { createNativePickers } from './pickers';
 import { createNativeSecretStore } from './secret-store';
@@ -49,5 +50,6 @@ export function createNativePlatform(): Platform {
       void setBackgroundColorAsync(backgroundColor);
     },
     BridgedWebView: NativeBridgedWebView,
+    PreviewWebView: NativePreviewWebView,
   };
 }

@@ -18,6 +18,7 @@ export const ASSET_MEDIA_TYPES = {
   'shell-worker.js': 'text/javascript; charset=utf-8',
   'xdebug.so': 'application/wasm',
   'ssh-keys-worker.js': 'text/javascript; charset=utf-8',
+  'server-worker.js': 'text/javascript; charset=utf-8',
 } as const;
 
 export type AssetName = keyof typeof ASSET_MEDIA_TYPES;

@@ -9,7 +9,6 @@ export function ProblemsToolRow(): ReactElement {
   return (
     <DetailLinkRow
       href="/tools/problems"
-      isDefault
       icon={problems.length > 0 ? 'alert-triangle' : 'check-circle'}
       color={problems.length > 0 ? 'error' : 'success'}
       title="Problems"

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { DetailLinkRow } from '../app/DetailLinkRow';
 import { ProblemsToolRow } from '../problems/ProblemsToolRow';
+import { ServerToolCard } from '../server/ServerToolCard';
 import { ActiveSessions } from '../sessions/ActiveSessions';
 import { Card } from '../ui/Card';
 import { Header } from '../ui/Header';
@@ -14,6 +15,7 @@ export function ToolList(): ReactElement {
     <>
       <Header title="Tools" subtitle={`${project.name} · PHP ${project.runtimeVersion}`} />
       <ScrollBody>
+        <ServerToolCard />
         <Card>
           <ProblemsToolRow />
           <DetailLinkRow

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
-import { ProblemsScreen } from '../problems/ProblemsScreen';
+import { ServerScreen } from '../server/ServerScreen';
 import { useBreakpoint } from '../ui/use-breakpoint';
 import { ToolList } from './ToolList';
 
 /** On a tablet the list is beside this route, so it shows the default tool. */
 export function ToolsIndexScreen(): ReactElement {
-  return useBreakpoint('tablet') ? <ProblemsScreen /> : <ToolList />;
+  return useBreakpoint('tablet') ? <ServerScreen /> : <ToolList />;
 }

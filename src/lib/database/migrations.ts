@@ -142,4 +142,14 @@ export const MIGRATIONS: readonly string[] = [
     PRIMARY KEY (host, port)
   );
   `,
+
+  // 5: what each project's server was last started with.
+  `
+  CREATE TABLE serverSettings (
+    projectId TEXT PRIMARY KEY REFERENCES projects ON DELETE CASCADE,
+    port INTEGER NOT NULL,
+    documentRoot TEXT NOT NULL,
+    routerScript TEXT NOT NULL
+  );
+  `,
 ];

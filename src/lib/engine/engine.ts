@@ -20,6 +20,9 @@ import { createStandardStreams } from './standard-streams';
 export type EngineState =
   { status: 'starting' | 'ready' } | { status: 'unavailable'; failure: EngineFailure };
 
+/** The body of a process that runs in the app, without a worker. It resolves when the process has ended. */
+export type AppProgram = (process: EngineProcess) => Promise<void>;
+
 const DEFAULT_ENVIRONMENT = {
   HOME: HOME_DIRECTORY,
   LANG: 'C.UTF-8',
@@ -47,6 +50,7 @@ export class Engine implements SpawnFactory {
     private readonly files: FileService,
     private readonly sockets: Sockets,
     private readonly getPhpConfiguration: (project: SpawnTarget) => PhpConfiguration,
+    private readonly findAppProgram: (command: string[]) => AppProgram | undefined,
   ) {
     this.page = new PageConnection(() => gateway.getPageUrl('engine.html'), {
       onMessage: (message) => this.handleMessage(message),
@@ -123,6 +127,8 @@ export class Engine implements SpawnFactory {
     if ((await volume.getStatus(cwd))?.type !== 'directory') throw new FileError('ENOENT', cwd);
     await this.waitUntilReady();
     if (!process.isAlive) return;
+    const runAppProgram = this.findAppProgram(command);
+    if (runAppProgram) return runAppProgram(process);
 
     const registration = this.gateway.registerClient((request) => process.answerRequest(request));
     if (!registration) throw new ProcessLimitError(MAX_CLIENT_COUNT);

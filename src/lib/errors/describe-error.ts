@@ -12,6 +12,7 @@ import {
 } from '../engine/errors';
 import { WriteFailedError } from '../files/errors';
 import { LintFailedError } from '../problems/php-lint';
+import { describeServerError } from '../server/describe-server-error';
 import { toError } from './to-error';
 
 const FILE_ERROR_PREDICATES: Record<FileErrorCode, string> = {
@@ -43,15 +44,20 @@ const ENGINE_FAILURE_MESSAGES: Record<EngineFailure, string> = {
 /** What Android, iOS and SQLite say about a full disk. */
 const FULL_DISK_PATTERN = /ENOSPC|no space left|enough space|out of space|disk is full/i;
 
+/** Each returns undefined for an error that is not its feature's. */
+const FEATURE_DESCRIBERS = [
+  describeCredentialError,
+  describeEditorError,
+  describeServerError,
+];
+
 /** The one place where an error becomes the user's words. */
 export function describeError(error: unknown): string {
+  const featureMessage = FEATURE_DESCRIBERS.map((describeFeatureError) => describeFeatureError(error)).find(Boolean);
+  if (featureMessage) return featureMessage;
   if (error instanceof FileError) return `${quotePath(error.path)} ${FILE_ERROR_PREDICATES[error.code]}.`;
   if (error instanceof WriteFailedError)
     return `Could not save ${quotePath(error.path)}. ${describeError(error.cause)}`;
-  const credentialMessage = describeCredentialError(error);
-  if (credentialMessage) return credentialMessage;
-  const editorMessage = describeEditorError(error);
-  if (editorMessage) return editorMessage;
   if (error instanceof LintFailedError) return `The syntax check did not run. ${describeError(error.cause)}`;
   if (error instanceof RuntimeMissingError) return `PHP ${error.version} is not installed.`;
   if (error instanceof ProcessLimitError)

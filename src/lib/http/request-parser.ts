@@ -2,17 +2,24 @@ import { Buffer } from 'buffer';
 import { HTTPParser } from 'http-parser-js';
 import type { Base64 } from '../../protocol/files';
 
+type Header = [name: string, value: string];
+
 export interface ParsedRequest {
   method: string;
   target: string;
-  /** Names are in lower case. The values of a repeated header are joined with commas. */
+  protocol: string;
+  /** Names are in lower case. The values of a repeated header are joined. */
   headers: Map<string, string>;
+  /** The same headers, with the names as the client spelled them. */
+  rawHeaders: Header[];
   body: Buffer;
 }
 
+const MAX_HEAD_BYTES = 64 * 1024;
+
 export class MalformedRequestError extends Error {
   constructor(
-    readonly statusCode: 400 | 413,
+    readonly statusCode: 400 | 413 | 431,
     message: string,
   ) {
     super(message);
@@ -25,43 +32,64 @@ export class RequestParser {
   private readonly parser = new HTTPParser(HTTPParser.REQUEST);
   private completedRequests: ParsedRequest[] = [];
 
-  constructor(maxBodyBytes: number) {
-    this.parser[HTTPParser.kOnHeadersComplete] = ({ method, url, headers }): void => {
-      const bodyChunks: Uint8Array[] = [];
-      let bodyByteCount = 0;
-
-      this.parser[HTTPParser.kOnBody] = (chunk: Uint8Array): void => {
-        bodyByteCount += chunk.length;
-        if (bodyByteCount > maxBodyBytes) {
-          throw new MalformedRequestError(413, `Request body exceeds ${maxBodyBytes} bytes`);
-        }
-        bodyChunks.push(chunk);
-      };
-      this.parser[HTTPParser.kOnMessageComplete] = (): void => {
-        this.completedRequests.push({
-          method: HTTPParser.methods[method] ?? '',
-          target: url,
-          headers: collectHeaders(headers),
-          body: Buffer.concat(bodyChunks),
-        });
-      };
+  constructor(private readonly maxBodyBytes: number) {
+    // The default, ASCII, drops the high bit of each byte.
+    HTTPParser.encoding = 'utf8';
+    this.parser.maxHeaderSize = MAX_HEAD_BYTES;
+    this.parser[HTTPParser.kOnHeadersComplete] = ({ method, url, headers, versionMajor, versionMinor }): void => {
+      // http-parser-js 0.5 checks the size only of a head that spans several chunks.
+      if ([url, ...headers].join('').length > MAX_HEAD_BYTES) throw createHeadSizeError();
+      const rawHeaders = mergeRepeatedHeaders(headers);
+      this.readBody({
+        method: HTTPParser.methods[method] ?? '',
+        target: url,
+        protocol: `HTTP/${versionMajor}.${versionMinor}`,
+        headers: new Map(rawHeaders.map(([name, value]) => [name.toLowerCase(), value])),
+        rawHeaders,
+      });
     };
   }
 
   /** Returns the requests that `data` completes. After a `MalformedRequestError`, close the connection. */
   parseData(data: Base64): ParsedRequest[] {
     const result = this.parser.execute(Buffer.from(data, 'base64'));
-    if (result instanceof Error) throw new MalformedRequestError(400, result.message);
+    if (result instanceof Error) {
+      throw result.message.includes('header size') ? createHeadSizeError() : new MalformedRequestError(400, result.message);
+    }
     return this.completedRequests.splice(0);
+  }
+
+  private readBody(head: Omit<ParsedRequest, 'body'>): void {
+    const chunks: Uint8Array[] = [];
+    let byteCount = 0;
+    this.assertBodySize(Number(head.headers.get('content-length') ?? 0));
+    this.parser[HTTPParser.kOnBody] = (chunk: Uint8Array): void => {
+      byteCount += chunk.length;
+      this.assertBodySize(byteCount);
+      chunks.push(chunk);
+    };
+    this.parser[HTTPParser.kOnMessageComplete] = (): void => {
+      this.completedRequests.push({ ...head, body: Buffer.concat(chunks) });
+    };
+  }
+
+  private assertBodySize(byteCount: number): void {
+    if (byteCount > this.maxBodyBytes) throw new MalformedRequestError(413, `Request body exceeds ${this.maxBodyBytes} bytes`);
   }
 }
 
-function collectHeaders(namesAndValues: string[]): Map<string, string> {
-  const headers = new Map<string, string>();
+function createHeadSizeError(): MalformedRequestError {
+  return new MalformedRequestError(431, `Request head exceeds ${MAX_HEAD_BYTES} bytes`);
+}
+
+function mergeRepeatedHeaders(namesAndValues: string[]): Header[] {
+  const headerByKey = new Map<string, Header>();
   for (let index = 0; index < namesAndValues.length; index += 2) {
     const [name = '', value = ''] = namesAndValues.slice(index, index + 2);
-    const previousValue = headers.get(name.toLowerCase());
-    headers.set(name.toLowerCase(), previousValue === undefined ? value : `${previousValue}, ${value}`);
+    const key = name.toLowerCase();
+    const header = headerByKey.get(key);
+    if (header) header[1] += `${key === 'cookie' ? ';' : ','} ${value}`;
+    else headerByKey.set(key, [name, value]);
   }
-  return headers;
+  return [...headerByKey.values()];
 }

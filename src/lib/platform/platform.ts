@@ -5,7 +5,7 @@ import type { RuntimeSources } from '../runtimes/runtime-sources';
 import type { FileStore } from './file-store';
 import type { Sockets } from './sockets';
 import type { SqlConnection } from './sql-database';
-import type { BridgedWebViewProps } from './web-view';
+import type { BridgedWebViewProps, PreviewWebViewProps } from './web-view';
 
 export interface Assets {
   readAsset(name: AssetName): Promise<Base64>;
@@ -76,4 +76,5 @@ export interface Platform extends Device {
   /** Makes what the system draws, such as the keyboard and the window behind the app, follow the app's theme. */
   applySystemAppearance: (preference: 'system' | 'light' | 'dark', backgroundColor: string) => void;
   BridgedWebView: ComponentType<BridgedWebViewProps>;
+  PreviewWebView: ComponentType<PreviewWebViewProps>;
 }

@@ -17,6 +17,8 @@ import { ProblemList } from '../problems/problem-list';
 import { showProblemMarks } from '../problems/problem-marks';
 import type { Project } from '../projects/project';
 import type { RuntimeService } from '../runtimes/runtime-service';
+import { ProjectServer } from '../server/project-server';
+import type { ServerService } from '../server/server-service';
 import type { SessionService } from '../sessions/session-service';
 import type { TerminalService } from '../terminal/terminal-service';
 
@@ -29,6 +31,7 @@ export interface WorkspaceDependencies {
   engine: SpawnFactory;
   credentials: CredentialService;
   runtimes: RuntimeService;
+  servers: ServerService;
   sessions: SessionService;
   toasts: ToastService;
   prompts: PromptService;
@@ -44,6 +47,7 @@ export interface Workspace {
   editor: EditorService;
   editorActions: EditorActions;
   problems: ProblemList;
+  server: ProjectServer;
   terminal: TerminalService;
   /** Writes what would otherwise wait for a timer. */
   flushState(): void;
@@ -65,6 +69,7 @@ export async function openWorkspace(
   const problems = new ProblemList(project.id, database, device.createUuid);
   const editor = new EditorService(volume, device.createUuid, () => gateway.getPageUrl('editor.html'));
   const editorActions = new EditorActions({ ...dependencies, editor, problems, spawn, terminal });
+  const server = new ProjectServer({ ...dependencies, project, volume, problems, terminal });
 
   const storedTabs = await selectTabs(database, project.id);
   if (storedTabs.length > 0) await editor.restoreTabs({ tabs: storedTabs });
@@ -75,6 +80,7 @@ export async function openWorkspace(
     storeTabs(database, project.id, editor.store.getState().tabs).catch(toasts.showError);
   }, TAB_STORE_DELAY_MS);
   const subscriptions = [
+    server.watchServers(),
     editor.store.subscribe(tabThrottle.schedule),
     editor.watchVolume(),
     showProblemMarks(problems, editor),
@@ -93,6 +99,7 @@ export async function openWorkspace(
     editor,
     editorActions,
     problems,
+    server,
     terminal,
     flushState: tabThrottle.flush,
     close,

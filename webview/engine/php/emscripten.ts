@@ -106,6 +106,7 @@ export interface EmscriptenFs {
   rmdir(path: string): void;
   unlink(path: string): void;
   symlink(linkTarget: string, path: string): void;
+  chmod(path: string, mode: number): void;
   readFile(path: string, options: { encoding: 'utf8' }): string;
   writeFile(path: string, content: string | Uint8Array, options?: { mode: number }): void;
 }
@@ -123,6 +124,8 @@ export interface PhpExports extends ZendExports {
   __indirect_function_table: WebAssembly.Table;
   run_cli: () => number;
   wasm_sapi_handle_request: () => number;
+  wasm_set_content_length(byteCount: number): void;
+  wasm_set_request_body(address: number): void;
   __errno_location(): number;
   emscripten_stack_get_current(): number;
   _emscripten_stack_restore(stackPointer: number): void;

@@ -8,12 +8,12 @@ import phpIni from './php.ini';
 export const PHP_BINARY_PATH = '/usr/bin/php';
 export const PHP_INI_PATH = '/etc/php.ini';
 
-/** Creates the in-memory files that PHP expects outside the volume. */
-export function createSystemFiles(fs: EmscriptenFs, runtime: LoadedRuntime): void {
+/** Creates the in-memory files that PHP expects outside the volume. The project's settings override `programIni`. */
+export function createSystemFiles(fs: EmscriptenFs, runtime: LoadedRuntime, programIni: string = ''): void {
   // PHP_BINARY is empty unless argv[0] names an executable file.
   writeSystemFile(fs, PHP_BINARY_PATH, '', 0o555);
   writeSystemFile(fs, COMPOSER_PATH, '', 0o555);
-  writeSystemFile(fs, PHP_INI_PATH, phpIni + getRuntimeIni(runtime), 0o444);
+  writeSystemFile(fs, PHP_INI_PATH, phpIni + programIni + getRuntimeIni(runtime), 0o444);
   createExtensionFiles(fs, runtime);
 
   // @php-wasm 3.1.56 registers its output device under the number of /dev/random.

@@ -3,6 +3,7 @@ import type { ComponentType } from 'react';
 import type { DimensionValue } from 'react-native';
 import type { BottomPanelId, SidePanelId } from '../../../lib/editor/editor-panels';
 import { ProblemsPanel } from '../../problems/ProblemsPanel';
+import { PreviewPanel } from '../../server/PreviewPanel';
 import { TerminalPanel } from '../../terminal/TerminalPanel';
 import type { IconName } from '../../ui/Icon';
 import type { SlotProps } from './slot-props';
@@ -14,7 +15,7 @@ interface Panel<Id> {
 }
 
 /** On a tablet, right of the code, one at a time. Each gets a toolbar button, and a heading with its title. */
-export const SIDE_PANELS: (Panel<SidePanelId> & { icon: IconName; width: DimensionValue })[] = [];
+export const SIDE_PANELS: (Panel<SidePanelId> & { icon: IconName; width: DimensionValue })[] = [{ id: 'preview', title: 'Preview', icon: 'globe', width: '42%', Content: PreviewPanel },];
 
 /** On a tablet, the tabs of the panel under the code. */
 export const BOTTOM_PANELS: Panel<BottomPanelId>[] = [

@@ -1,0 +1,20 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import type { ProjectServer } from '../../lib/server/project-server';
+import { Button } from '../ui/Button';
+import { showPreviewScreen } from './open-preview';
+
+/** The buttons of a running server. */
+export function ServerActions({ projectServer }: { projectServer: ProjectServer }): ReactElement {
+  return (
+    <View style={styles.actions}>
+      <Button label="Open preview" variant="primary" onPress={showPreviewScreen} style={styles.previewButton} />
+      <Button label="Stop" accessibilityLabel="Stop server" icon="square" onPress={() => void projectServer.stopServer()} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  actions: { flexDirection: 'row', gap: 8, paddingHorizontal: 12, paddingBottom: 12 },
+  previewButton: { flex: 1 },
+});

@@ -1,0 +1,49 @@
+import { Buffer } from 'buffer';
+import statuses from 'statuses';
+import type { Base64 } from '../../protocol/files';
+import type { ResponseHead } from '../../protocol/server';
+import { encodeText, getByteLength } from '../encoding/base64';
+import type { TcpSocket } from '../platform/sockets';
+
+/** Writes one response. As with `php -S`, closing the connection ends it. */
+export class ResponseWriter {
+  /** Absent until the head has been written. */
+  statusCode: number | undefined;
+  isClientConnected = true;
+  /** Set for a HEAD request. */
+  omitsBody = false;
+
+  constructor(private readonly socket: TcpSocket) {}
+
+  writeHead({ statusCode, headerLines }: ResponseHead): Promise<void> {
+    this.statusCode = statusCode;
+    const lines = [
+      `HTTP/1.1 ${statusCode} ${statuses.message[statusCode] ?? 'Unknown Status Code'}`,
+      ...(headerLines.some((line) => /^date:/i.test(line)) ? [] : [`Date: ${new Date().toUTCString()}`]),
+      'Connection: close',
+      ...headerLines,
+    ];
+    return this.socket.write(Buffer.from(`${lines.join('\r\n')}\r\n\r\n`, 'latin1').toString('base64'));
+  }
+
+  async writeBody(data: Base64): Promise<void> {
+    if (!this.omitsBody) await this.socket.write(data);
+  }
+
+  /** Sends a page of the server's own, unless a response has begun. */
+  async sendErrorPage(statusCode: number, message: string, extraHeaderLines: string[] = []): Promise<void> {
+    if (this.statusCode !== undefined) return;
+    const title = `${statusCode} ${statuses.message[statusCode]}`;
+    const body = encodeText(
+      `<!doctype html><html lang="en"><meta name="viewport" content="width=device-width"><title>${title}</title>` +
+        `<body style="margin:24px;font:16px/1.5 system-ui;overflow-wrap:anywhere"><h1>${title}</h1><p>${escapeHtml(message)}</p>`,
+    );
+    const headerLines = ['Content-Type: text/html; charset=UTF-8', `Content-Length: ${getByteLength(body)}`];
+    await this.writeHead({ statusCode, headerLines: [...headerLines, ...extraHeaderLines] });
+    await this.writeBody(body);
+  }
+}
+
+function escapeHtml(text: string): string {
+  return text.replace(/[&<>]/g, (character) => `&#${character.charCodeAt(0)};`);
+}
