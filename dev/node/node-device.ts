@@ -2,9 +2,10 @@ import { randomUUID } from 'node:crypto';
 import { readFile } from 'node:fs/promises';
 import path from 'node:path';
 import { version } from '../../package.json';
-import { getAssetPath, getExtraRuntimePath } from '../../scripts/assets/locations';
+import { getExtraRuntimePath } from '../../scripts/assets/locations';
 import { adaptFetch } from '../../src/lib/platform/fetch-adapter';
 import type { AppActivity, Device } from '../../src/lib/platform/platform';
+import { readNodeAsset } from './node-assets';
 import { type NodeSqlConnection, openNodeDatabase } from './node-database';
 import { createNodeFileStore } from './node-file-store';
 import { createNodeSecretStore } from './node-secret-store';
@@ -30,7 +31,7 @@ export function createNodeDevice(dataDirectory: string): NodeDevice {
     appVersion: version,
     runtimeSources: { extraVersions: [] },
     assets: {
-      readAsset: (name) => readFile(getAssetPath(name), 'base64'),
+      readAsset: readNodeAsset,
       readExtraRuntimeFile: (runtimeVersion, fileName) =>
         readFile(getExtraRuntimePath(runtimeVersion, fileName), 'base64'),
     },
