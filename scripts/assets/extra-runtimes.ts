@@ -4,19 +4,18 @@ import { parseExtraVersions } from '../../src/lib/runtimes/runtime-sources';
 import { getRuntimeFileNames } from '../../src/protocol/runtimes';
 import { EXTRA_RUNTIME_PREFIX, GENERATED_DIRECTORY, getExtraRuntimePath } from './locations';
 import { buildRuntimeFile } from './runtime-files';
+import { writeAtomically } from './write-atomically';
 
 export const EXTRA_VERSIONS = parseExtraVersions(process.env.EXPO_PUBLIC_EXTRA_RUNTIMES);
 
 /** Metro ships every extra runtime that it finds, so those of an earlier build are removed. */
-export async function buildExtraRuntimes(
-  writeFile: (filePath: string, content: Uint8Array) => void,
-): Promise<void> {
+export async function buildExtraRuntimes(): Promise<void> {
   for (const name of readdirSync(GENERATED_DIRECTORY)) {
     if (name.startsWith(EXTRA_RUNTIME_PREFIX)) rmSync(path.join(GENERATED_DIRECTORY, name), { force: true });
   }
   for (const version of EXTRA_VERSIONS) {
     for (const fileName of getRuntimeFileNames(version)) {
-      writeFile(getExtraRuntimePath(version, fileName), await buildRuntimeFile(version, fileName));
+      writeAtomically(getExtraRuntimePath(version, fileName), await buildRuntimeFile(version, fileName));
     }
   }
 }

@@ -1,1 +1,1 @@
-export { RuntimeInfoScreen as default } from '../../../src/components/runtimes/RuntimeInfoScreen';
+export { PhpSettingsScreen as default } from '../../../src/components/runtimes/PhpSettingsScreen';

@@ -2,22 +2,24 @@ import { yupResolver } from '@hookform/resolvers/yup';
 import { router } from 'expo-router';
 import { type ReactElement, useEffect, useState } from 'react';
 import { Controller, useForm } from 'react-hook-form';
-import { useStore } from 'zustand';
 import { describeError } from '../../lib/errors/describe-error';
 import type { NewProjectValues } from '../../lib/projects/project-form';
 import { useServices } from '../app/app-context';
 import { useDiscardGuard } from '../app/use-discard-guard';
+import { RuntimePicker } from '../runtimes/RuntimePicker';
 import { Banner } from '../ui/Banner';
-import { Field } from '../ui/Field';
+import { FormField } from '../ui/FormField';
 import { FormScreen } from '../ui/FormScreen';
-import { PickerField } from '../ui/PickerField';
-import { Text } from '../ui/Text';
+import { TemplateChoice } from './TemplateChoice';
 
 export function NewProjectScreen(): ReactElement {
-  const { projects, runtimes, settings, workspaces } = useServices();
-  const { installedVersions } = useStore(runtimes.store);
-  const { control, formState, handleSubmit, setError } = useForm({
-    defaultValues: { name: '', runtimeVersion: settings.store.getState().defaultRuntime },
+  const { projects, runtimes, workspaces } = useServices();
+  const { control, formState, handleSubmit, setError } = useForm<NewProjectValues>({
+    defaultValues: {
+      name: '',
+      runtimeVersion: runtimes.store.getState().defaultVersion,
+      templateName: 'blank',
+    },
     resolver: yupResolver(projects.getNewProjectSchema()),
   });
 
@@ -30,7 +32,7 @@ export function NewProjectScreen(): ReactElement {
 
   const createProject = async (values: NewProjectValues): Promise<void> => {
     try {
-      const isOpened = await workspaces.openProject(await projects.createBlankProject(values));
+      const isOpened = await workspaces.openProject(await projects.createFromTemplate(values));
       setExitRoute(isOpened ? '/editor' : '/');
     } catch (error) {
       setError('root', { message: describeError(error) });
@@ -45,37 +47,25 @@ export function NewProjectScreen(): ReactElement {
       onClose={() => router.back()}
       submitButton={{ label: 'Create project', isBusy: formState.isSubmitting, onPress: submitForm }}
     >
-      <Controller
+      <FormField
         control={control}
         name="name"
-        render={({ field, fieldState }) => (
-          <Field
-            label="Name"
-            placeholder="my-project"
-            value={field.value}
-            onChangeText={field.onChange}
-            errorMessage={fieldState.error?.message}
-            autoFocus
-            enterKeyHint="done"
-            onSubmitEditing={submitForm}
-          />
-        )}
+        label="Name"
+        placeholder="my-project"
+        autoFocus
+        enterKeyHint="done"
+        onSubmitEditing={submitForm}
       />
       <Controller
         control={control}
         name="runtimeVersion"
-        render={({ field }) => (
-          <PickerField
-            label="PHP version"
-            options={installedVersions.map((version) => ({ value: version, label: `PHP ${version}` }))}
-            value={field.value}
-            onChange={field.onChange}
-          />
-        )}
+        render={({ field }) => <RuntimePicker value={field.value} onChange={field.onChange} />}
       />
-      <Text variant="secondary" color="textSecondary">
-        The project starts with index.php and composer.json, and stays on this device.
-      </Text>
+      <Controller
+        control={control}
+        name="templateName"
+        render={({ field }) => <TemplateChoice value={field.value} onChange={field.onChange} />}
+      />
       {failureMessage !== undefined && (
         <Banner tone="error" title="Something went wrong" message={failureMessage} />
       )}

@@ -1,20 +1,24 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { useStore } from 'zustand';
 import { formatCount } from '../../lib/text/format';
 import { BUNDLED_RUNTIME_VERSION } from '../../protocol/assets';
 import { useServices } from '../app/app-context';
 import { ActiveSessions } from '../sessions/ActiveSessions';
 import { Header } from '../ui/Header';
+import { IconButton } from '../ui/IconButton';
 import { Screen } from '../ui/Screen';
 import { ScrollBody } from '../ui/ScrollBody';
 import { Section } from '../ui/Section';
 import { DemoCard } from './DemoCard';
+import { ImportStatus } from './ImportStatus';
 import { OpenDemoButton } from './OpenDemoButton';
 import { ProjectList } from './ProjectList';
+import { ProjectSearch } from './ProjectSearch';
 import { ProjectSourceButtons } from './ProjectSourceButtons';
 
 export function ProjectsScreen(): ReactElement {
   const { projects } = useStore(useServices().projects.store);
+  const [isSearching, setIsSearching] = useState(false);
 
   if (projects.length === 0) {
     return (
@@ -26,21 +30,37 @@ export function ProjectsScreen(): ReactElement {
             <ProjectSourceButtons />
           </Section>
         </ScrollBody>
+        <ImportStatus />
       </Screen>
     );
   }
 
   return (
     <Screen>
-      <Header title="Projects" subtitle={formatCount(projects.length, 'project')} />
-      <ScrollBody>
-        <ProjectSourceButtons hasPrimaryButton />
-        <Section title="Recent">
-          <ProjectList projects={projects} />
-        </Section>
-        <ActiveSessions />
-        {!projects.some((project) => project.isDemo) && <OpenDemoButton variant="link" />}
-      </ScrollBody>
+      <Header
+        title="Projects"
+        subtitle={formatCount(projects.length, 'project')}
+        actions={
+          <IconButton
+            icon={isSearching ? 'x' : 'search'}
+            accessibilityLabel={isSearching ? 'Close project search' : 'Search projects'}
+            onPress={() => setIsSearching(!isSearching)}
+          />
+        }
+      />
+      {isSearching ? (
+        <ProjectSearch projects={projects} />
+      ) : (
+        <ScrollBody>
+          <ProjectSourceButtons hasPrimaryButton />
+          <Section title="Recent">
+            <ProjectList projects={projects} />
+          </Section>
+          <ActiveSessions />
+          {!projects.some((project) => project.isDemo) && <OpenDemoButton variant="link" />}
+        </ScrollBody>
+      )}
+      <ImportStatus />
     </Screen>
   );
 }

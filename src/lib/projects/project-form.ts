@@ -1,4 +1,5 @@
 import { object, type ObjectSchema, string, type StringSchema } from 'yup';
+import { TEMPLATE_NAMES, type TemplateName } from './project-templates';
 
 const MAX_NAME_LENGTH = 64;
 const FALLBACK_NAME = 'Project';
@@ -6,9 +7,10 @@ const FALLBACK_NAME = 'Project';
 export interface NewProjectValues {
   name: string;
   runtimeVersion: string;
+  templateName: TemplateName;
 }
 
-function createNameSchema(takenNames: string[]): StringSchema<string> {
+export function createNameSchema(takenNames: string[]): StringSchema<string> {
   return string()
     .transform((name: string) => name.trim().normalize('NFC'))
     .required('Enter a name.')
@@ -27,6 +29,7 @@ export function createNewProjectSchema(
   return object({
     name: createNameSchema(takenNames),
     runtimeVersion: string().required().oneOf(installedVersions, 'Choose an installed PHP version.'),
+    templateName: string().oneOf(TEMPLATE_NAMES).default('blank'),
   });
 }
 

@@ -11,9 +11,20 @@ import { type FileService, getVolumeRootPath } from '../files/file-service';
 import type { Device } from '../platform/platform';
 import type { RuntimeService } from '../runtimes/runtime-service';
 import type { Project, ProjectChanges, ProjectSource } from './project';
-import { createNewProjectSchema, findFreeName, type NewProjectValues } from './project-form';
-import { deleteProjectRows, insertProject, selectProjects, updateProject } from './project-table';
-import { createBlankProjectFiles, type ProjectFiles, readDemoFiles } from './project-templates';
+import {
+  createNameSchema,
+  createNewProjectSchema,
+  findFreeName,
+  type NewProjectValues,
+} from './project-form';
+import {
+  deleteProjectRows,
+  insertProject,
+  selectProjects,
+  selectWasDemoDeleted,
+  updateProject,
+} from './project-table';
+import { type ProjectFiles, readDemoFiles, readTemplateFiles } from './project-templates';
 import type { VolumeDisposal } from './volume-disposal';
 
 const DEMO_NAME = 'Demo';
@@ -27,9 +38,14 @@ interface ProjectRequest {
   runtimeVersion?: string;
 }
 
-export class ProjectService {
+interface ProjectsState {
   /** The most recently opened project is first. */
-  readonly store = createStore<{ projects: Project[] }>(() => ({ projects: [] }));
+  projects: Project[];
+  wasDemoDeleted: boolean;
+}
+
+export class ProjectService {
+  readonly store = createStore<ProjectsState>(() => ({ projects: [], wasDemoDeleted: false }));
   /** Keeps a double tap from creating a project twice. */
   private readonly creationQueue = new TaskQueue();
   /** Keeps a name free between its choice and its insertion. */
@@ -43,10 +59,11 @@ export class ProjectService {
     private readonly runtimes: RuntimeService,
     private readonly volumeDisposal: VolumeDisposal,
   ) {
-    runtimes.subscribeToChanges(() => this.publishProjects());
+    runtimes.store.subscribe(() => this.publishProjects());
   }
 
   async loadProjects(): Promise<void> {
+    this.store.setState({ wasDemoDeleted: await selectWasDemoDeleted(this.database) });
     this.storedProjects = await selectProjects(this.database);
     this.publishProjects();
   }
@@ -59,11 +76,8 @@ export class ProjectService {
     }
     const project = this.store.getState().projects.find((candidate) => candidate.rootPath === rootPath);
     if (!project) return createDefaultConfiguration(BUNDLED_RUNTIME_VERSION);
-    return {
-      version: project.runtimeVersion,
-      isIntlEnabled: project.isIntlEnabled && this.runtimes.isInstalled(ICU_DATA_VERSION),
-      iniOverrides: project.iniOverrides,
-    };
+    const { runtimeVersion, isIntlEnabled, iniOverrides } = project;
+    return { version: runtimeVersion, isIntlEnabled, iniOverrides };
   }
 
   getNewProjectSchema(): ObjectSchema<NewProjectValues> {
@@ -79,7 +93,7 @@ export class ProjectService {
     request: ProjectRequest,
     fillVolume: (project: Project) => Promise<void>,
   ): Promise<Project> {
-    const { name, source, runtimeVersion = this.runtimes.getDefaultVersion() } = request;
+    const { name, source, runtimeVersion = this.runtimes.store.getState().defaultVersion } = request;
     const id = this.device.createUuid();
     const createdAt = Date.now();
     const project: Project = {
@@ -105,13 +119,11 @@ export class ProjectService {
     }
   }
 
-  createBlankProject(input: NewProjectValues): Promise<Project> {
+  createFromTemplate(input: NewProjectValues): Promise<Project> {
     return this.creationQueue.enqueue(async () => {
-      const values = await this.getNewProjectSchema().validate(input);
-      return this.createFromFiles(
-        { ...values, source: 'new' },
-        createBlankProjectFiles(values.runtimeVersion),
-      );
+      const { name, runtimeVersion, templateName } = await this.getNewProjectSchema().validate(input);
+      const files = await readTemplateFiles(this.device.assets, templateName, runtimeVersion);
+      return this.createFromFiles({ name, runtimeVersion, source: 'new' }, files);
     });
   }
 
@@ -129,6 +141,14 @@ export class ProjectService {
 
   markOpened(projectId: string): Promise<void> {
     return this.updateProject(projectId, { lastOpenedAt: Date.now() });
+  }
+
+  /** Rejects with a `ValidationError`, whose message is for the user, when the name is invalid or taken. */
+  async renameProject(projectId: string, name: string): Promise<void> {
+    const takenNames = this.storedProjects
+      .filter(({ id }) => id !== projectId)
+      .map((project) => project.name);
+    await this.updateProject(projectId, { name: await createNameSchema(takenNames).validate(name) });
   }
 
   async updateProject(projectId: string, changes: ProjectChanges): Promise<void> {
@@ -168,19 +188,24 @@ export class ProjectService {
   }
 
   private publishProjects(): void {
-    const projects = this.storedProjects.map((project) =>
-      this.runtimes.isInstalled(project.runtimeVersion)
-        ? project
-        : {
-            ...project,
-            runtimeVersion: this.runtimes.getDefaultVersion(),
-            missingRuntimeVersion: project.runtimeVersion,
-          },
-    );
+    const projects = this.storedProjects.map((project) => applyRuntimeFallback(project, this.runtimes));
     this.store.setState({ projects });
   }
 
   private getNames(): string[] {
     return this.storedProjects.map(({ name }) => name);
   }
+}
+
+/** The row keeps the user's choice, so that it applies again once its download is back. */
+function applyRuntimeFallback(project: Project, runtimes: RuntimeService): Project {
+  const isIntlEnabled = project.isIntlEnabled && runtimes.isInstalled(ICU_DATA_VERSION);
+  if (runtimes.isInstalled(project.runtimeVersion)) return { ...project, isIntlEnabled };
+  const { defaultVersion } = runtimes.store.getState();
+  return {
+    ...project,
+    isIntlEnabled,
+    runtimeVersion: defaultVersion,
+    missingRuntimeVersion: project.runtimeVersion,
+  };
 }

@@ -46,9 +46,14 @@ export function updateProject(
 }
 
 /** In the same transaction, the project's other rows go by cascade, and its volume becomes disposable. */
-export function deleteProjectRows(database: AppDatabase, { id, rootPath }: Project): Promise<void> {
+export function deleteProjectRows(database: AppDatabase, { id, rootPath, isDemo }: Project): Promise<void> {
   return database.execute(
     { sql: 'DELETE FROM projects WHERE id = ?', parameters: [id] },
     createDisposableStatement(rootPath),
+    ...(isDemo ? [{ sql: 'UPDATE settings SET wasDemoDeleted = 1' }] : []),
   );
+}
+
+export async function selectWasDemoDeleted(database: AppDatabase): Promise<boolean> {
+  return (await database.query('SELECT 1 FROM settings WHERE wasDemoDeleted')).length > 0;
 }

@@ -18,18 +18,26 @@ interface RuntimesState {
   runtimes: Runtime[];
   /** The PHP versions that can run now. */
   installedVersions: string[];
+  /** One of `installedVersions`, whatever the setting says. */
+  defaultVersion: string;
 }
 
 /** Knows the state of each runtime, and reads its files, whether the build ships it or the user has downloaded it. */
 export class RuntimeService {
-  readonly store = createStore<RuntimesState>(() => ({ runtimes: [], installedVersions: [] }));
+  readonly store = createStore<RuntimesState>(() => ({
+    runtimes: [],
+    installedVersions: [],
+    defaultVersion: BUNDLED_RUNTIME_VERSION,
+  }));
   private readonly updateQueue = new TaskQueue();
 
   private constructor(
     private readonly device: RuntimeDevice,
     private readonly database: AppDatabase,
     private readonly settings: SettingsService,
-  ) {}
+  ) {
+    settings.store.subscribe(() => this.publishRuntimes(this.store.getState().runtimes));
+  }
 
   /** The build decides what is bundled, and a download that a kill has interrupted has failed. */
   static async load(
@@ -56,15 +64,8 @@ export class RuntimeService {
     return service;
   }
 
-  getDefaultVersion(): string {
-    const { defaultRuntime } = this.settings.store.getState();
-    return this.isInstalled(defaultRuntime) ? defaultRuntime : BUNDLED_RUNTIME_VERSION;
-  }
-
-  /** Calls `listener` when a runtime or the default version may have changed. */
-  subscribeToChanges(listener: () => void): void {
-    this.store.subscribe(listener);
-    this.settings.store.subscribe(listener);
+  findRuntime(version: string): Runtime | undefined {
+    return this.store.getState().runtimes.find((runtime) => runtime.version === version);
   }
 
   isInstalled(version: string): boolean {
@@ -128,15 +129,11 @@ export class RuntimeService {
   async deleteRuntime(version: string): Promise<void> {
     const installPath = this.findRuntime(version)?.installPath;
     if (!installPath) throw new Error(`Runtime ${version} was not downloaded, so it cannot be deleted`);
-    if (this.getDefaultVersion() === version) {
+    if (this.store.getState().defaultVersion === version) {
       await this.settings.updateSettings({ defaultRuntime: BUNDLED_RUNTIME_VERSION });
     }
     await this.updateRuntimes((runtimes) => runtimes.filter((runtime) => runtime.version !== version));
     await removeIfPresent(this.device.files, installPath);
-  }
-
-  private findRuntime(version: string): Runtime | undefined {
-    return this.store.getState().runtimes.find((runtime) => runtime.version === version);
   }
 
   private updateRuntime(version: string, changes: Partial<Runtime>): Promise<void> {
@@ -148,11 +145,18 @@ export class RuntimeService {
   private updateRuntimes(getUpdatedRuntimes: (runtimes: Runtime[]) => Runtime[]): Promise<void> {
     return this.updateQueue.enqueue(async () => {
       await replaceRuntimes(this.database, getUpdatedRuntimes(this.store.getState().runtimes));
-      const runtimes = await selectRuntimes(this.database);
-      const installedVersions = runtimes
-        .filter((runtime) => isRuntimeUsable(runtime) && runtime.version !== ICU_DATA_VERSION)
-        .map(({ version }) => version);
-      this.store.setState({ runtimes, installedVersions });
+      this.publishRuntimes(await selectRuntimes(this.database));
     });
+  }
+
+  private publishRuntimes(runtimes: Runtime[]): void {
+    const installedVersions = runtimes
+      .filter((runtime) => isRuntimeUsable(runtime) && runtime.version !== ICU_DATA_VERSION)
+      .map(({ version }) => version);
+    const { defaultRuntime } = this.settings.store.getState();
+    const defaultVersion = installedVersions.includes(defaultRuntime)
+      ? defaultRuntime
+      : BUNDLED_RUNTIME_VERSION;
+    this.store.setState({ runtimes, installedVersions, defaultVersion });
   }
 }

@@ -1,9 +1,12 @@
+import { ICU_DATA_VERSION } from '../../protocol/runtimes';
 import { type AppDatabase, createInsertStatement } from '../database/app-database';
 import type { Runtime } from './runtime';
 
-/** Returns the newest version first. */
+/** Returns the newest PHP first, and the ICU data last. */
 export function selectRuntimes(database: AppDatabase): Promise<Runtime[]> {
-  return database.query<Runtime>('SELECT * FROM runtimes ORDER BY version DESC');
+  return database.query<Runtime>('SELECT * FROM runtimes ORDER BY version = ?, version DESC', [
+    ICU_DATA_VERSION,
+  ]);
 }
 
 export function replaceRuntimes(database: AppDatabase, runtimes: Runtime[]): Promise<void> {

@@ -1,3 +1,5 @@
+import { ICU_DATA_VERSION } from '../../protocol/runtimes';
+
 export interface Runtime {
   /** A PHP version such as "8.2", or `ICU_DATA_VERSION`. */
   version: string;
@@ -10,4 +12,8 @@ export interface Runtime {
 
 export function isRuntimeUsable({ state }: Runtime): boolean {
   return state === 'bundled' || state === 'installed';
+}
+
+export function getRuntimeName(version: string): string {
+  return version === ICU_DATA_VERSION ? 'Data for intl' : `PHP ${version}`;
 }

@@ -1,0 +1,1 @@
+export { RuntimesScreen as default } from '../../../src/components/runtimes/RuntimesScreen';

@@ -1,0 +1,1 @@
+export { ExportProjectScreen as default } from '../src/components/projects/ExportProjectScreen';

@@ -1,0 +1,1 @@
+export { IniOverridesScreen as default } from '../src/components/runtimes/IniOverridesScreen';
