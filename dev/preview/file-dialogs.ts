@@ -13,14 +13,19 @@ export function createBrowserPickers(store: FileStore): Pickers {
       if (file) await storeFile(store, file, targetPath);
       return file?.name;
     },
-    pickDirectory: async (targetPath) => {
+    pickDirectory: async () => {
       const files = await chooseFiles({ webkitdirectory: true });
-      for (const file of files) {
-        const path = [targetPath, ...splitPath(file.webkitRelativePath).slice(1)].join('/');
+      const [name] = splitPath(files[0]?.webkitRelativePath ?? '');
+      if (name === undefined) return undefined;
+      const copyFile = async (file: File, directoryPath: string): Promise<void> => {
+        const path = directoryPath + file.webkitRelativePath.slice(name.length);
         await store.createDirectory(getParentPath(path));
         await storeFile(store, file, path);
-      }
-      return files[0] && splitPath(files[0].webkitRelativePath)[0];
+      };
+      return {
+        name,
+        items: files.map((file) => ({ copyInto: (directoryPath) => copyFile(file, directoryPath) })),
+      };
     },
   };
 }

@@ -1,9 +1,9 @@
 import { createHash } from 'node:crypto';
-import { existsSync, mkdirSync, readFileSync, renameSync, writeFileSync } from 'node:fs';
+import { existsSync, mkdirSync, readFileSync } from 'node:fs';
 import path from 'node:path';
 import { rootCertificates } from 'node:tls';
 import { type AssetName, BUNDLED_RUNTIME_VERSION } from '../../src/protocol/assets';
-import { buildDemoArchive } from './demo-archive';
+import { buildDemoArchive, buildTemplateArchive } from './demo-archive';
 import { buildExtraRuntimes, EXTRA_VERSIONS } from './extra-runtimes';
 import { listFiles } from './list-files';
 import { GENERATED_DIRECTORY, getAssetPath, getPackagePath, REPOSITORY_DIRECTORY } from './locations';
@@ -18,19 +18,21 @@ import {
   readComposerPhar,
 } from './php-packages';
 import { buildRuntimeFile } from './runtime-files';
+import { writeAtomically } from './write-atomically';
 
 type AssetContent = string | Uint8Array;
 
 /** What a build does when the PHP packages, Composer among them, cannot be installed. */
 type MissingPackagePolicy = 'warn' | 'fail' | 'ignore';
 
-const INPUT_DIRECTORIES = ['assets/demo', 'scripts/assets', 'src/protocol', 'webview'];
+const INPUT_DIRECTORIES = ['assets/demo', 'assets/templates', 'scripts/assets', 'src/protocol', 'webview'];
 const INPUT_HASH_PATH = path.join(GENERATED_DIRECTORY, 'input-hash.txt');
 
 const readSource = (relativePath: string): Buffer =>
   readFileSync(path.join(REPOSITORY_DIRECTORY, relativePath));
 
 const ASSET_BUILDERS: Record<AssetName, () => AssetContent | Promise<AssetContent>> = {
+  'archive-worker.js': () => bundlePageScript('webview/engine/archive/worker.ts'),
   // Node's built-in copy of Mozilla's list, without the certificates that the build machine adds.
   'ca-certificates.crt': () => `${rootCertificates.join('\n')}\n`,
   'composer.phar': () => buildFromPhpPackages(readComposerPhar),
@@ -56,6 +58,7 @@ const ASSET_BUILDERS: Record<AssetName, () => AssetContent | Promise<AssetConten
       alias: { 'node:zlib': './webview/engine/shell/buffered/missing-zlib.ts' },
     }),
   'shell-worker.js': () => bundlePageScript('webview/engine/shell/worker.ts'),
+  'templates.json': () => JSON.stringify(buildTemplateArchive()),
   'xdebug.so': () => buildRuntimeFile(BUNDLED_RUNTIME_VERSION, 'xdebug.so'),
   'ssh-keys-worker.js': () => bundlePageScript('webview/engine/ssh/keys/worker.ts', NODE_POLYFILLS),
 };
@@ -72,7 +75,7 @@ export async function buildAssets(missingPackagePolicy: MissingPackagePolicy = '
       writeAtomically(getAssetPath(name as AssetName), await buildAsset());
     }),
   );
-  await buildExtraRuntimes(writeAtomically);
+  await buildExtraRuntimes();
   writeAtomically(INPUT_HASH_PATH, inputHash);
 }
 
@@ -96,10 +99,4 @@ function hashInputs(): string {
     hash.update(filePath).update(readFileSync(filePath));
   }
   return hash.digest('hex');
-}
-
-function writeAtomically(filePath: string, content: AssetContent): void {
-  const temporaryPath = `${filePath}.${process.pid}.tmp`;
-  writeFileSync(temporaryPath, content);
-  renameSync(temporaryPath, filePath);
 }

@@ -1,15 +1,25 @@
 import { readFileSync } from 'node:fs';
 import path from 'node:path';
-import type { DemoArchive } from '../../src/protocol/assets';
+import type { DemoArchive, TemplateArchive } from '../../src/protocol/assets';
 import { listFiles } from './list-files';
 import { REPOSITORY_DIRECTORY } from './locations';
 
-const DEMO_DIRECTORY = path.join(REPOSITORY_DIRECTORY, 'assets/demo');
-
 export function buildDemoArchive(): DemoArchive {
+  return readProjectFiles('assets/demo');
+}
+
+export function buildTemplateArchive(): TemplateArchive {
+  return {
+    library: readProjectFiles('assets/templates/library'),
+    'web-app': readProjectFiles('assets/templates/web-app'),
+  };
+}
+
+function readProjectFiles(relativeDirectory: string): DemoArchive {
+  const directory = path.join(REPOSITORY_DIRECTORY, relativeDirectory);
   return Object.fromEntries(
-    listFiles(DEMO_DIRECTORY).map((filePath) => [
-      path.relative(DEMO_DIRECTORY, filePath).replaceAll(path.sep, '/'),
+    listFiles(directory).map((filePath) => [
+      path.relative(directory, filePath).replaceAll(path.sep, '/'),
       readFileSync(filePath, 'base64'),
     ]),
   );

@@ -8,9 +8,12 @@ import { ToastService } from './feedback/toast-service';
 import { FileService } from './files/file-service';
 import { Gateway } from './gateway/gateway';
 import type { Device } from './platform/platform';
+import { ProjectImporter } from './projects/project-importer';
 import { ProjectService } from './projects/project-service';
+import { removeTransferFiles } from './projects/transfer-files';
 import { VolumeDisposal } from './projects/volume-disposal';
 import { runToolInSingleProcess } from './quality/single-process-hook';
+import { RuntimeDownloader } from './runtimes/runtime-downloader';
 import { RuntimeService } from './runtimes/runtime-service';
 import { ServerService } from './server/server-service';
 import { SessionService } from './sessions/session-service';
@@ -24,6 +27,8 @@ export interface Services extends WorkspaceDependencies {
   engine: Engine;
   settings: SettingsService;
   projects: ProjectService;
+  projectImporter: ProjectImporter;
+  runtimeDownloader: RuntimeDownloader;
   workspaces: WorkspaceService;
 }
 
@@ -38,14 +43,27 @@ export async function startServices(device: Device): Promise<Services> {
   const toasts = new ToastService();
   const prompts = new PromptService();
   const gateway = await Gateway.start(device, runtimes);
-  const engine = new Engine(gateway, files, device.sockets, (target) => projects.getPhpConfiguration(target), (command) => servers.findAppProgram(command));
-  const servers: ServerService = new ServerService(device.sockets, engine, (target) => projects.getPhpConfiguration(target).version);
+  const engine = new Engine(
+    gateway,
+    files,
+    device.sockets,
+    (target) => projects.getPhpConfiguration(target),
+    (command) => servers.findAppProgram(command),
+  );
+  const servers: ServerService = new ServerService(
+    device.sockets,
+    engine,
+    (target) => projects.getPhpConfiguration(target).version,
+  );
   engine.registerLaunchHook(createComposerLaunchHook(device));
   engine.registerLaunchHook(runToolInSingleProcess);
   const volumeDisposal = new VolumeDisposal(database, files, engine);
   volumeDisposal.disposeRecordedVolumes().catch(toasts.showError);
   const projects: ProjectService = new ProjectService(device, database, files, runtimes, volumeDisposal);
   await projects.loadProjects();
+  await removeTransferFiles(device.files).catch(toasts.showError);
+  const projectImporter = new ProjectImporter({ device, files, engine, projects });
+  const runtimeDownloader = new RuntimeDownloader({ device, files, engine, runtimes, volumeDisposal });
 
   const sessions = new SessionService(database, device.createUuid, toasts.showError);
   const credentials = new CredentialService(device, database, createKeyProgram(engine), prompts);
@@ -66,7 +84,7 @@ export async function startServices(device: Device): Promise<Services> {
   const workspaces = new WorkspaceService(dependencies, projects);
   await workspaces.restoreLastProject().catch(toasts.showError);
 
-  const services = { ...dependencies, settings, projects, workspaces };
+  const services = { ...dependencies, settings, projects, projectImporter, runtimeDownloader, workspaces };
   device.subscribeToActivity((activity) => {
     if (activity === 'background') workspaces.store.getState().workspace?.flushState();
     else resumeServices(services).catch(toasts.showError);

@@ -1,5 +1,6 @@
 import { Asset } from 'expo-asset';
 import { File } from 'expo-file-system';
+import archiveWorker from '../../generated/archive-worker.js.bin';
 import caBundle from '../../generated/ca-certificates.crt.bin';
 import composerVersion from '../../generated/composer-version.txt.bin';
 import composer from '../../generated/composer.phar.bin';
@@ -18,6 +19,7 @@ import serverWorker from '../../generated/server-worker.js.bin';
 import shellUtilities from '../../generated/shell-utilities.js.bin';
 import shellWorker from '../../generated/shell-worker.js.bin';
 import sshKeysWorker from '../../generated/ssh-keys-worker.js.bin';
+import templates from '../../generated/templates.json.bin';
 import xdebugExtension from '../../generated/xdebug.so.bin';
 import type { Assets } from '../lib/platform/platform';
 import type { AssetName } from '../protocol/assets';
@@ -25,6 +27,7 @@ import type { Base64 } from '../protocol/files';
 import { getExtraRuntimeAssetId } from './extra-runtimes';
 
 const ASSET_IDS: Record<AssetName, number> = {
+  'archive-worker.js': archiveWorker,
   'ca-certificates.crt': caBundle,
   'composer.phar': composer,
   'composer-version.txt': composerVersion,
@@ -42,6 +45,7 @@ const ASSET_IDS: Record<AssetName, number> = {
   'server-worker.js': serverWorker,
   'shell-utilities.js': shellUtilities,
   'shell-worker.js': shellWorker,
+  'templates.json': templates,
   'xdebug.so': xdebugExtension,
   'ssh-keys-worker.js': sshKeysWorker,
 };

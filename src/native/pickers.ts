@@ -11,21 +11,18 @@ export function createNativePickers(): Pickers {
       return document?.name;
     },
 
-    pickDirectory: async (targetPath) => {
+    pickDirectory: async () => {
       const directory = await Directory.pickDirectoryAsync().catch(ignoreCancellation);
-      if (!directory) return undefined;
-      // Under Android's Storage Access Framework, `name` may be an opaque id. A copy gets the real name.
-      const container = new Directory(toStorageUri(`${targetPath}.picked`));
-      container.create();
-      try {
-        await directory.copy(container);
-        const [copy] = container.list();
-        const name = copy?.name;
-        await copy?.move(new Directory(toStorageUri(targetPath)));
-        return name;
-      } finally {
-        container.delete();
-      }
+      return (
+        directory && {
+          // Android's document id, such as "primary:shop", begins with its storage volume.
+          name: directory.name.slice(directory.name.lastIndexOf(':') + 1),
+          // Such an id may also be opaque. Only a native copy gets the real names, so each child is copied whole.
+          items: directory.list().map((child) => ({
+            copyInto: (directoryPath) => child.copy(new Directory(toStorageUri(directoryPath))),
+          })),
+        }
+      );
     },
   };
 }

@@ -1,5 +1,6 @@
 /** The files that `scripts/build-assets.ts` generates and the app ships, with their media types. */
 export const ASSET_MEDIA_TYPES = {
+  'archive-worker.js': 'text/javascript; charset=utf-8',
   'ca-certificates.crt': 'application/x-pem-file',
   'composer.phar': 'application/octet-stream',
   'composer-version.txt': 'text/plain; charset=utf-8',
@@ -16,6 +17,7 @@ export const ASSET_MEDIA_TYPES = {
   'php.wasm': 'application/wasm',
   'shell-utilities.js': 'text/javascript; charset=utf-8',
   'shell-worker.js': 'text/javascript; charset=utf-8',
+  'templates.json': 'application/json',
   'xdebug.so': 'application/wasm',
   'ssh-keys-worker.js': 'text/javascript; charset=utf-8',
   'server-worker.js': 'text/javascript; charset=utf-8',
@@ -34,6 +36,9 @@ export const CA_BUNDLE_FILE_NAME: AssetName = 'ca-certificates.crt';
 
 /** Content of `demo.json`: the base64 content of each file, keyed by its path in the project. */
 export type DemoArchive = Record<string, string>;
+
+/** Content of `templates.json`. */
+export type TemplateArchive = Record<'library' | 'web-app', DemoArchive>;
 
 /** One element of `licenses.json`. */
 export interface PackageLicense {

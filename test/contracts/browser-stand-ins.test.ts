@@ -53,10 +53,12 @@ test('a picked file is copied into storage, and its name is returned', async () 
 
 test('a picked directory is copied with its subdirectories', async () => {
   const directory = path.join(createTemporaryDirectory({ 'shop/src/a.php': 'code' }), 'shop');
+  const copyPickedDirectory = `platform.pickers.pickDirectory().then(async ({ name, items }) => {
+    for (const item of items) await item.copyInto('picked');
+    return name;
+  })`;
 
-  const name = await runPicker("platform.pickers.pickDirectory('picked')", (chooser) =>
-    chooser.setFiles(directory),
-  );
+  const name = await runPicker(copyPickedDirectory, (chooser) => chooser.setFiles(directory));
 
   assert.deepEqual([name, readStoredFile('picked/src/a.php')], ['shop', 'code']);
 });

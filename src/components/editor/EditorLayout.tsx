@@ -7,6 +7,7 @@ import type { Workspace } from '../../lib/workspace/workspace';
 import { EngineBanner } from '../app/EngineBanner';
 import { FilePanel } from '../files/FilePanel';
 import { ProblemsSheet } from '../problems/ProblemsSheet';
+import { RuntimeFallbackBanner } from '../runtimes/RuntimeFallbackBanner';
 import { Screen } from '../ui/Screen';
 import { createStylesHook } from '../ui/theme-context';
 import { useBackButton } from '../ui/use-back-button';
@@ -73,6 +74,7 @@ export function EditorLayout({ workspace }: { workspace: Workspace }): ReactElem
             <View style={styles.fill}>
               <EditorTabBar workspace={workspace} />
               <EngineBanner />
+              <RuntimeFallbackBanner project={workspace.project} style={styles.banner} />
               <CodeArea workspace={workspace} onShowFiles={showFiles} />
               {isTablet ? (
                 <BottomPanel workspace={workspace} />
@@ -95,6 +97,7 @@ export function EditorLayout({ workspace }: { workspace: Workspace }): ReactElem
 
 const useStyles = createStylesHook(({ colors }) => ({
   fill: { flex: 1 },
+  banner: { padding: 8 },
   columns: { flex: 1, flexDirection: 'row' },
   drawer: { borderRightWidth: 1, borderRightColor: colors.border, backgroundColor: colors.surface },
   overlay: { backgroundColor: colors.scrim },

@@ -11,6 +11,7 @@ import { ListRow } from '../ui/ListRow';
 import { type MenuItem, MenuSheet } from '../ui/MenuSheet';
 import { Tag } from '../ui/Tag';
 import { useBreakpoint } from '../ui/use-breakpoint';
+import { PROJECT_SOURCES } from './project-sources';
 import { RenameProjectDialog } from './RenameProjectDialog';
 import { useOpenProject } from './use-open-project';
 

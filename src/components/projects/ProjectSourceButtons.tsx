@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../ui/Button';
+import { ImportButton } from './ImportButton';
 
 /** The ways to start a project, two to a row. */
 export function ProjectSourceButtons({ hasPrimaryButton }: { hasPrimaryButton?: boolean }): ReactElement {
@@ -14,6 +15,8 @@ export function ProjectSourceButtons({ hasPrimaryButton }: { hasPrimaryButton?: 
         onPress={() => router.navigate('/new-project')}
         style={styles.button}
       />
+      <ImportButton source="folder" label="Import folder" icon="folder-plus" style={styles.button} />
+      <ImportButton source="zip" label="Import ZIP" icon="archive" style={styles.button} />
     </View>
   );
 }

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { usePlatform } from '../app/app-context';
 import { DetailLinkRow } from '../app/DetailLinkRow';
 import { CredentialsSettingsRow } from '../credentials/CredentialsSettingsRow';
+import { RuntimesSettingsRow } from '../runtimes/RuntimesSettingsRow';
 import { Card } from '../ui/Card';
 import { Header } from '../ui/Header';
 import { ListRow } from '../ui/ListRow';
@@ -32,9 +33,17 @@ export function SettingsList(): ReactElement {
         ) : (
           <AppearanceSettings />
         )}
-        <Section title="Access">
+        <Section title="On this device">
           <Card>
+            <RuntimesSettingsRow />
             <CredentialsSettingsRow />
+            <DetailLinkRow
+              href="/settings/storage"
+              icon="hard-drive"
+              color="type"
+              title="Storage"
+              detail="Space and caches"
+            />
           </Card>
         </Section>
         <Section title="About">

@@ -23,7 +23,7 @@ export function ToolList(): ReactElement {
             icon="cpu"
             color="accentText"
             title="PHP"
-            detail="Version and extensions"
+            detail="Version, intl, php.ini"
           />
         </Card>
         <ActiveSessions />

@@ -120,10 +120,11 @@ export const MIGRATIONS: readonly string[] = [
   ) WITHOUT ROWID;
   `,
 
-  // 3: each project's PHP settings, and the volumes that are unfinished or deleted.
+  // 3: each project's PHP settings, Restore demo, and the volumes that are unfinished or deleted.
   `
   ALTER TABLE projects ADD COLUMN isIntlEnabled INTEGER NOT NULL DEFAULT 0;
   ALTER TABLE projects ADD COLUMN iniOverrides TEXT NOT NULL DEFAULT '';
+  ALTER TABLE settings ADD COLUMN wasDemoDeleted INTEGER NOT NULL DEFAULT 0;
 
   CREATE TABLE disposableVolumes (rootPath TEXT PRIMARY KEY);
   `,

@@ -3,7 +3,11 @@ import type { Program } from '../../protocol/engine';
 import { SERVER_WORKER_COMMAND } from '../../protocol/server';
 
 /** The programs that serve the app's screens, and have no command line for a user. */
-const INTERNAL_PROGRAM_BY_COMMAND_NAME = new Map<string, Program>([['ssh-keys', 'ssh-keys'], [SERVER_WORKER_COMMAND, 'server']]);
+const INTERNAL_PROGRAM_BY_COMMAND_NAME = new Map<string, Program>([
+  ['archive', 'archive'],
+  ['ssh-keys', 'ssh-keys'],
+  [SERVER_WORKER_COMMAND, 'server'],
+]);
 
 /** The shell takes every other command: its utilities, the project's scripts, and names that do not exist. */
 export function findProgram([commandName = '']: string[]): Program {

@@ -1,3 +1,4 @@
+import { isArchiveError } from '../../protocol/archive';
 import type { CrashCause, EngineFailure } from '../../protocol/engine';
 import { FileError, type FileErrorCode } from '../../protocol/files';
 import { toProjectPath } from '../../protocol/paths';
@@ -12,6 +13,8 @@ import {
 } from '../engine/errors';
 import { WriteFailedError } from '../files/errors';
 import { LintFailedError } from '../problems/php-lint';
+import { describeArchiveError } from '../projects/describe-archive-error';
+import { describeDownloadError, DownloadError } from '../runtimes/download-error';
 import { describeServerError } from '../server/describe-server-error';
 import { toError } from './to-error';
 
@@ -45,20 +48,20 @@ const ENGINE_FAILURE_MESSAGES: Record<EngineFailure, string> = {
 const FULL_DISK_PATTERN = /ENOSPC|no space left|enough space|out of space|disk is full/i;
 
 /** Each returns undefined for an error that is not its feature's. */
-const FEATURE_DESCRIBERS = [
-  describeCredentialError,
-  describeEditorError,
-  describeServerError,
-];
+const FEATURE_DESCRIBERS = [describeCredentialError, describeEditorError, describeServerError];
 
 /** The one place where an error becomes the user's words. */
 export function describeError(error: unknown): string {
-  const featureMessage = FEATURE_DESCRIBERS.map((describeFeatureError) => describeFeatureError(error)).find(Boolean);
+  const featureMessage = FEATURE_DESCRIBERS.map((describeFeatureError) => describeFeatureError(error)).find(
+    Boolean,
+  );
   if (featureMessage) return featureMessage;
   if (error instanceof FileError) return `${quotePath(error.path)} ${FILE_ERROR_PREDICATES[error.code]}.`;
   if (error instanceof WriteFailedError)
     return `Could not save ${quotePath(error.path)}. ${describeError(error.cause)}`;
   if (error instanceof LintFailedError) return `The syntax check did not run. ${describeError(error.cause)}`;
+  if (isArchiveError(error)) return describeArchiveError(error);
+  if (error instanceof DownloadError) return describeDownloadError(error);
   if (error instanceof RuntimeMissingError) return `PHP ${error.version} is not installed.`;
   if (error instanceof ProcessLimitError)
     return `No more than ${error.maxProcessCount} processes can run at once.`;

@@ -42,10 +42,17 @@ export interface Network {
   fetch(request: HttpRequest): Promise<HttpResponse>;
 }
 
-/** Each picker copies the user's choice to `targetPath` in the `FileStore`, and returns its name, or undefined on Cancel. */
+export interface PickedDirectory {
+  name: string;
+  /** Copying each of these into one directory of the `FileStore` reproduces the picked directory there. */
+  items: { copyInto(directoryPath: string): Promise<void> }[];
+}
+
+/** Each picker resolves to undefined on Cancel. */
 export interface Pickers {
+  /** Copies the user's choice to `targetPath` in the `FileStore`, and returns its name. */
   pickFile(targetPath: string): Promise<string | undefined>;
-  pickDirectory(targetPath: string): Promise<string | undefined>;
+  pickDirectory(): Promise<PickedDirectory | undefined>;
 }
 
 export type AppActivity = 'foreground' | 'background';
