@@ -13,6 +13,9 @@ export interface TextEdit {
   newText: string;
 }
 
+/** A larger file opens read-only, and is not searched. */
+export const MAX_EDITABLE_BYTES = 5 * 1024 * 1024;
+
 export const LINE_BREAK_PATTERN = /\r\n?|\n/g;
 
 export interface EditorAppearance {
@@ -21,6 +24,7 @@ export interface EditorAppearance {
   colors: Record<string, string>;
   fontSize: number;
   tabWidth: number;
+  wrapsLines: boolean;
 }
 
 export interface DocumentContent {
@@ -42,7 +46,7 @@ export interface Revision {
 /** The JSON form of a CodeMirror `ChangeSet`. */
 export type SerializedChanges = unknown;
 
-export type EditorAction = 'undo' | 'redo';
+export type EditorAction = 'undo' | 'redo' | 'toggleComment' | 'duplicateLine' | 'deleteLine' | 'moveLineUp' | 'moveLineDown' | 'indent' | 'outdent' | 'toggleAllFolds' | 'focus' | 'blur';
 
 /** From the app to the editor page. A document keeps its `id` when its file is renamed. */
 export type EditorCommand =

@@ -4,8 +4,8 @@ import {
   closeBrackets,
   closeBracketsKeymap,
 } from '@codemirror/autocomplete';
-import { defaultKeymap, history, historyKeymap, indentWithTab } from '@codemirror/commands';
-import { bracketMatching, indentOnInput, indentUnit } from '@codemirror/language';
+import { defaultKeymap, history, historyKeymap, indentLess } from '@codemirror/commands';
+import { bracketMatching, foldGutter, foldKeymap, indentOnInput, indentUnit } from '@codemirror/language';
 import { EditorState, type Extension, Text } from '@codemirror/state';
 import {
   EditorView,
@@ -16,9 +16,14 @@ import {
   lineNumbers,
   placeholder,
 } from '@codemirror/view';
+import { clsx } from 'clsx';
 import type { DocumentContent, EditorAppearance } from '../../src/protocol/editor';
+import { insertIndent } from './editor-actions';
 import { editorTheme } from './editor-theme';
 import { toOffset } from './positions';
+import { wordWrap } from './word-wrap';
+
+const INDENTATION_SAMPLE_LENGTH = 20_000;
 
 const editingExtensions: Extension = [
   editorTheme,
@@ -32,12 +37,13 @@ const editingExtensions: Extension = [
     ...closeBracketsKeymap,
     ...defaultKeymap,
     ...historyKeymap,
+    ...foldKeymap,
     { key: 'Tab', run: acceptCompletion },
-    indentWithTab,
+    { key: 'Tab', run: insertIndent, shift: indentLess },
   ]),
 ];
 
-const fileExtensions: Extension = [lineNumbers(), highlightActiveLine(), highlightActiveLineGutter()];
+const fileExtensions: Extension = [lineNumbers(), foldGutter({ markerDOM: createFoldMarker }), highlightActiveLine(), highlightActiveLineGutter()];
 
 export function createDocumentState(content: DocumentContent, pageExtensions: Extension): EditorState {
   const { input, isReadOnly, cursor } = content;
@@ -52,25 +58,30 @@ export function createDocumentState(content: DocumentContent, pageExtensions: Ex
         ? [
             placeholder(input.placeholder),
             EditorView.lineWrapping,
-            EditorView.editorAttributes.of({ class: 'cm-input' }),
             EditorView.contentAttributes.of({ 'aria-label': input.accessibilityLabel }),
           ]
         : fileExtensions,
       EditorState.readOnly.of(isReadOnly),
       EditorView.editable.of(!isReadOnly),
+      EditorView.editorAttributes.of({ class: clsx({ 'cm-input': input, 'cm-readOnly': isReadOnly }) }),
+      // A read-only document needs the focus too, for its hardware keys.
+      EditorView.contentAttributes.of({ tabindex: '0' }),
     ],
   });
 }
 
-export function createAppearanceExtension({ isDark, tabWidth }: EditorAppearance, text: Text): Extension {
+export function createAppearanceExtension({ isDark, tabWidth, wrapsLines }: EditorAppearance, text: Text): Extension {
   return [
     EditorView.darkTheme.of(isDark),
     EditorState.tabSize.of(tabWidth),
     indentUnit.of(isIndentedWithTabs(text) ? '\t' : ' '.repeat(tabWidth)),
+    wrapsLines ? wordWrap : [],
   ];
 }
 
-const INDENTATION_SAMPLE_LENGTH = 20_000;
+function createFoldMarker(isOpen: boolean): HTMLElement {
+  return Object.assign(document.createElement('span'), { className: clsx('cm-foldMarker', { 'cm-open': isOpen }) });
+}
 
 /** A single leading space is not counted: it is the margin of a doc comment. */
 function isIndentedWithTabs(text: Text): boolean {

@@ -20,9 +20,9 @@ import type {
   TextPosition,
 } from '../../src/protocol/editor';
 import { createAppearanceExtension, createDocumentState } from './document-state';
-import { getLanguageExtension } from './languages';
 import type { PageDocuments, PageFeature } from './page-feature';
 import { toOffset, toPosition } from './positions';
+import { getLanguageExtension } from './syntax/languages';
 
 interface PageDocument {
   id: string;

@@ -22,11 +22,80 @@
         -webkit-text-size-adjust: none;
         -webkit-tap-highlight-color: transparent;
       }
+      body {
+        display: flex;
+        flex-direction: column;
+      }
       .dark {
         color-scheme: dark;
       }
       .empty {
         visibility: hidden;
+      }
+      .key-row {
+        display: none;
+        padding: 2px;
+        border-top: 1px solid var(--border);
+        background: var(--surface);
+        -webkit-user-select: none;
+        user-select: none;
+        -webkit-touch-callout: none;
+      }
+      .cm-editor:focus-within:not(.cm-readOnly) + .key-row {
+        display: flex;
+      }
+      .scrolling-keys {
+        display: flex;
+        flex: 1;
+        overflow-x: auto;
+        margin-right: 2px;
+        border-right: 1px solid var(--border);
+        scrollbar-width: none;
+      }
+      .scrolling-keys::-webkit-scrollbar {
+        display: none;
+      }
+      .key {
+        position: relative;
+        flex: none;
+        min-width: 44px;
+        height: 46px;
+        padding: 0 8px;
+        border: 2px solid transparent;
+        border-radius: 8px;
+        background: var(--surfaceRaised) padding-box;
+        color: var(--textPrimary);
+        font: 16px 'JetBrains Mono', monospace;
+        font-variant-ligatures: none;
+        touch-action: pan-x;
+      }
+      .key:active,
+      .key[aria-pressed='true'] {
+        background-color: var(--accentFill);
+        color: var(--textOnAccent);
+      }
+      .key[data-alternate]::after {
+        content: attr(data-alternate);
+        position: absolute;
+        top: 1px;
+        right: 4px;
+        color: var(--textTertiary);
+        font-size: 9px;
+      }
+      .key svg {
+        width: 20px;
+        vertical-align: middle;
+        fill: none;
+        stroke: currentColor;
+        stroke-width: 1.75;
+        stroke-linecap: round;
+        stroke-linejoin: round;
+      }
+      .word-key {
+        font-size: 12px;
+      }
+      .caret-pad {
+        touch-action: none;
       }
     </style>
   </head>

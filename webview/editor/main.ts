@@ -6,12 +6,14 @@ import { DocumentView } from './document-view';
 import { runAction } from './editor-actions';
 import { FEATURE_FACTORIES } from './features';
 import type { PageFeature } from './page-feature';
+import { mountKeyRow } from './touch/key-row';
 
 const sendMessage: (message: EditorMessage) => void = postToApp;
 const features = new Map<FeatureName, PageFeature<unknown>>();
 const documents = new DocumentView(document.body, features, (update) =>
   sendMessage({ type: 'update', update }),
 );
+mountKeyRow(documents.view);
 
 for (const name of Object.keys(FEATURE_FACTORIES) as FeatureName[]) {
   const sendFeatureMessage = (message: unknown): void => sendMessage({ type: 'feature', name, message });

@@ -1,3 +1,4 @@
+import { MAX_EDITABLE_BYTES } from '../../protocol/editor';
 import { type Base64, FileError } from '../../protocol/files';
 import { getExtension, toVolumePath } from '../../protocol/paths';
 import { decodeBytes, getByteLength } from '../encoding/base64';
@@ -19,7 +20,6 @@ export type TabContent =
   | { status: 'missing' }
   | { status: 'failed'; error: unknown };
 
-export const MAX_EDITABLE_BYTES = 5 * 1024 * 1024;
 export const MAX_VIEWABLE_BYTES = 20 * 1024 * 1024;
 
 const IMAGE_EXTENSIONS = ['png', 'jpg', 'jpeg', 'gif', 'webp', 'bmp', 'ico'];

@@ -1,5 +1,5 @@
 import { ChangeSet, type Text } from '@codemirror/state';
-import type { TextEdit } from '../../protocol/editor';
+import { MAX_EDITABLE_BYTES, type TextEdit } from '../../protocol/editor';
 import { FileError, type FileOperation } from '../../protocol/files';
 import { getParentPath, toVolumePath } from '../../protocol/paths';
 import { applyWrite } from '../files/apply-write';
@@ -7,7 +7,6 @@ import type { Volume } from '../files/volume';
 import type { EditorService } from './editor-service';
 import { getDocument } from './editor-tab';
 import { EditRefusedError, UndecodableFileError } from './errors';
-import { MAX_EDITABLE_BYTES } from './tab-content';
 import { DEFAULT_ENCODING, type Encoding } from './text-encoding';
 import { decodeTextFile, encodeTextFile, replaceFileText, type TextFile } from './text-file';
 

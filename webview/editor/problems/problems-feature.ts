@@ -4,11 +4,12 @@ import { EditorView, gutterLineClass, GutterMarker } from '@codemirror/view';
 import type { ProblemMark, ProblemsCommand } from '../../../src/protocol/editor-problems';
 import type { FeatureContext, PageFeature } from '../page-feature';
 import { toOffset } from '../positions';
+import { caretProblemPanel } from './caret-problem-panel';
 
 class SeverityMarker extends GutterMarker {
   constructor(severity: string) {
     super();
-    this.elementClass = `cm-problemLine cm-problemLine-${severity}`;
+    this.elementClass = `cm-problemLine cm-problem-${severity}`;
   }
 }
 
@@ -23,15 +24,31 @@ const gutterMarkers = StateField.define<RangeSet<GutterMarker>>({
 });
 
 const problemsTheme = EditorView.theme({
-  '.cm-problemLine-info, .cm-lintRange-info': { '--severity': 'var(--info)' },
-  '.cm-problemLine-warning, .cm-lintRange-warning': { '--severity': 'var(--warning)' },
-  '.cm-problemLine-error, .cm-lintRange-error': { '--severity': 'var(--error)' },
-  '.cm-lineNumbers .cm-problemLine': { color: 'var(--severity)' },
+  '.cm-problem-info, .cm-lintRange-info': { '--severity': 'var(--info)' },
+  '.cm-problem-warning, .cm-lintRange-warning': { '--severity': 'var(--warning)' },
+  '.cm-problem-error, .cm-lintRange-error': { '--severity': 'var(--error)' },
+  '.cm-lineNumbers .cm-problemLine': { position: 'relative', color: 'var(--severity)' },
+  '.cm-lineNumbers .cm-problemLine::before': { content: '"!"', position: 'absolute', left: '3px' },
+  '.cm-line .cm-lintRange': {
+    backgroundImage: 'none',
+    textDecorationLine: 'underline',
+    textDecorationStyle: 'wavy',
+    textDecorationColor: 'var(--severity)',
+    textDecorationSkipInk: 'none',
+    textUnderlineOffset: '3px',
+  },
+  '.cm-caretProblem': {
+    maxHeight: '54px',
+    overflowY: 'auto',
+    padding: '6px 12px',
+    borderLeft: '3px solid var(--severity)',
+    font: '13px/18px system-ui, sans-serif',
+  },
 });
 
 export function createProblemsFeature({ documents }: FeatureContext<never>): PageFeature<ProblemsCommand> {
   return {
-    createExtension: () => [gutterMarkers, problemsTheme],
+    createExtension: () => [gutterMarkers, caretProblemPanel, problemsTheme],
     handleCommand: ({ path, marks }) => {
       const state = documents.getState(path);
       if (!state) return;

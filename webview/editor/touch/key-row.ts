@@ -1,0 +1,45 @@
+import { EditorView } from '@codemirror/view';
+import { clsx } from 'clsx';
+import { createCaretPad } from './caret-pad';
+import { createButton, createIcon, listenToPresses } from './key-button';
+import { type Key, KEYS } from './keys';
+
+const HIDE_KEYBOARD_ICON = 'M3 3h18v12H3zM7 7h.01M12 7h.01M17 7h.01M8 11h8M9 19l3 3 3-3';
+const CARET_MARGIN_PIXELS = 24;
+
+/**
+ * Adds the row of keys that is shown under `view` while it has the focus. It is part of the page, so that a key acts
+ * in order with the keyboard's input, without a round trip to the app. Its styles are in editor.html.
+ */
+export function mountKeyRow(view: EditorView): void {
+  const scrollingKeys = Object.assign(document.createElement('div'), { className: 'scrolling-keys' });
+  scrollingKeys.append(...KEYS.map((key) => createKey(view, key)));
+  const hideKey = createButton('Hide keyboard', createIcon(HIDE_KEYBOARD_ICON));
+  listenToPresses(hideKey, () => view.contentDOM.blur());
+
+  const row = Object.assign(document.createElement('div'), { className: 'key-row' });
+  row.setAttribute('role', 'toolbar');
+  row.setAttribute('aria-label', 'Code keys');
+  row.append(scrollingKeys, createCaretPad(view), hideKey);
+  // The default action of these events would take the focus from the editor.
+  for (const type of ['mousedown', 'contextmenu']) row.addEventListener(type, (event) => event.preventDefault());
+  view.dom.after(row);
+  keepCaretVisible(view);
+}
+
+function createKey(view: EditorView, { label, accessibilityLabel = label, run, alternate }: Key): HTMLElement {
+  const button = createButton(accessibilityLabel, label);
+  button.className = clsx('key', { 'word-key': /^[A-Z]/.test(label) });
+  if (alternate) button.dataset.alternate = alternate.label.replace('$this->', 'this');
+  listenToPresses(button, () => run(view), alternate && ((): unknown => alternate.run(view)));
+  return button;
+}
+
+/** The keyboard and the key row shrink the editor after the tap that placed the caret. */
+function keepCaretVisible(view: EditorView): void {
+  new ResizeObserver(() => {
+    if (!view.hasFocus) return;
+    const { head } = view.state.selection.main;
+    view.dispatch({ effects: EditorView.scrollIntoView(head, { yMargin: CARET_MARGIN_PIXELS }) });
+  }).observe(view.scrollDOM);
+}
