@@ -1,4 +1,5 @@
 import type { TextEdit } from './editor';
+import { isWithin } from './paths';
 
 export interface SearchQuery {
   pattern: string;
@@ -53,6 +54,10 @@ export const MAX_PROJECT_MATCH_COUNT = 5000;
 
 /** They are left out of searches, and dimmed in the tree, even in a project that has no .gitignore. */
 export const DEPENDENCY_DIRECTORIES = ['vendor', 'node_modules'];
+
+export function isDependencyPath(path: string): boolean {
+  return DEPENDENCY_DIRECTORIES.some((directory) => isWithin(path, directory));
+}
 
 export interface SearchProgram {
   /** Rejects with a `SyntaxError` when the query is not a valid regular expression. */

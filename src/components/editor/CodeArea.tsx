@@ -1,30 +1,24 @@
-import { type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
-import { selectActiveTab } from '../../lib/editor/editor-service';
-import type { TabContent } from '../../lib/editor/tab-content';
-import { describeError } from '../../lib/errors/describe-error';
-import type { Workspace } from '../../lib/workspace/workspace';
 import { PageHost } from '../app/PageHost';
 import { EmptyState } from '../ui/EmptyState';
-import { SkeletonRows } from '../ui/SkeletonRows';
 import { createStylesHook } from '../ui/theme-context';
+import type { EditorPartProps } from './editor-part-props';
+import { NonTextContent } from './NonTextContent';
+import { useActiveTab } from './use-active-tab';
 import { useEditorAppearance } from './use-editor-appearance';
 
-interface CodeAreaProps {
-  workspace: Workspace;
-  /** Absent when the file tree is always visible. */
-  onShowFiles?: () => void;
-}
-
 /** The editor's WebView. It stays mounted, and is covered while there is no text to show. */
-export function CodeArea({ workspace: { editor }, onShowFiles }: CodeAreaProps): ReactElement {
+export function CodeArea({ workspace, filePanel }: EditorPartProps): ReactElement {
   const styles = useStyles();
+  const { editor } = workspace;
   useEditorAppearance(editor.page);
-
   const { isReady } = useStore(editor.page.store);
-  const content = useStore(editor.store, (state) => selectActiveTab(state)?.content);
-  const isCovered = !isReady || content?.status !== 'loaded';
+  const { path, content, hasText } = useActiveTab(editor);
+  const isCovered = !isReady || !hasText;
+  const browseAction = { label: 'Browse files', icon: 'sidebar', onPress: () => filePanel.setVisible(true) } as const;
+
   return (
     <View style={styles.fill}>
       <View aria-hidden={isCovered} style={styles.fill}>
@@ -32,39 +26,19 @@ export function CodeArea({ workspace: { editor }, onShowFiles }: CodeAreaProps):
       </View>
       {isCovered && (
         <View style={[StyleSheet.absoluteFill, styles.cover]}>
-          <CoverContent content={content} onShowFiles={onShowFiles} />
+          {content ? (
+            <NonTextContent workspace={workspace} path={path} content={content} />
+          ) : (
+            <EmptyState
+              icon="file-text"
+              title="No file open"
+              message="Choose a file to start editing."
+              action={filePanel.isVisible ? undefined : browseAction}
+            />
+          )}
         </View>
       )}
     </View>
-  );
-}
-
-function CoverContent({
-  content,
-  onShowFiles,
-}: {
-  content?: TabContent;
-  onShowFiles?: () => void;
-}): ReactElement {
-  if (!content) {
-    return (
-      <EmptyState
-        icon="file-text"
-        title="No file open"
-        message="Choose a file to start editing."
-        action={onShowFiles && { label: 'Browse files', icon: 'sidebar', onPress: onShowFiles }}
-      />
-    );
-  }
-  if (content.status === 'unloaded' || content.status === 'loaded')
-    return <SkeletonRows accessibilityLabel="Opening the file" />;
-  return (
-    <EmptyState
-      icon="file"
-      color="textSecondary"
-      title="This file cannot be shown"
-      message={content.status === 'failed' ? describeError(content.error) : 'It is not UTF-8 text.'}
-    />
   );
 }
 

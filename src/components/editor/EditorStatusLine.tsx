@@ -3,29 +3,27 @@ import { View } from 'react-native';
 import { useStore } from 'zustand';
 import { selectActiveTab } from '../../lib/editor/editor-service';
 import { type EditorTab, getDocument } from '../../lib/editor/editor-tab';
+import { DEFAULT_ENCODING } from '../../lib/editor/text-encoding';
 import { countProblems, summarizeProblems } from '../../lib/problems/problem';
-import type { Workspace } from '../../lib/workspace/workspace';
 import { SCREEN_PADDING } from '../../theme';
 import { TONE_ICONS } from '../ui/Banner';
 import { Icon } from '../ui/Icon';
 import { Text } from '../ui/Text';
 import { createStylesHook } from '../ui/theme-context';
 import { Touchable } from '../ui/Touchable';
+import { useBreakpoint } from '../ui/use-breakpoint';
+import type { SlotProps } from './slots/slot-props';
 
-interface EditorStatusLineProps {
-  workspace: Workspace;
-  onShowProblems: () => void;
-}
-
-export function EditorStatusLine({ workspace, onShowProblems }: EditorStatusLineProps): ReactElement {
+export function EditorStatusLine({ workspace }: SlotProps): ReactElement {
   const styles = useStyles();
+  const isTablet = useBreakpoint('tablet');
   const { problems } = useStore(workspace.problems.store);
-  const tab = useStore(workspace.editor.store, selectActiveTab);
+  const { panels } = workspace.editor;
   return (
     <View style={styles.line}>
       <Touchable
         aria-label={`Problems: ${summarizeProblems(problems)}`}
-        onPress={onShowProblems}
+        onPress={() => (isTablet ? panels.showBottomPanel('problems') : panels.showOverlay('problems'))}
         style={styles.problems}
       >
         {(['error', 'warning'] as const).map((severity) => {
@@ -40,10 +38,19 @@ export function EditorStatusLine({ workspace, onShowProblems }: EditorStatusLine
           );
         })}
       </Touchable>
-      <Text variant="detail" color="textSecondary" numberOfLines={1} style={styles.details}>
-        {[...describeTab(tab), `PHP ${workspace.project.runtimeVersion}`].join(' · ')}
-      </Text>
+      <FileDetails workspace={workspace} />
     </View>
+  );
+}
+
+/** The only view that each keystroke renders again. */
+function FileDetails({ workspace: { editor, project } }: SlotProps): ReactElement {
+  const styles = useStyles();
+  const tab = useStore(editor.store, selectActiveTab);
+  return (
+    <Text variant="detail" color="textSecondary" numberOfLines={1} style={styles.details}>
+      {[...describeTab(tab), `PHP ${project.runtimeVersion}`].join(' · ')}
+    </Text>
   );
 }
 
@@ -51,9 +58,12 @@ function describeTab(tab: EditorTab | undefined): string[] {
   const document = getDocument(tab);
   if (!tab || !document) return [];
   if (document.isReadOnly) return ['Read-only: over 5 MB'];
+
+  const { encoding, lineEnding, mixedLineEndings } = document.savedFile;
   return [
     `Ln ${tab.cursor.line}, Col ${tab.cursor.column}`,
-    document.savedFile.lineEnding === '\n' ? 'LF' : 'CRLF',
+    mixedLineEndings ? 'Mixed' : lineEnding.replace('\r', 'CR').replace('\n', 'LF'),
+    ...(encoding === DEFAULT_ENCODING ? [] : [encoding]),
   ];
 }
 

@@ -6,19 +6,22 @@ import type { Workspace } from '../../lib/workspace/workspace';
 import { getBaseName } from '../../protocol/paths';
 import { useServices } from '../app/app-context';
 import { Icon } from '../ui/Icon';
+import { IconButton } from '../ui/IconButton';
 import { StatusDot } from '../ui/StatusDot';
 import { Text } from '../ui/Text';
 import { createStylesHook } from '../ui/theme-context';
 import { Touchable } from '../ui/Touchable';
+import { TAB_BAR_BUTTONS } from './slots/actions';
 
 /** How much of the previous tab stays visible when the bar scrolls to the active one. */
 const SCROLL_MARGIN = 96;
 
 export function EditorTabBar({
-  workspace: { editor, editorActions },
+  workspace,
 }: {
   workspace: Workspace;
 }): ReactElement | null {
+  const { editor, editorActions } = workspace;
   const styles = useStyles();
   const { toasts } = useServices();
   const activePath = useStore(editor.store, (state) => state.activePath);
@@ -78,7 +81,7 @@ export function EditorTabBar({
               </Touchable>
               <Touchable
                 aria-label={`Close ${title}`}
-                onPress={() => void editorActions.closeTab(path).catch(toasts.showError)}
+                onPress={() => void editorActions.closeTabs([path]).catch(toasts.showError)}
                 style={styles.closeButton}
               >
                 {isDirty ? (
@@ -91,6 +94,8 @@ export function EditorTabBar({
           );
         })}
       </ScrollView>
+{TAB_BAR_BUTTONS.map((TabBarButton, index) => <TabBarButton key={index} workspace={workspace} />)}
+<IconButton icon="more-horizontal" accessibilityLabel="More actions" onPress={() => editor.panels.showOverlay('menu')} />
     </View>
   );
 }
@@ -102,7 +107,7 @@ function getTabTitle(path: string, openPaths: string[]): string {
 }
 
 const useStyles = createStylesHook(({ colors }) => ({
-  bar: { borderBottomWidth: 1, borderBottomColor: colors.border },
+  bar: { flexDirection: 'row', alignItems: 'center', paddingRight: 8, borderBottomWidth: 1, borderBottomColor: colors.border },
   tab: { flexDirection: 'row', borderBottomWidth: 2, borderBottomColor: 'transparent' },
   activeTab: { borderBottomColor: colors.accentFill },
   title: { maxWidth: 220, paddingLeft: 16 },

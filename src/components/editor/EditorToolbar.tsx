@@ -1,53 +1,44 @@
+import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useStore } from 'zustand';
-import { useShallow } from 'zustand/react/shallow';
 import { isPhpFile } from '../../lib/editor/editor-actions';
-import { selectActiveTab } from '../../lib/editor/editor-service';
-import { getDocument } from '../../lib/editor/editor-tab';
-import type { Workspace } from '../../lib/workspace/workspace';
 import { useServices } from '../app/app-context';
 import { Header } from '../ui/Header';
 import { IconButton } from '../ui/IconButton';
 import { useBreakpoint } from '../ui/use-breakpoint';
+import type { EditorPartProps } from './editor-part-props';
 import { useHeaderSubtitle } from './slots/decorations';
 import { SIDE_PANELS } from './slots/panels';
+import { useActiveTab } from './use-active-tab';
 import { useFileCommands } from './use-file-commands';
 
-interface EditorToolbarProps {
-  workspace: Workspace;
-  /** Absent when the file tree is always visible. */
-  onShowFiles?: () => void;
-}
-
-export function EditorToolbar({ workspace, onShowFiles }: EditorToolbarProps): ReactElement {
+export function EditorToolbar({ workspace, filePanel }: EditorPartProps): ReactElement {
   const { project, editor, editorActions } = workspace;
   const { toasts } = useServices();
   const { runFile } = useFileCommands(workspace);
   const subtitle = useHeaderSubtitle(workspace);
   const sidePanels = useBreakpoint('tablet') ? SIDE_PANELS : [];
-  const { sidePanelId } = useStore(editor.panels.store);
-  const { path, isEditable, isDirty, canUndo, canRedo } = useStore(
-    editor.store,
-    useShallow((state) => {
-      const tab = selectActiveTab(state);
-      const { path = '', isDirty, canUndo, canRedo } = tab ?? {};
-      return { path, isDirty, canUndo, canRedo, isEditable: getDocument(tab)?.isReadOnly === false };
-    }),
-  );
+  const sidePanelId = useStore(editor.panels.store, (state) => state.sidePanelId);
+  const isFindOpen = useStore(editor.find.store, ({ isOpen }) => isOpen);
+  const { path, hasText, isEditable, isDirty, canUndo, canRedo } = useActiveTab(editor);
+
+  const toggleSearch = (): void => {
+    if (!hasText) router.push('/search');
+    else if (isFindOpen) editor.find.close();
+    else editor.find.open();
+  };
 
   return (
     <Header
       title={project.name}
       subtitle={subtitle}
       leading={
-        onShowFiles && (
-          <IconButton
-            icon="sidebar"
-            color="textPrimary"
-            accessibilityLabel="Show files"
-            onPress={onShowFiles}
-          />
-        )
+        <IconButton
+          icon="sidebar"
+          color="textPrimary"
+          accessibilityLabel={filePanel.isVisible ? 'Hide files' : 'Show files'}
+          onPress={() => filePanel.setVisible(!filePanel.isVisible)}
+        />
       }
       actions={
         <>
@@ -63,7 +54,7 @@ export function EditorToolbar({ workspace, onShowFiles }: EditorToolbarProps): R
           <IconButton
             icon="corner-up-left"
             accessibilityLabel="Undo"
-            isDisabled={!canUndo}
+            isDisabled={!isEditable || !canUndo}
             onPress={() => editor.page.runAction('undo')}
           />
           <IconButton
@@ -71,6 +62,12 @@ export function EditorToolbar({ workspace, onShowFiles }: EditorToolbarProps): R
             accessibilityLabel="Redo"
             isDisabled={!canRedo}
             onPress={() => editor.page.runAction('redo')}
+          />
+          <IconButton
+            icon="search"
+            accessibilityLabel="Find and replace"
+            color={isFindOpen && hasText ? 'accentText' : 'textSecondary'}
+            onPress={toggleSearch}
           />
           <IconButton
             icon="save"

@@ -7,6 +7,6 @@ import { useTheme } from '../ui/theme-context';
 /** Keeps `page` in step with the theme and the editor's settings. */
 export function useEditorAppearance(page: EditorPage): void {
   const theme = useTheme();
-  const { fontSize, tabWidth } = useStore(useServices().settings.store);
-  useEffect(() => page.setAppearance({ ...theme, fontSize, tabWidth }), [page, theme, fontSize, tabWidth]);
+  const { fontSize, tabWidth, wrapsLines } = useStore(useServices().settings.store);
+  useEffect(() => page.setAppearance({ ...theme, fontSize, tabWidth, wrapsLines }), [page, theme, fontSize, tabWidth, wrapsLines]);
 }

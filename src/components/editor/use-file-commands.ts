@@ -1,11 +1,12 @@
 import { router } from 'expo-router';
 import type { Workspace } from '../../lib/workspace/workspace';
+import type { TextPosition } from '../../protocol/editor';
 import { useServices } from '../app/app-context';
 import { useBreakpoint } from '../ui/use-breakpoint';
 import { type FileHandler, OPEN_HANDLERS, RUN_HANDLERS } from './slots/file-handlers';
 
 interface FileCommands {
-  openFile: (path: string) => void;
+  openFile: (path: string, position?: TextPosition) => void;
   runFile: (path: string) => void;
 }
 
@@ -21,8 +22,8 @@ export function useFileCommands(workspace: Workspace): FileCommands {
     }
     return false;
   };
-  const openFile = async (path: string): Promise<void> => {
-    if (!(await offerFile(OPEN_HANDLERS, path))) await editor.openFile(path);
+  const openFile = async (path: string, position?: TextPosition): Promise<void> => {
+    if (!(await offerFile(OPEN_HANDLERS, path))) await editor.openFile(path, position);
   };
   const runFile = async (path: string): Promise<void> => {
     if ((await offerFile(RUN_HANDLERS, path)) || !(await editorActions.runFile(path))) return;
@@ -31,7 +32,7 @@ export function useFileCommands(workspace: Workspace): FileCommands {
   };
 
   return {
-    openFile: (path) => void openFile(path).catch(services.toasts.showError),
+    openFile: (path, position) => void openFile(path, position).catch(services.toasts.showError),
     runFile: (path) => void runFile(path).catch(services.toasts.showError),
   };
 }

@@ -1,52 +1,83 @@
-import { FlashList } from '@shopify/flash-list';
-import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { useStore } from 'zustand';
-import type { TreeRow } from '../../lib/files/file-tree';
+import { type ReactElement, useEffect, useRef, useState } from 'react';
+import { StyleSheet, type TextInput, View } from 'react-native';
 import type { Workspace } from '../../lib/workspace/workspace';
-import { useServices } from '../app/app-context';
-import { EmptyState } from '../ui/EmptyState';
+import type { TextPosition } from '../../protocol/editor';
+import { PanelHeader } from '../editor/PanelHeader';
+import { useHeaderSubtitle } from '../editor/slots/decorations';
+import { useFileCommands } from '../editor/use-file-commands';
+import { SearchInput } from '../search/SearchInput';
 import { Header } from '../ui/Header';
-import { FileTreeRow } from './FileTreeRow';
+import { IconButton } from '../ui/IconButton';
+import { type FileTask, FileTaskOverlay } from './FileTaskOverlay';
+import { FileTreeList } from './FileTreeList';
+import { GoToFileList } from './GoToFileList';
+import { useEntryCommands } from './use-entry-commands';
+import type { FilePanelController } from './use-file-panel';
 
 interface FilePanelProps {
   workspace: Workspace;
-  onOpenFile: (path: string) => void;
+  controller: FilePanelController;
 }
 
-export function FilePanel({ workspace, onOpenFile }: FilePanelProps): ReactElement {
-  const { project, fileTree, editor } = workspace;
-  const { toasts } = useServices();
-  const { rows } = useStore(fileTree.store);
-  const activePath = useStore(editor.store, (state) => state.activePath);
+export function FilePanel({ workspace, controller }: FilePanelProps): ReactElement {
+  const { isDrawer, fileQuery, setFileQuery, finishChoice } = controller;
+  const subtitle = useHeaderSubtitle(workspace);
+  const fileCommands = useFileCommands(workspace);
+  const { importFile } = useEntryCommands(workspace);
+  const [task, setTask] = useState<FileTask>();
 
-  const openRow = ({ path, type }: TreeRow): void => {
-    if (type === 'directory') fileTree.toggleDirectory(path).catch(toasts.showError);
-    else onOpenFile(path);
+  const isGoingToFile = fileQuery !== undefined;
+  const inputRef = useRef<TextInput>(null);
+  const listRef = useRef<{ openFirstFile: () => void }>(null);
+  useEffect(() => (isGoingToFile ? inputRef.current?.focus() : inputRef.current?.blur()), [isGoingToFile]);
+
+  const openFile = (path: string, position?: TextPosition): void => {
+    finishChoice();
+    fileCommands.openFile(path, position);
   };
+
+  const actions = (
+    <>
+      <IconButton icon="file-plus" accessibilityLabel="New file" onPress={() => setTask({ type: 'createFile', path: '' })} />
+      <IconButton icon="folder-plus" accessibilityLabel="New folder" onPress={() => setTask({ type: 'createDirectory', path: '' })} />
+      <IconButton icon="download" accessibilityLabel="Import a file" onPress={() => importFile('')} />
+    </>
+  );
 
   return (
     <View role="navigation" aria-label="Files" style={styles.panel}>
-      <Header title="Files" subtitle={project.name} />
-      {rows.length === 0 ? (
-        <EmptyState icon="folder" title="No files" message="This project is empty." />
+      {isDrawer ? (
+        <Header title={workspace.project.name} subtitle={subtitle} actions={actions} />
       ) : (
-        <FlashList
-          data={rows}
-          extraData={activePath}
-          keyExtractor={(row) => row.path}
-          renderItem={({ item }) => (
-            <FileTreeRow
-              workspace={workspace}
-              row={item}
-              isActive={item.path === activePath}
-              onPress={() => openRow(item)}
-            />
-          )}
-        />
+        <PanelHeader title="Files">{actions}</PanelHeader>
       )}
+      <View style={[styles.queryRow, isDrawer && styles.queryRowInDrawer]}>
+        <SearchInput
+          ref={inputRef}
+          label="Go to file"
+          value={fileQuery ?? ''}
+          onFocus={() => setFileQuery(fileQuery ?? '')}
+          onChangeText={setFileQuery}
+          onSubmitEditing={() => listRef.current?.openFirstFile()}
+          returnKeyType="go"
+        >
+          {isGoingToFile && (
+            <IconButton icon="x" accessibilityLabel="Back to the file tree" onPress={() => setFileQuery(undefined)} />
+          )}
+        </SearchInput>
+      </View>
+      {isGoingToFile ? (
+        <GoToFileList ref={listRef} workspace={workspace} fileQuery={fileQuery} onOpenFile={openFile} />
+      ) : (
+        <FileTreeList workspace={workspace} onOpenFile={openFile} onStartTask={setTask} />
+      )}
+      {task && <FileTaskOverlay workspace={workspace} task={task} setTask={setTask} onOpenFile={openFile} />}
     </View>
   );
 }
 
-const styles = StyleSheet.create({ panel: { flex: 1 } });
+const styles = StyleSheet.create({
+  panel: { flex: 1 },
+  queryRow: { flexDirection: 'row', paddingHorizontal: 12, paddingBottom: 8 },
+  queryRowInDrawer: { paddingTop: 12 },
+});

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import type { TreeRow } from '../../lib/files/file-tree';
 import type { Workspace } from '../../lib/workspace/workspace';
+import { isDependencyPath } from '../../protocol/search';
 import { getTint } from '../../theme';
 import { TREE_ROW_DECORATIONS } from '../editor/slots/decorations';
 import { Icon } from '../ui/Icon';
@@ -12,45 +13,65 @@ import { getFileIcon } from './file-icons';
 
 const INDENT_WIDTH = 16;
 /** Deeper rows are not indented further, so that their names stay visible. */
-const MAX_INDENT_DEPTH = 8;
+const MAX_INDENT_DEPTH = 6;
+
+const ICON_BY_TYPE = {
+  directory: { icon: 'folder', color: 'textSecondary' },
+  symlink: { icon: 'link', color: 'info' },
+} as const;
 
 interface FileTreeRowProps {
   workspace: Workspace;
   row: TreeRow;
   isActive: boolean;
   onPress: () => void;
+  onShowActions: () => void;
 }
 
-export function FileTreeRow({ workspace, row, isActive, onPress }: FileTreeRowProps): ReactElement {
+export function FileTreeRow({ workspace, row, isActive, onPress, onShowActions }: FileTreeRowProps): ReactElement {
   const styles = useStyles();
   const isDirectory = row.type === 'directory';
-  const { icon, color } = getFileIcon(row.path);
+  const { icon, color } = row.type === 'file' ? getFileIcon(row.path) : ICON_BY_TYPE[row.type];
   return (
-    <Touchable
-      aria-label={isDirectory ? `${row.name} folder` : row.name}
-      aria-expanded={isDirectory ? row.isExpanded : undefined}
-      onPress={onPress}
-      style={[styles.row, isActive && styles.activeRow]}
-    >
-      <View style={[styles.indent, { width: (Math.min(row.depth, MAX_INDENT_DEPTH) + 1) * INDENT_WIDTH }]}>
-        {isDirectory && (
-          <Icon name={row.isExpanded ? 'chevron-down' : 'chevron-right'} size={16} color="textTertiary" />
-        )}
-      </View>
-      {isDirectory ? <Icon name="folder" size={16} /> : <Icon name={icon} size={16} color={color} />}
-      <Text variant="code" numberOfLines={1} ellipsizeMode="middle" style={styles.name}>
-        {row.name}
-      </Text>
-      {TREE_ROW_DECORATIONS.map((Decoration, index) => (
-        <Decoration key={index} workspace={workspace} row={row} />
-      ))}
-    </Touchable>
+    <View style={[styles.row, isActive && styles.activeRow]}>
+      <Touchable
+        aria-label={isDirectory ? `${row.name} folder` : row.name}
+        aria-expanded={isDirectory ? row.isExpanded : undefined}
+        onPress={onPress}
+        onLongPress={onShowActions}
+        style={styles.entry}
+      >
+        <View style={[styles.indent, { width: (Math.min(row.depth, MAX_INDENT_DEPTH) + 1) * INDENT_WIDTH }]}>
+          {isDirectory && (
+            <Icon name={row.isExpanded ? 'chevron-down' : 'chevron-right'} size={16} color="textTertiary" />
+          )}
+        </View>
+        <Icon name={icon} size={16} color={color} />
+        <Text
+          variant="code"
+          color={isDependencyPath(row.path) && !isActive ? 'textTertiary' : 'textPrimary'}
+          numberOfLines={1}
+          ellipsizeMode="middle"
+          style={styles.name}
+        >
+          {row.name}
+        </Text>
+        {TREE_ROW_DECORATIONS.map((Decoration, index) => (
+          <Decoration key={index} workspace={workspace} row={row} />
+        ))}
+      </Touchable>
+      <Touchable aria-label={`Actions for ${row.name}`} onPress={onShowActions} style={styles.actionsButton}>
+        <Icon name="more-vertical" size={14} color="textTertiary" />
+      </Touchable>
+    </View>
   );
 }
 
 const useStyles = createStylesHook((theme) => ({
-  row: { gap: 8, paddingHorizontal: 8 },
+  row: { flexDirection: 'row' },
   activeRow: { backgroundColor: getTint(theme, 'accentFill') },
+  entry: { flex: 1, gap: 8, paddingLeft: 8 },
   indent: { alignItems: 'flex-end' },
   name: { flex: 1 },
+  actionsButton: { justifyContent: 'center' },
 }));

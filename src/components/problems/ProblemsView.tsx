@@ -1,9 +1,11 @@
 import { FlashList, type FlashListProps } from '@shopify/flash-list';
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { useStore } from 'zustand';
 import type { Problem } from '../../lib/problems/problem';
+import { filterProblems, type ProblemFilter } from '../../lib/problems/problem-filter';
 import type { Workspace } from '../../lib/workspace/workspace';
 import { EmptyState } from '../ui/EmptyState';
+import { ProblemFilters } from './ProblemFilters';
 import { ProblemRow } from './ProblemRow';
 
 interface ProblemsViewProps extends Pick<FlashListProps<Problem>, 'renderScrollComponent'> {
@@ -17,8 +19,11 @@ export function ProblemsView({
   onShowEditor,
   renderScrollComponent,
 }: ProblemsViewProps): ReactElement {
-  const { problems } = useStore(workspace.problems.store);
-  if (problems.length === 0) {
+  const { problems: allProblems } = useStore(workspace.problems.store);
+  const activePath = useStore(workspace.editor.store, (state) => state.activePath);
+  const [selectedFilter, setSelectedFilter] = useState<ProblemFilter>('all');
+  const problems = filterProblems(allProblems, selectedFilter, activePath);
+  if (allProblems.length === 0) {
     return (
       <EmptyState
         icon="check-circle"
@@ -34,7 +39,9 @@ export function ProblemsView({
     void workspace.editor.openFile(file, { line, column });
   };
   return (
-    <FlashList
+<><ProblemFilters selectedFilter={selectedFilter} countMatches={(filter) => filterProblems(allProblems, filter, activePath).length} onSelect={setSelectedFilter} />
+{problems.length === 0 ? <EmptyState icon="filter" color="textSecondary" title="None of this kind" message="Choose “All” to see the other problems." /> :
+    <FlashList key={selectedFilter}
       data={problems}
       keyExtractor={(problem) => problem.id}
       renderScrollComponent={renderScrollComponent}
@@ -46,6 +53,6 @@ export function ProblemsView({
           onPress={() => openProblem(item)}
         />
       )}
-    />
+    />}</>
   );
 }

@@ -4,6 +4,7 @@ import { createThrottle } from '../async/throttle';
 import type { ChangeRecord } from '../files/change-log';
 import { WriteFailedError } from '../files/errors';
 import type { Volume } from '../files/volume';
+import { applyDraft, type Draft } from './draft';
 import { type EditorTab, getDocument } from './editor-tab';
 import { readTabContent, type TabContent } from './tab-content';
 import type { TabList } from './tab-list';
@@ -49,6 +50,12 @@ export class BufferStorage {
       if (getDocument(this.tabList.findById(id))) return;
       await this.readTab(id, (tab, content) => this.tabList.replaceContent(tab, content));
     });
+  }
+
+  restoreDraft(id: string, draft: Draft): Promise<void> {
+    return this.queue.enqueue(() =>
+      this.readTab(id, (tab, content) => this.tabList.updateTab(id, applyDraft(draft, content, tab.chosenEncoding))),
+    );
   }
 
   /** Discards the tab's unsaved changes. */

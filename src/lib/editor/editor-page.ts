@@ -71,7 +71,9 @@ export class EditorPage {
   showActiveDocument(reveal?: RevealRequest): void {
     this.pendingReveal = reveal;
     const activeDocument = this.source.getActiveDocument();
-    if (!activeDocument || !this.store.getState().isReady) return;
+    // The page keeps its previous document under the app's cover, where it must not take keystrokes.
+    if (!activeDocument) return this.runAction('blur');
+    if (!this.store.getState().isReady) return;
 
     const { id, text, ...content } = activeDocument;
     const isNew = !this.revisionsById.has(id);

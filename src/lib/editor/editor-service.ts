@@ -6,15 +6,20 @@ import { BufferStorage } from './buffer-storage';
 import type { EditorPage } from './editor-page';
 import { EditorPanels } from './editor-panels';
 import { createTab, type EditorTab, getDocument } from './editor-tab';
+import type { StoredEditor } from './editor-tables';
+import { FindInFile } from './find-in-file';
 import { type BufferObserver, type EditorState, TabList } from './tab-list';
 import type { Encoding } from './text-encoding';
 
 export { selectActiveTab } from './tab-list';
 
+const MAX_RECENT_FILE_COUNT = 20;
+
 /** The open files of one project. Paths are relative to the project root. */
 export class EditorService {
   readonly store: StoreApi<EditorState>;
   readonly page: EditorPage;
+  readonly find: FindInFile;
   readonly panels = new EditorPanels();
   private readonly tabList: TabList;
   private readonly storage: BufferStorage;
@@ -28,6 +33,7 @@ export class EditorService {
     this.storage = new BufferStorage(volume, this.tabList);
     this.store = this.tabList.store;
     this.page = this.tabList.page;
+    this.find = new FindInFile(this.page);
   }
 
   /** Returns a function that ends the subscription. */
@@ -59,8 +65,10 @@ export class EditorService {
     return this.tabList.tabs.flatMap((tab) => (tab.isDirty ? [tab.path] : []));
   }
 
-  async restoreTabs({ tabs, activePath = tabs[0]?.path }: EditorState): Promise<void> {
-    this.store.setState({ tabs });
+  async restoreTabs({ tabs, recentPaths, draftsByTabId }: StoredEditor): Promise<void> {
+    this.store.setState({ tabs, recentPaths });
+    for (const [tabId, draft] of draftsByTabId) await this.storage.restoreDraft(tabId, draft);
+    const activePath = recentPaths.find((path) => this.findTab(path)) ?? tabs[0]?.path;
     if (activePath !== undefined) await this.openFile(activePath);
   }
 
@@ -70,9 +78,10 @@ export class EditorService {
    */
   async openFile(path: string, position?: TextPosition, { shouldFocus = true } = {}): Promise<void> {
     const tab = this.findTab(path) ?? createTab(this.createUuid(), path);
-    this.store.setState(({ tabs }) => ({
+    this.store.setState(({ tabs, recentPaths }) => ({
       tabs: tabs.includes(tab) ? tabs : [...tabs, tab],
       activePath: path,
+      recentPaths: [...new Set([path, ...recentPaths])].slice(0, MAX_RECENT_FILE_COUNT),
     }));
 
     if (!getDocument(tab)) await this.storage.loadTab(tab.id);
@@ -103,6 +112,12 @@ export class EditorService {
     if (!tab) return;
     if (chosenEncoding) this.tabList.updateTab(tab.id, { chosenEncoding });
     await this.storage.revertTab(tab.id);
+  }
+
+  /** Settles a conflict for the buffer: its next save overwrites the file without a question. */
+  keepBuffer(path: string): void {
+    const tab = this.findTab(path);
+    if (tab) this.tabList.updateTab(tab.id, { conflict: undefined });
   }
 
   /** Changes a buffer without saving it. */

@@ -1,6 +1,6 @@
 import { MAX_EDITABLE_BYTES } from '../../protocol/editor';
 import { type Base64, FileError } from '../../protocol/files';
-import { getExtension, toVolumePath } from '../../protocol/paths';
+import { getExtension, getParentPath, splitPath, toProjectPath, toVolumePath } from '../../protocol/paths';
 import { decodeBytes, getByteLength } from '../encoding/base64';
 import type { Volume } from '../files/volume';
 import { UndecodableFileError } from './errors';
@@ -14,7 +14,8 @@ export type TabContent =
   | { status: 'loaded'; document: TextDocument }
   | { status: 'image'; data: Base64 }
   | { status: 'binary'; byteCount: number }
-  | { status: 'symlink'; linkTarget: string }
+  /** `targetFilePath` is present when the link leads to something of the project that a tab can show. */
+  | { status: 'symlink'; linkTarget: string; targetFilePath?: string }
   | { status: 'undecodable'; encoding: string }
   | { status: 'tooLarge'; byteCount: number }
   | { status: 'missing' }
@@ -45,7 +46,7 @@ export async function readTabContent(
 async function classifyFile(volume: Volume, path: string, chosenEncoding?: Encoding): Promise<TabContent> {
   const status = await volume.getStatus(path);
   if (!status) return { status: 'missing' };
-  if (status.linkTarget !== undefined) return { status: 'symlink', linkTarget: status.linkTarget };
+  if (status.linkTarget !== undefined) return describeSymlink(volume, path, status.linkTarget);
 
   const isImage = IMAGE_EXTENSIONS.includes(getExtension(path));
   if (!isImage && !chosenEncoding && isBinary(await volume.readRange(path, 0, BINARY_PROBE_BYTES)))
@@ -56,6 +57,17 @@ async function classifyFile(volume: Volume, path: string, chosenEncoding?: Encod
   if (isImage) return { status: 'image', data };
   const file = decodeTextFile(data, chosenEncoding ?? DEFAULT_ENCODING);
   return { status: 'loaded', document: new TextDocument(file, getByteLength(data) > MAX_EDITABLE_BYTES) };
+}
+
+async function describeSymlink(volume: Volume, path: string, linkTarget: string): Promise<TabContent> {
+  let targetPath = linkTarget.startsWith('/') ? '' : getParentPath(path);
+  for (const segment of splitPath(linkTarget)) {
+    if (segment === '..') targetPath = getParentPath(targetPath);
+    else if (segment !== '.') targetPath += `/${segment}`;
+  }
+  const projectPath = toProjectPath(targetPath);
+  const target = projectPath ? await volume.getStatus(targetPath) : undefined;
+  return { status: 'symlink', linkTarget, targetFilePath: target && target.type !== 'directory' ? projectPath : undefined };
 }
 
 function isBinary(probe: Base64): boolean {

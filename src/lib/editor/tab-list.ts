@@ -11,6 +11,8 @@ import { createText } from './text-file';
 export interface EditorState {
   tabs: EditorTab[];
   activePath?: string;
+  /** The files that have been active, open or not, latest first. */
+  recentPaths: string[];
 }
 
 export interface BufferChange {
@@ -36,7 +38,7 @@ export function selectActiveTab({ tabs, activePath }: EditorState): EditorTab | 
 
 /** The tabs and their buffers, kept in step with the page. It does no I/O. */
 export class TabList {
-  readonly store = createStore<EditorState>(() => ({ tabs: [] }));
+  readonly store = createStore<EditorState>(() => ({ tabs: [], recentPaths: [] }));
   readonly observers = new Set<BufferObserver>();
   readonly page: EditorPage;
 
@@ -97,8 +99,14 @@ export class TabList {
 
   /** Tabs follow their files, unless the new path has a tab already. */
   followRename(previousPath: string, newPath: string): void {
-    for (const tab of this.tabs.filter(({ path }) => isWithin(path, previousPath))) {
-      const path = newPath + tab.path.slice(previousPath.length);
+    const mapPath = (path: string): string =>
+      isWithin(path, previousPath) ? newPath + path.slice(previousPath.length) : path;
+    const { recentPaths } = this.store.getState();
+    if (recentPaths.some((path) => isWithin(path, previousPath)))
+      this.store.setState({ recentPaths: [...new Set(recentPaths.map(mapPath))] });
+
+    for (const tab of this.tabs) {
+      const path = mapPath(tab.path);
       if (this.findByPath(path)) continue;
       this.store.setState(({ tabs, activePath }) => ({
         tabs: tabs.map((other) => (other.id === tab.id ? { ...other, path } : other)),

@@ -3,6 +3,7 @@ import type { FileStatus } from '../../protocol/files';
 import { getParentPath, toProjectPath, toVolumePath } from '../../protocol/paths';
 import { TaskQueue } from '../async/task-queue';
 import { createThrottle } from '../async/throttle';
+import { joinPath } from './entry-name';
 import { ignoreFileError } from './errors';
 import type { Volume } from './volume';
 
@@ -44,6 +45,20 @@ export class FileTree {
     return this.refreshRows();
   }
 
+  /** Expands the directories above `path`. */
+  revealPath(path: string): Promise<void> {
+    for (let parent = getParentPath(path); parent !== ROOT_PATH; parent = getParentPath(parent))
+      this.expandedPaths.add(parent);
+    return this.refreshRows();
+  }
+
+  /** Returns the entries of one directory, in the tree's order. Git's own directory is not for editing. */
+  async listEntries(directoryPath: string): Promise<[name: string, status: FileStatus][]> {
+    // A process may remove the directory between two listings; that change causes another refresh.
+    const listing = await this.volume.listDirectory(toVolumePath(directoryPath)).catch(ignoreFileError);
+    return listing?.entries.filter(([name]) => name !== '.git').sort(compareEntries) ?? [];
+  }
+
   refreshRows(): Promise<void> {
     return this.refreshQueue.enqueue(async () => {
       this.store.setState({ rows: await this.readRows(ROOT_PATH, 0) });
@@ -51,11 +66,9 @@ export class FileTree {
   }
 
   private async readRows(directoryPath: string, depth: number): Promise<TreeRow[]> {
-    // A process may remove the directory between two listings; that change causes another refresh.
-    const listing = await this.volume.listDirectory(toVolumePath(directoryPath)).catch(ignoreFileError);
     const rowGroups: TreeRow[][] = [];
-    for (const [name, { type }] of listing?.entries.sort(compareEntries) ?? []) {
-      const path = directoryPath === ROOT_PATH ? name : `${directoryPath}/${name}`;
+    for (const [name, { type }] of await this.listEntries(directoryPath)) {
+      const path = joinPath(directoryPath, name);
       const isExpanded = type === 'directory' && this.expandedPaths.has(path);
       rowGroups.push([{ path, name, depth, type, isExpanded }]);
       if (isExpanded) rowGroups.push(await this.readRows(path, depth + 1));

@@ -1,6 +1,7 @@
+import type { Severity } from '../../protocol/editor-problems';
 import { formatCount } from '../text/format';
 
-export type Severity = 'error' | 'warning' | 'info';
+export type { Severity };
 
 /** What a tool reports. `file` is relative to the project root; `line` and `column` start at 1. */
 export interface Finding {
