@@ -6,9 +6,7 @@ export type FindAction = 'selectNext' | 'selectPrevious' | 'replaceCurrent' | 'r
 
 export type FindCommand =
   /** An empty pattern ends the search. */
-  | { type: 'setQuery'; query: SearchQuery }
-  | { type: 'requestSelection' }
-  | { type: FindAction };
+  { type: 'setQuery'; query: SearchQuery } | { type: 'requestSelection' } | { type: FindAction };
 
 export type FindResult =
   | { status: 'idle' | 'searching' | 'cancelled' | 'invalid' }

@@ -46,7 +46,19 @@ export interface Revision {
 /** The JSON form of a CodeMirror `ChangeSet`. */
 export type SerializedChanges = unknown;
 
-export type EditorAction = 'undo' | 'redo' | 'toggleComment' | 'duplicateLine' | 'deleteLine' | 'moveLineUp' | 'moveLineDown' | 'indent' | 'outdent' | 'toggleAllFolds' | 'focus' | 'blur';
+export type EditorAction =
+  | 'undo'
+  | 'redo'
+  | 'toggleComment'
+  | 'duplicateLine'
+  | 'deleteLine'
+  | 'moveLineUp'
+  | 'moveLineDown'
+  | 'indent'
+  | 'outdent'
+  | 'toggleAllFolds'
+  | 'focus'
+  | 'blur';
 
 /** From the app to the editor page. A document keeps its `id` when its file is renamed. */
 export type EditorCommand =

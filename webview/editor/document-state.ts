@@ -43,7 +43,12 @@ const editingExtensions: Extension = [
   ]),
 ];
 
-const fileExtensions: Extension = [lineNumbers(), foldGutter({ markerDOM: createFoldMarker }), highlightActiveLine(), highlightActiveLineGutter()];
+const fileExtensions: Extension = [
+  lineNumbers(),
+  foldGutter({ markerDOM: createFoldMarker }),
+  highlightActiveLine(),
+  highlightActiveLineGutter(),
+];
 
 export function createDocumentState(content: DocumentContent, pageExtensions: Extension): EditorState {
   const { input, isReadOnly, cursor } = content;
@@ -70,7 +75,10 @@ export function createDocumentState(content: DocumentContent, pageExtensions: Ex
   });
 }
 
-export function createAppearanceExtension({ isDark, tabWidth, wrapsLines }: EditorAppearance, text: Text): Extension {
+export function createAppearanceExtension(
+  { isDark, tabWidth, wrapsLines }: EditorAppearance,
+  text: Text,
+): Extension {
   return [
     EditorView.darkTheme.of(isDark),
     EditorState.tabSize.of(tabWidth),
@@ -80,7 +88,9 @@ export function createAppearanceExtension({ isDark, tabWidth, wrapsLines }: Edit
 }
 
 function createFoldMarker(isOpen: boolean): HTMLElement {
-  return Object.assign(document.createElement('span'), { className: clsx('cm-foldMarker', { 'cm-open': isOpen }) });
+  return Object.assign(document.createElement('span'), {
+    className: clsx('cm-foldMarker', { 'cm-open': isOpen }),
+  });
 }
 
 /** A single leading space is not counted: it is the margin of a doc comment. */

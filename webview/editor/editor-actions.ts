@@ -36,6 +36,9 @@ export function runAction(view: EditorView, action: EditorAction): void {
 export function insertIndent(view: EditorView): boolean {
   const { state } = view;
   if (state.readOnly || !state.selection.main.empty) return indentMore(view);
-  view.dispatch(state.replaceSelection(state.facet(indentUnit)), { userEvent: 'input', scrollIntoView: true });
+  view.dispatch(state.replaceSelection(state.facet(indentUnit)), {
+    userEvent: 'input',
+    scrollIntoView: true,
+  });
   return true;
 }

@@ -52,8 +52,16 @@ const viewTheme = EditorView.theme({
     borderWidth: '0 1.5px 1.5px 0',
     transform: 'translateY(-2px) rotate(-45deg)',
   },
-  '.cm-foldMarker.cm-open': { borderColor: 'var(--textTertiary)', transform: 'translateY(-3px) rotate(45deg)' },
-  '.cm-foldPlaceholder': { padding: '0 8px', border: 'none', backgroundColor: 'var(--surfaceRaised)', color: 'var(--textSecondary)' },
+  '.cm-foldMarker.cm-open': {
+    borderColor: 'var(--textTertiary)',
+    transform: 'translateY(-3px) rotate(45deg)',
+  },
+  '.cm-foldPlaceholder': {
+    padding: '0 8px',
+    border: 'none',
+    backgroundColor: 'var(--surfaceRaised)',
+    color: 'var(--textSecondary)',
+  },
   '.cm-activeLine': { backgroundColor: 'var(--surface)' },
   '.cm-activeLineGutter': { backgroundColor: 'var(--surface)', color: 'var(--textPrimary)' },
   '&.cm-focused .cm-matchingBracket': { backgroundColor: 'var(--selection)' },

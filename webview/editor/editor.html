@@ -65,7 +65,9 @@
         border-radius: 8px;
         background: var(--surfaceRaised) padding-box;
         color: var(--textPrimary);
-        font: 16px 'JetBrains Mono', monospace;
+        font:
+          16px 'JetBrains Mono',
+          monospace;
         font-variant-ligatures: none;
         touch-action: pan-x;
       }

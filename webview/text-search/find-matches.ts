@@ -19,11 +19,18 @@ export function compileQuery({ pattern, isCaseSensitive, isWholeWord, isRegex }:
   const source = isRegex ? pattern : pattern.replace(/[\\^$.*+?()[\]{}|]/g, '\\$&');
   const flags = isCaseSensitive ? 'gm' : 'gim';
   const expression = isRegex ? compileRegex(source, flags) : new RegExp(source, flags);
-  return isWholeWord ? new RegExp(`${OUTSIDE_WORD}(?:${source})${OUTSIDE_WORD}`, expression.flags) : expression;
+  return isWholeWord
+    ? new RegExp(`${OUTSIDE_WORD}(?:${source})${OUTSIDE_WORD}`, expression.flags)
+    : expression;
 }
 
 /** Returns at most `maxCount` matches of `expression`, which is the compiled `query`. */
-export function findMatches(text: string, expression: RegExp, query: SearchQuery, maxCount: number): TextMatch[] {
+export function findMatches(
+  text: string,
+  expression: RegExp,
+  query: SearchQuery,
+  maxCount: number,
+): TextMatch[] {
   const matches: TextMatch[] = [];
   for (const match of text.matchAll(expression)) {
     const insert = query.isRegex ? expandReplacement(query.replacement, match) : query.replacement;

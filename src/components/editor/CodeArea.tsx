@@ -17,7 +17,11 @@ export function CodeArea({ workspace, filePanel }: EditorPartProps): ReactElemen
   const { isReady } = useStore(editor.page.store);
   const { path, content, hasText } = useActiveTab(editor);
   const isCovered = !isReady || !hasText;
-  const browseAction = { label: 'Browse files', icon: 'sidebar', onPress: () => filePanel.setVisible(true) } as const;
+  const browseAction = {
+    label: 'Browse files',
+    icon: 'sidebar',
+    onPress: () => filePanel.setVisible(true),
+  } as const;
 
   return (
     <View style={styles.fill}>

@@ -24,7 +24,9 @@ export function CodeColumn({ workspace, filePanel }: EditorPartProps): ReactElem
   const { hasText, isEditable } = useActiveTab(editor);
   const isFindOpen = useStore(editor.find.store, ({ isOpen }) => isOpen) && hasText;
   const { isCodeFocused } = usePageControls({ workspace, filePanel });
-  const isKeyboardUp = useKeyboardState(({ isVisible, height }) => isVisible && height >= MIN_SOFT_KEYBOARD_HEIGHT);
+  const isKeyboardUp = useKeyboardState(
+    ({ isVisible, height }) => isVisible && height >= MIN_SOFT_KEYBOARD_HEIGHT,
+  );
   // The page's key row then rests on the keyboard, and the code gets the room that is left.
   const isTypingInCode = isKeyboardUp && (isCodeFocused || (isFindOpen && !isTablet));
 

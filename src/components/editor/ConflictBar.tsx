@@ -23,8 +23,14 @@ export function ConflictBar({ workspace: { editor, editorActions } }: SlotProps)
           { label: 'Reload', onPress: (): void => void editor.revertFile(path) },
         ]
       : [
-          { label: 'Save it again', onPress: (): void => void editorActions.saveFiles([path]).catch(toasts.showError) },
-          { label: 'Close tab', onPress: (): void => void editorActions.closeTabs([path]).catch(toasts.showError) },
+          {
+            label: 'Save it again',
+            onPress: (): void => void editorActions.saveFiles([path]).catch(toasts.showError),
+          },
+          {
+            label: 'Close tab',
+            onPress: (): void => void editorActions.closeTabs([path]).catch(toasts.showError),
+          },
         ];
   return (
     <View style={styles.bar}>
@@ -44,7 +50,12 @@ export function ConflictBar({ workspace: { editor, editorActions } }: SlotProps)
 }
 
 const useStyles = createStylesHook((theme) => ({
-  bar: { gap: 8, paddingHorizontal: SCREEN_PADDING, paddingVertical: 12, backgroundColor: getTint(theme, 'warning') },
+  bar: {
+    gap: 8,
+    paddingHorizontal: SCREEN_PADDING,
+    paddingVertical: 12,
+    backgroundColor: getTint(theme, 'warning'),
+  },
   row: { flexDirection: 'row', gap: 8 },
   fill: { flex: 1 },
 }));

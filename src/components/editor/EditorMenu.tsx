@@ -13,7 +13,11 @@ import { LineActionGrid } from './LineActionGrid';
 import { MENU_ACTIONS } from './slots/actions';
 import { useActiveTab } from './use-active-tab';
 
-export function EditorMenu({ workspace, filePanel, onClose }: EditorPartProps & { onClose: () => void }): ReactElement {
+export function EditorMenu({
+  workspace,
+  filePanel,
+  onClose,
+}: EditorPartProps & { onClose: () => void }): ReactElement {
   const { editor, editorActions } = workspace;
   const { settings, toasts } = useServices();
   const { wrapsLines } = useStore(settings.store);
@@ -30,9 +34,21 @@ export function EditorMenu({ workspace, filePanel, onClose }: EditorPartProps & 
     { label: 'Search in project', icon: 'search', run: () => router.push('/search') },
   ];
   const fileActions: (ListedAction | false)[] = [
-    dirtyPaths.length > 0 && { label: 'Save all', icon: 'save', run: () => editorActions.saveFiles(dirtyPaths) },
-    hasText && { label: 'Reopen with encoding', icon: 'type', run: () => editor.panels.showOverlay('encoding') },
-    otherPaths.length > 0 && { label: 'Close other tabs', icon: 'x-square', run: () => editorActions.closeTabs(otherPaths) },
+    dirtyPaths.length > 0 && {
+      label: 'Save all',
+      icon: 'save',
+      run: () => editorActions.saveFiles(dirtyPaths),
+    },
+    hasText && {
+      label: 'Reopen with encoding',
+      icon: 'type',
+      run: () => editor.panels.showOverlay('encoding'),
+    },
+    otherPaths.length > 0 && {
+      label: 'Close other tabs',
+      icon: 'x-square',
+      run: () => editorActions.closeTabs(otherPaths),
+    },
     { label: 'Close all tabs', icon: 'x', run: () => editorActions.closeTabs([...otherPaths, path]) },
   ];
   const runAction = async ({ run }: ListedAction): Promise<void> => {
@@ -47,11 +63,14 @@ export function EditorMenu({ workspace, filePanel, onClose }: EditorPartProps & 
     <Sheet title="Actions" height="75%" onClose={onClose}>
       <SheetBody>
         {isEditable && (
-<Section title="Lines"><LineActionGrid
-            onSelect={(action) => {
-              onClose();
-              editor.page.runAction(action);
-}} /></Section>
+          <Section title="Lines">
+            <LineActionGrid
+              onSelect={(action) => {
+                onClose();
+                editor.page.runAction(action);
+              }}
+            />
+          </Section>
         )}
         {codeActions.length > 0 && <Section title="Code">{renderActions(codeActions)}</Section>}
         <Section title="Navigate">{renderActions(navigationActions)}</Section>

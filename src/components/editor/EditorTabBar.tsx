@@ -16,11 +16,7 @@ import { TAB_BAR_BUTTONS } from './slots/actions';
 /** How much of the previous tab stays visible when the bar scrolls to the active one. */
 const SCROLL_MARGIN = 96;
 
-export function EditorTabBar({
-  workspace,
-}: {
-  workspace: Workspace;
-}): ReactElement | null {
+export function EditorTabBar({ workspace }: { workspace: Workspace }): ReactElement | null {
   const { editor, editorActions } = workspace;
   const styles = useStyles();
   const { toasts } = useServices();
@@ -94,8 +90,14 @@ export function EditorTabBar({
           );
         })}
       </ScrollView>
-{TAB_BAR_BUTTONS.map((TabBarButton, index) => <TabBarButton key={index} workspace={workspace} />)}
-<IconButton icon="more-horizontal" accessibilityLabel="More actions" onPress={() => editor.panels.showOverlay('menu')} />
+      {TAB_BAR_BUTTONS.map((TabBarButton, index) => (
+        <TabBarButton key={index} workspace={workspace} />
+      ))}
+      <IconButton
+        icon="more-horizontal"
+        accessibilityLabel="More actions"
+        onPress={() => editor.panels.showOverlay('menu')}
+      />
     </View>
   );
 }
@@ -107,7 +109,13 @@ function getTabTitle(path: string, openPaths: string[]): string {
 }
 
 const useStyles = createStylesHook(({ colors }) => ({
-  bar: { flexDirection: 'row', alignItems: 'center', paddingRight: 8, borderBottomWidth: 1, borderBottomColor: colors.border },
+  bar: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingRight: 8,
+    borderBottomWidth: 1,
+    borderBottomColor: colors.border,
+  },
   tab: { flexDirection: 'row', borderBottomWidth: 2, borderBottomColor: 'transparent' },
   activeTab: { borderBottomColor: colors.accentFill },
   title: { maxWidth: 220, paddingLeft: 16 },

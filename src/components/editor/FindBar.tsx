@@ -46,7 +46,11 @@ export function FindBar({ workspace, canReplace }: SlotProps & { canReplace: boo
           onKeyPress={({ nativeEvent }) => nativeEvent.key === 'Escape' && returnToCode()}
         >
           {result.status === 'searching' ? (
-            <IconButton icon="stop-circle" accessibilityLabel="Cancel search" onPress={() => find.runAction('cancel')} />
+            <IconButton
+              icon="stop-circle"
+              accessibilityLabel="Cancel search"
+              onPress={() => find.runAction('cancel')}
+            />
           ) : (
             <Text variant="detail" color="textSecondary" aria-live="polite" style={styles.count}>
               {describeResult(result)}

@@ -6,7 +6,10 @@ import { Field } from '../ui/Field';
 import type { SlotProps } from './slots/slot-props';
 import { useActiveTab } from './use-active-tab';
 
-export function GoToLineDialog({ workspace: { editor }, onClose }: SlotProps & { onClose: () => void }): ReactElement {
+export function GoToLineDialog({
+  workspace: { editor },
+  onClose,
+}: SlotProps & { onClose: () => void }): ReactElement {
   const { path } = useActiveTab(editor);
   const lineCount = getDocument(editor.findTab(path))?.text.lines ?? 1;
   const [text, setText] = useState('');
@@ -20,7 +23,11 @@ export function GoToLineDialog({ workspace: { editor }, onClose }: SlotProps & {
   };
 
   return (
-    <Dialog title="Go to line" buttons={[{ label: 'Go', variant: 'primary', onPress: goToLine }]} onCancel={onClose}>
+    <Dialog
+      title="Go to line"
+      buttons={[{ label: 'Go', variant: 'primary', onPress: goToLine }]}
+      onCancel={onClose}
+    >
       <Field
         label="Line"
         placeholder={`1–${lineCount}`}

@@ -23,7 +23,12 @@ export function LineActionGrid({ onSelect }: { onSelect: (action: EditorAction) 
   return (
     <View style={styles.grid}>
       {LINE_ACTIONS.map(({ action, label, accessibilityLabel, icon }) => (
-        <Touchable key={action} aria-label={accessibilityLabel} onPress={() => onSelect(action)} style={styles.tile}>
+        <Touchable
+          key={action}
+          aria-label={accessibilityLabel}
+          onPress={() => onSelect(action)}
+          style={styles.tile}
+        >
           <Icon name={icon} color="textPrimary" />
           <Text variant="secondary" numberOfLines={1} adjustsFontSizeToFit>
             {label}

@@ -8,5 +8,8 @@ import { useTheme } from '../ui/theme-context';
 export function useEditorAppearance(page: EditorPage): void {
   const theme = useTheme();
   const { fontSize, tabWidth, wrapsLines } = useStore(useServices().settings.store);
-  useEffect(() => page.setAppearance({ ...theme, fontSize, tabWidth, wrapsLines }), [page, theme, fontSize, tabWidth, wrapsLines]);
+  useEffect(
+    () => page.setAppearance({ ...theme, fontSize, tabWidth, wrapsLines }),
+    [page, theme, fontSize, tabWidth, wrapsLines],
+  );
 }

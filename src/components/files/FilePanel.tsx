@@ -38,8 +38,16 @@ export function FilePanel({ workspace, controller }: FilePanelProps): ReactEleme
 
   const actions = (
     <>
-      <IconButton icon="file-plus" accessibilityLabel="New file" onPress={() => setTask({ type: 'createFile', path: '' })} />
-      <IconButton icon="folder-plus" accessibilityLabel="New folder" onPress={() => setTask({ type: 'createDirectory', path: '' })} />
+      <IconButton
+        icon="file-plus"
+        accessibilityLabel="New file"
+        onPress={() => setTask({ type: 'createFile', path: '' })}
+      />
+      <IconButton
+        icon="folder-plus"
+        accessibilityLabel="New folder"
+        onPress={() => setTask({ type: 'createDirectory', path: '' })}
+      />
       <IconButton icon="download" accessibilityLabel="Import a file" onPress={() => importFile('')} />
     </>
   );
@@ -62,7 +70,11 @@ export function FilePanel({ workspace, controller }: FilePanelProps): ReactEleme
           returnKeyType="go"
         >
           {isGoingToFile && (
-            <IconButton icon="x" accessibilityLabel="Back to the file tree" onPress={() => setFileQuery(undefined)} />
+            <IconButton
+              icon="x"
+              accessibilityLabel="Back to the file tree"
+              onPress={() => setFileQuery(undefined)}
+            />
           )}
         </SearchInput>
       </View>

@@ -25,7 +25,12 @@ interface FileTaskOverlayProps {
 const MENU_HEIGHTS = { fileMenu: 390, directoryMenu: 550 };
 
 /** The sheet or dialog of what the user is doing to an entry of the tree. */
-export function FileTaskOverlay({ workspace, task, setTask, onOpenFile }: FileTaskOverlayProps): ReactElement {
+export function FileTaskOverlay({
+  workspace,
+  task,
+  setTask,
+  onOpenFile,
+}: FileTaskOverlayProps): ReactElement {
   const { treeOperations, fileTree } = workspace;
   const commands = useEntryCommands(workspace);
   const { type, path } = task;
@@ -44,13 +49,26 @@ export function FileTaskOverlay({ workspace, task, setTask, onOpenFile }: FileTa
             <ActionList
               actions={[
                 isDirectory && { label: 'New file here', icon: 'file-plus', run: startTask('createFile') },
-                isDirectory && { label: 'New folder here', icon: 'folder-plus', run: startTask('createDirectory') },
-                isDirectory && { label: 'Import a file here', icon: 'download', run: () => commands.importFile(path) },
+                isDirectory && {
+                  label: 'New folder here',
+                  icon: 'folder-plus',
+                  run: startTask('createDirectory'),
+                },
+                isDirectory && {
+                  label: 'Import a file here',
+                  icon: 'download',
+                  run: () => commands.importFile(path),
+                },
                 { label: 'Rename', icon: 'edit-2', run: startTask('rename') },
                 { label: 'Move', icon: 'corner-down-right', run: startTask('move') },
                 { label: 'Duplicate', icon: 'copy', run: () => commands.duplicateEntry(path) },
                 { label: 'Copy path', icon: 'clipboard', run: () => commands.copyPath(path) },
-                { label: 'Delete', icon: 'trash-2', isDestructive: true, run: () => commands.deleteEntry(path) },
+                {
+                  label: 'Delete',
+                  icon: 'trash-2',
+                  isDestructive: true,
+                  run: () => commands.deleteEntry(path),
+                },
               ]}
               onSelect={({ run }) => {
                 onClose();

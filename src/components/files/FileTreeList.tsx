@@ -3,6 +3,7 @@ import { type ReactElement, useEffect, useEffectEvent, useRef } from 'react';
 import { useStore } from 'zustand';
 import type { TreeRow } from '../../lib/files/file-tree';
 import type { Workspace } from '../../lib/workspace/workspace';
+import { isDependencyPath } from '../../protocol/search';
 import { useServices } from '../app/app-context';
 import { EmptyState } from '../ui/EmptyState';
 import type { FileTask } from './FileTaskOverlay';
@@ -20,6 +21,12 @@ export function FileTreeList({ workspace, onOpenFile, onStartTask }: FileTreeLis
   const { rows } = useStore(fileTree.store);
   const activePath = useStore(editor.store, (state) => state.activePath);
 
+  useEffect(() => {
+    // Stepping through a library would otherwise unfold hundreds of its directories.
+    if (activePath !== undefined && !isDependencyPath(activePath))
+      fileTree.revealPath(activePath).catch(toasts.showError);
+  }, [fileTree, activePath, toasts]);
+
   const listRef = useRef<FlashListRef<TreeRow>>(null);
   const activeIndex = rows.findIndex(({ path }) => path === activePath);
   const hasActiveRow = activeIndex !== -1;
@@ -36,7 +43,11 @@ export function FileTreeList({ workspace, onOpenFile, onStartTask }: FileTreeLis
         icon="folder"
         title="No files"
         message="This project is empty."
-        action={{ label: 'Create a file', icon: 'file-plus', onPress: () => onStartTask({ type: 'createFile', path: '' }) }}
+        action={{
+          label: 'Create a file',
+          icon: 'file-plus',
+          onPress: () => onStartTask({ type: 'createFile', path: '' }),
+        }}
       />
     );
   }
@@ -59,7 +70,9 @@ export function FileTreeList({ workspace, onOpenFile, onStartTask }: FileTreeLis
           row={row}
           isActive={row.path === activePath}
           onPress={() => openRow(row)}
-          onShowActions={() => onStartTask({ type: row.type === 'directory' ? 'directoryMenu' : 'fileMenu', path: row.path })}
+          onShowActions={() =>
+            onStartTask({ type: row.type === 'directory' ? 'directoryMenu' : 'fileMenu', path: row.path })
+          }
         />
       )}
     />

@@ -28,7 +28,13 @@ interface FileTreeRowProps {
   onShowActions: () => void;
 }
 
-export function FileTreeRow({ workspace, row, isActive, onPress, onShowActions }: FileTreeRowProps): ReactElement {
+export function FileTreeRow({
+  workspace,
+  row,
+  isActive,
+  onPress,
+  onShowActions,
+}: FileTreeRowProps): ReactElement {
   const styles = useStyles();
   const isDirectory = row.type === 'directory';
   const { icon, color } = row.type === 'file' ? getFileIcon(row.path) : ICON_BY_TYPE[row.type];

@@ -20,7 +20,12 @@ interface GoToFileListProps {
 }
 
 /** The files that match `fileQuery`, or the recent ones while it names no file. */
-export function GoToFileList({ ref, workspace: { search, editor }, fileQuery, onOpenFile }: GoToFileListProps): ReactElement {
+export function GoToFileList({
+  ref,
+  workspace: { search, editor },
+  fileQuery,
+  onOpenFile,
+}: GoToFileListProps): ReactElement {
   const { toasts } = useServices();
   const { pattern, position } = parseFileQuery(fileQuery);
   const findPaths = useCallback(() => search.findFiles(pattern), [search, pattern]);
@@ -28,9 +33,12 @@ export function GoToFileList({ ref, workspace: { search, editor }, fileQuery, on
   // Return can be pressed before the list has caught up with the text. Whoever presses it goes on typing in the code.
   const openFirstFile = async (): Promise<void> => {
     const [path] = await findPaths();
-    if (path !== undefined) onOpenFile(path, position ?? editor.findTab(path)?.cursor ?? { line: 1, column: 1 });
+    if (path !== undefined)
+      onOpenFile(path, position ?? editor.findTab(path)?.cursor ?? { line: 1, column: 1 });
   };
-  useImperativeHandle(ref, () => ({ openFirstFile: (): void => void openFirstFile().catch(toasts.showError) }));
+  useImperativeHandle(ref, () => ({
+    openFirstFile: (): void => void openFirstFile().catch(toasts.showError),
+  }));
 
   const renderPaths = (paths: string[]): ReactElement => {
     if (paths.length === 0) {

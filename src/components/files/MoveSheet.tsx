@@ -21,7 +21,11 @@ interface MoveSheetProps {
 }
 
 /** Lets the user walk to the directory into which the entry at `path` moves. */
-export function MoveSheet({ workspace: { project, fileTree, treeOperations }, path, onClose }: MoveSheetProps): ReactElement {
+export function MoveSheet({
+  workspace: { project, fileTree, treeOperations },
+  path,
+  onClose,
+}: MoveSheetProps): ReactElement {
   const { toasts } = useServices();
   const [directoryPath, setDirectoryPath] = useState(getParentPath(path));
   const listSubdirectories = useCallback(async () => {

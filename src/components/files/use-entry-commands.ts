@@ -3,7 +3,10 @@ import type { Workspace } from '../../lib/workspace/workspace';
 import { getBaseName } from '../../protocol/paths';
 import { useServices } from '../app/app-context';
 
-type EntryCommands = Record<'importFile' | 'duplicateEntry' | 'copyPath' | 'deleteEntry', (path: string) => void>;
+type EntryCommands = Record<
+  'importFile' | 'duplicateEntry' | 'copyPath' | 'deleteEntry',
+  (path: string) => void
+>;
 
 /** The tree's commands that need no form, each with its feedback. */
 export function useEntryCommands({ treeOperations, fileTree, editor }: Workspace): EntryCommands {
@@ -26,7 +29,9 @@ export function useEntryCommands({ treeOperations, fileTree, editor }: Workspace
         .duplicateEntry(path)
         .then((copyPath) => announceEntry('Created', copyPath))
         .catch(toasts.showError),
-    copyPath: (path) => void device.copyText(path).then(() => toasts.showSuccess('Path copied'), toasts.showError),
-    deleteEntry: (path) => void deleteWithConfirmation({ treeOperations, editor, prompts }, path).catch(toasts.showError),
+    copyPath: (path) =>
+      void device.copyText(path).then(() => toasts.showSuccess('Path copied'), toasts.showError),
+    deleteEntry: (path) =>
+      void deleteWithConfirmation({ treeOperations, editor, prompts }, path).catch(toasts.showError),
   };
 }

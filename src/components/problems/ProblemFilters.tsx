@@ -18,7 +18,11 @@ interface ProblemFiltersProps {
   onSelect: (filter: ProblemFilter) => void;
 }
 
-export function ProblemFilters({ selectedFilter, countMatches, onSelect }: ProblemFiltersProps): ReactElement {
+export function ProblemFilters({
+  selectedFilter,
+  countMatches,
+  onSelect,
+}: ProblemFiltersProps): ReactElement {
   return (
     <View>
       <ScrollView

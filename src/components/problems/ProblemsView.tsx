@@ -39,20 +39,35 @@ export function ProblemsView({
     void workspace.editor.openFile(file, { line, column });
   };
   return (
-<><ProblemFilters selectedFilter={selectedFilter} countMatches={(filter) => filterProblems(allProblems, filter, activePath).length} onSelect={setSelectedFilter} />
-{problems.length === 0 ? <EmptyState icon="filter" color="textSecondary" title="None of this kind" message="Choose “All” to see the other problems." /> :
-    <FlashList key={selectedFilter}
-      data={problems}
-      keyExtractor={(problem) => problem.id}
-      renderScrollComponent={renderScrollComponent}
-      renderItem={({ item, index }) => (
-        <ProblemRow
-          problem={item}
-          isFirstInFile={problems[index - 1]?.file !== item.file}
-          isLastInFile={problems[index + 1]?.file !== item.file}
-          onPress={() => openProblem(item)}
+    <>
+      <ProblemFilters
+        selectedFilter={selectedFilter}
+        countMatches={(filter) => filterProblems(allProblems, filter, activePath).length}
+        onSelect={setSelectedFilter}
+      />
+      {problems.length === 0 ? (
+        <EmptyState
+          icon="filter"
+          color="textSecondary"
+          title="None of this kind"
+          message="Choose “All” to see the other problems."
+        />
+      ) : (
+        <FlashList
+          key={selectedFilter}
+          data={problems}
+          keyExtractor={(problem) => problem.id}
+          renderScrollComponent={renderScrollComponent}
+          renderItem={({ item, index }) => (
+            <ProblemRow
+              problem={item}
+              isFirstInFile={problems[index - 1]?.file !== item.file}
+              isLastInFile={problems[index + 1]?.file !== item.file}
+              onPress={() => openProblem(item)}
+            />
+          )}
         />
       )}
-    />}</>
+    </>
   );
 }

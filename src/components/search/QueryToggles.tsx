@@ -46,7 +46,12 @@ interface ToggleProps {
 export function Toggle({ label, accessibilityLabel = label, isOn, onChange }: ToggleProps): ReactElement {
   const styles = useStyles();
   return (
-    <Touchable role="checkbox" aria-label={accessibilityLabel} aria-checked={isOn} onPress={() => onChange(!isOn)}>
+    <Touchable
+      role="checkbox"
+      aria-label={accessibilityLabel}
+      aria-checked={isOn}
+      onPress={() => onChange(!isOn)}
+    >
       <View style={[styles.toggle, isOn && styles.toggleOn]}>
         <Text variant="detail" color={isOn ? 'textPrimary' : 'textSecondary'}>
           {label}

@@ -32,4 +32,6 @@ export function ReplaceButton({ search }: { search: ProjectSearch }): ReactEleme
   );
 }
 
-const styles = StyleSheet.create({ button: { minHeight: 48, marginHorizontal: SCREEN_PADDING, marginVertical: 12 } });
+const styles = StyleSheet.create({
+  button: { minHeight: 48, marginHorizontal: SCREEN_PADDING, marginVertical: 12 },
+});

@@ -7,7 +7,13 @@ import { IconButton } from '../ui/IconButton';
 import { QueryToggles, Toggle } from './QueryToggles';
 import { SearchInput } from './SearchInput';
 
-export function SearchForm({ search, isReplacing }: { search: ProjectSearch; isReplacing: boolean }): ReactElement {
+export function SearchForm({
+  search,
+  isReplacing,
+}: {
+  search: ProjectSearch;
+  isReplacing: boolean;
+}): ReactElement {
   const { query, scope, progress } = useStore(search.store);
   const [isFiltering, setIsFiltering] = useState(scope.fileFilter !== '');
   const toggleFilter = (isOn: boolean): void => {
@@ -27,7 +33,11 @@ export function SearchForm({ search, isReplacing }: { search: ProjectSearch; isR
           onSubmitEditing={() => void search.runSearch()}
         >
           {query.pattern !== '' && (
-            <IconButton icon="x" accessibilityLabel="Clear search" onPress={() => search.updateQuery({ pattern: '' })} />
+            <IconButton
+              icon="x"
+              accessibilityLabel="Clear search"
+              onPress={() => search.updateQuery({ pattern: '' })}
+            />
           )}
         </SearchInput>
       </View>

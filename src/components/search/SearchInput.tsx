@@ -15,7 +15,13 @@ interface SearchInputProps extends Omit<TextInputProps, 'style' | 'onBlur' | 'ch
 }
 
 /** A one-line field without a caption, which fills the width of its row. */
-export function SearchInput({ label, isInvalid, children, onFocus, ...inputProps }: SearchInputProps): ReactElement {
+export function SearchInput({
+  label,
+  isInvalid,
+  children,
+  onFocus,
+  ...inputProps
+}: SearchInputProps): ReactElement {
   const styles = useStyles();
   const { colors, isDark } = useTheme();
   const [isFocused, setIsFocused] = useState(false);

@@ -24,11 +24,21 @@ interface SearchResultListProps {
 export function SearchResultList({ search, isReplacing, onOpenMatch }: SearchResultListProps): ReactElement {
   const styles = useStyles();
   const { files, excludedPaths } = useStore(search.store);
-  const rows = useMemo(() => files.flatMap((file) => file.matches.map((match) => ({ file, match }))), [files]);
+  const rows = useMemo(
+    () => files.flatMap((file) => file.matches.map((match) => ({ file, match }))),
+    [files],
+  );
 
   const renderHeader = ({ path, matches }: FileMatches, isIncluded: boolean): ReactElement => (
     <View style={styles.header}>
-      <Text variant="detail" color="textSecondary" role="heading" numberOfLines={1} ellipsizeMode="head" style={styles.path}>
+      <Text
+        variant="detail"
+        color="textSecondary"
+        role="heading"
+        numberOfLines={1}
+        ellipsizeMode="head"
+        style={styles.path}
+      >
         {path}
       </Text>
       <Tag label={String(matches.length)} />
@@ -40,7 +50,10 @@ export function SearchResultList({ search, isReplacing, onOpenMatch }: SearchRes
           onPress={() => search.toggleExclusion(path)}
           style={styles.checkbox}
         >
-          <Icon name={isIncluded ? 'check-square' : 'square'} color={isIncluded ? 'accentText' : 'textSecondary'} />
+          <Icon
+            name={isIncluded ? 'check-square' : 'square'}
+            color={isIncluded ? 'accentText' : 'textSecondary'}
+          />
         </Touchable>
       )}
     </View>
@@ -56,7 +69,13 @@ export function SearchResultList({ search, isReplacing, onOpenMatch }: SearchRes
         const isFirst = match === file.matches[0];
         const isIncluded = !excludedPaths.includes(file.path);
         return (
-          <View style={[styles.segment, isFirst && styles.firstSegment, match === file.matches.at(-1) && styles.lastSegment]}>
+          <View
+            style={[
+              styles.segment,
+              isFirst && styles.firstSegment,
+              match === file.matches.at(-1) && styles.lastSegment,
+            ]}
+          >
             {isFirst && renderHeader(file, isIncluded)}
             <MatchRow
               path={file.path}
@@ -79,8 +98,18 @@ const useStyles = createStylesHook(({ colors }) => ({
     borderColor: colors.border,
     backgroundColor: colors.surface,
   },
-  firstSegment: { marginTop: 6, borderTopWidth: 1, borderTopLeftRadius: RADIUS, borderTopRightRadius: RADIUS },
-  lastSegment: { marginBottom: 6, borderBottomWidth: 1, borderBottomLeftRadius: RADIUS, borderBottomRightRadius: RADIUS },
+  firstSegment: {
+    marginTop: 6,
+    borderTopWidth: 1,
+    borderTopLeftRadius: RADIUS,
+    borderTopRightRadius: RADIUS,
+  },
+  lastSegment: {
+    marginBottom: 6,
+    borderBottomWidth: 1,
+    borderBottomLeftRadius: RADIUS,
+    borderBottomRightRadius: RADIUS,
+  },
   header: {
     flexDirection: 'row',
     alignItems: 'center',

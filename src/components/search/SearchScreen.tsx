@@ -20,7 +20,11 @@ export function SearchScreen(): ReactElement {
   return workspace ? <ProjectSearchView workspace={workspace} /> : <Redirect href="/" />;
 }
 
-function ProjectSearchView({ workspace: { project, search, editor } }: { workspace: Workspace }): ReactElement {
+function ProjectSearchView({
+  workspace: { project, search, editor },
+}: {
+  workspace: Workspace;
+}): ReactElement {
   const files = useStore(search.store, (state) => state.files);
   const [isReplacing, setIsReplacing] = useState(false);
 
@@ -42,7 +46,9 @@ function ProjectSearchView({ workspace: { project, search, editor } }: { workspa
         <Header
           title={isReplacing ? 'Replace' : 'Search'}
           subtitle={files.length > 0 ? summarizeMatches(files) : project.name}
-          leading={<IconButton icon="x" color="textPrimary" accessibilityLabel="Close" onPress={returnToEditor} />}
+          leading={
+            <IconButton icon="x" color="textPrimary" accessibilityLabel="Close" onPress={returnToEditor} />
+          }
           actions={
             <IconButton
               icon="repeat"
@@ -54,7 +60,9 @@ function ProjectSearchView({ workspace: { project, search, editor } }: { workspa
         />
         <SearchForm search={search} isReplacing={isReplacing} />
         <SearchStatus search={search} />
-        {files.length > 0 && <SearchResultList search={search} isReplacing={isReplacing} onOpenMatch={openMatch} />}
+        {files.length > 0 && (
+          <SearchResultList search={search} isReplacing={isReplacing} onOpenMatch={openMatch} />
+        )}
         {files.length > 0 && isReplacing && <ReplaceButton search={search} />}
       </Screen>
     </KeyboardAvoidingView>

@@ -83,7 +83,9 @@ export function SearchStatus({ search }: { search: ProjectSearch }): ReactElemen
       return (
         <>
           {progress.isTruncated && (
-            <Note text={`Only the first ${MAX_PROJECT_MATCH_COUNT} matches are listed. Narrow the search to see or replace them all.`} />
+            <Note
+              text={`Only the first ${MAX_PROJECT_MATCH_COUNT} matches are listed. Narrow the search to see or replace them all.`}
+            />
           )}
           {progress.oversizedFileCount > 0 && (
             <Note text={`Not searched: ${formatCount(progress.oversizedFileCount, 'file')} over 5 MB.`} />

@@ -54,7 +54,9 @@ export class BufferStorage {
 
   restoreDraft(id: string, draft: Draft): Promise<void> {
     return this.queue.enqueue(() =>
-      this.readTab(id, (tab, content) => this.tabList.updateTab(id, applyDraft(draft, content, tab.chosenEncoding))),
+      this.readTab(id, (tab, content) =>
+        this.tabList.updateTab(id, applyDraft(draft, content, tab.chosenEncoding)),
+      ),
     );
   }
 

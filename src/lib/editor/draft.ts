@@ -28,7 +28,8 @@ export function applyDraft(
   const document = new TextDocument(storedFile ?? decodeTextFile('', encoding), false);
   document.text = createText(draft.text);
 
-  const isFileUnchanged = storedFile && (!document.isDirty || getChecksum(storedFile.text) === draft.savedChecksum);
+  const isFileUnchanged =
+    storedFile && (!document.isDirty || getChecksum(storedFile.text) === draft.savedChecksum);
   const conflict = content.status === 'missing' ? 'deleted' : 'changed';
   return { content: { status: 'loaded', document }, conflict: isFileUnchanged ? undefined : conflict };
 }
@@ -44,6 +45,7 @@ const FNV_PRIME = 0x01000193;
 
 function computeFnv1a(content: string): number {
   let hash = FNV_OFFSET_BASIS;
-  for (let index = 0; index < content.length; index++) hash = Math.imul(hash ^ content.charCodeAt(index), FNV_PRIME);
+  for (let index = 0; index < content.length; index++)
+    hash = Math.imul(hash ^ content.charCodeAt(index), FNV_PRIME);
   return hash;
 }

@@ -2,6 +2,8 @@ import { getBaseName, getExtension } from '../../protocol/paths';
 import { TaskQueue } from '../async/task-queue';
 import { EngineUnavailableError } from '../engine/errors';
 import type { Spawn } from '../engine/spawn';
+import { describeError } from '../errors/describe-error';
+import { toError } from '../errors/to-error';
 import type { PromptService } from '../feedback/prompt-service';
 import type { ToastService } from '../feedback/toast-service';
 import type { Device } from '../platform/platform';
@@ -11,6 +13,8 @@ import { freeSessionSlot } from '../sessions/free-session-slot';
 import type { SessionService } from '../sessions/session-service';
 import type { TerminalService } from '../terminal/terminal-service';
 import type { EditorService } from './editor-service';
+import { UnencodableTextError } from './errors';
+import { DEFAULT_ENCODING, type Encoding } from './text-encoding';
 
 interface Dependencies {
   device: Pick<Device, 'playSuccessHaptic'>;
@@ -34,9 +38,11 @@ export class EditorActions {
 
   constructor(private readonly dependencies: Dependencies) {}
 
-  async saveFiles(paths: string[]): Promise<void> {
-    await this.writeFiles(paths);
+  /** Returns false when the user cancels a question about one of the files. */
+  async saveFiles(paths: string[]): Promise<boolean> {
+    if (!(await this.writeFiles(paths))) return false;
     this.lintFiles(paths);
+    return true;
   }
 
   /** Saves every changed file, since `path` may include any of them. Returns whether the run started. */
@@ -45,17 +51,22 @@ export class EditorActions {
     if (!(await freeSessionSlot(sessions, prompts))) return false;
 
     const dirtyPaths = editor.getDirtyPaths();
-    if (dirtyPaths.length > 0) await this.writeFiles(dirtyPaths);
+    if (dirtyPaths.length > 0 && !(await this.writeFiles(dirtyPaths))) return false;
     // The run goes first, so that it gets the prewarmed worker. A leading dash would make the path an option.
     terminal.runCommand(['php', path.startsWith('-') ? `./${path}` : path], 'script');
     this.lintFiles(dirtyPaths);
     return true;
   }
 
-  async closeTab(path: string): Promise<void> {
+  async closeTabs(paths: string[]): Promise<void> {
     const { editor } = this.dependencies;
-    const isDirty = editor.getDirtyPaths().includes(path);
-    if (!isDirty || (await this.resolveUnsavedChanges([path]))) await editor.closeTab(path);
+    if (!(await this.resolveUnsavedChanges(this.selectDirtyPaths(paths)))) return;
+    for (const path of paths) await editor.closeTab(path);
+  }
+
+  async reopenWithEncoding(path: string, encoding: Encoding): Promise<void> {
+    if (await this.resolveUnsavedChanges(this.selectDirtyPaths([path])))
+      await this.dependencies.editor.revertFile(path, encoding);
   }
 
   /** Asks Save, Discard or Cancel. Returns false on Cancel. */
@@ -69,15 +80,55 @@ export class EditorActions {
         { answer: 'discard', label: 'Discard', variant: 'destructive' },
       ],
     });
-    if (answer === 'save') await this.saveFiles(dirtyPaths);
+    if (answer === undefined) return false;
+    if (answer === 'save') return this.saveFiles(dirtyPaths);
+    for (const path of dirtyPaths) await this.dependencies.editor.revertFile(path);
+    return true;
+  }
+
+  private selectDirtyPaths(paths: string[]): string[] {
+    return paths.filter((path) => this.dependencies.editor.findTab(path)?.isDirty);
+  }
+
+  private async writeFiles(paths: string[]): Promise<boolean> {
+    const { editor, toasts, device } = this.dependencies;
+    await editor.refreshTabs();
+    for (const path of paths) {
+      if (!(await this.confirmOverwrite(path)) || !(await this.writeFile(path))) return false;
+    }
+    toasts.showSuccess('Saved');
+    device.playSuccessHaptic().catch(toasts.showError);
+    return true;
+  }
+
+  private async confirmOverwrite(path: string): Promise<boolean> {
+    const { editor, prompts } = this.dependencies;
+    if (editor.findTab(path)?.conflict !== 'changed') return true;
+    const answer = await prompts.askUser({
+      title: `Overwrite “${getBaseName(path)}”?`,
+      message: 'It was changed outside the editor. Saving replaces that change with your version.',
+      choices: [{ answer: 'overwrite', label: 'Overwrite', variant: 'destructive' }],
+    });
     return answer !== undefined;
   }
 
-  private async writeFiles(paths: string[]): Promise<void> {
-    const { editor, toasts, device } = this.dependencies;
-    for (const path of paths) await editor.saveFile(path);
-    toasts.showSuccess('Saved');
-    device.playSuccessHaptic().catch(toasts.showError);
+  /** Offers UTF-8 when the file's encoding lacks a character of the text. */
+  private async writeFile(path: string): Promise<boolean> {
+    const { editor, prompts } = this.dependencies;
+    try {
+      await editor.saveFile(path);
+      return true;
+    } catch (error) {
+      const { cause } = toError(error);
+      if (!(cause instanceof UnencodableTextError) || cause.encoding === DEFAULT_ENCODING) throw error;
+      const answer = await prompts.askUser({
+        title: `Save “${getBaseName(path)}” as UTF-8?`,
+        message: `${describeError(cause)} Remove that character, or convert the whole file.`,
+        choices: [{ answer: 'convert', label: 'Save as UTF-8', variant: 'primary' }],
+      });
+      if (answer) await editor.saveFile(path, DEFAULT_ENCODING);
+      return answer !== undefined;
+    }
   }
 
   private lintFiles(paths: string[]): void {

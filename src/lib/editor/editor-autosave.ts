@@ -42,7 +42,10 @@ export function startAutosave(
 
   const storeState = async (): Promise<void> => {
     try {
-      await storeEditor(database, projectId, { ...editor.store.getState(), draftsByTabId: collectChangedDrafts() });
+      await storeEditor(database, projectId, {
+        ...editor.store.getState(),
+        draftsByTabId: collectChangedDrafts(),
+      });
       isFailing = false;
     } catch (error) {
       // The next change writes every draft again. A full disk fails each of those writes, and is reported once.
@@ -56,7 +59,9 @@ export function startAutosave(
   const unsubscribe = editor.store.subscribe(({ tabs }) => {
     throttle.schedule();
     // A draft that outlived its save or its discard would come back after a kill.
-    const isDraftObsolete = [...draftedBuffers.keys()].some((id) => !tabs.some((tab) => tab.id === id && tab.isDirty));
+    const isDraftObsolete = [...draftedBuffers.keys()].some(
+      (id) => !tabs.some((tab) => tab.id === id && tab.isDirty),
+    );
     if (isDraftObsolete) throttle.flush();
   });
 

@@ -17,7 +17,16 @@ export interface StoredEditor extends Omit<EditorState, 'activePath'> {
   draftsByTabId: Map<string, Draft>;
 }
 
-const OPEN_FILE_COLUMNS = ['id', 'projectId', 'path', 'cursorLine', 'cursorCol', 'isDirty', 'order', 'encoding'] as const;
+const OPEN_FILE_COLUMNS = [
+  'id',
+  'projectId',
+  'path',
+  'cursorLine',
+  'cursorCol',
+  'isDirty',
+  'order',
+  'encoding',
+] as const;
 
 export async function selectStoredEditor(database: AppDatabase, projectId: string): Promise<StoredEditor> {
   const selectRows = <Row>(sql: string): Promise<Row[]> => database.query<Row>(sql, [projectId]);

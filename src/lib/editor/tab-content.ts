@@ -67,7 +67,11 @@ async function describeSymlink(volume: Volume, path: string, linkTarget: string)
   }
   const projectPath = toProjectPath(targetPath);
   const target = projectPath ? await volume.getStatus(targetPath) : undefined;
-  return { status: 'symlink', linkTarget, targetFilePath: target && target.type !== 'directory' ? projectPath : undefined };
+  return {
+    status: 'symlink',
+    linkTarget,
+    targetFilePath: target && target.type !== 'directory' ? projectPath : undefined,
+  };
 }
 
 function isBinary(probe: Base64): boolean {

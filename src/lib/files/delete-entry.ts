@@ -18,7 +18,8 @@ export async function deleteWithConfirmation(
     .getDirtyPaths()
     .filter((dirtyPath) => isWithin(dirtyPath, path))
     .map(getBaseName);
-  const unsavedRemark = unsavedNames.length > 0 ? `, with your unsaved changes to ${unsavedNames.join(', ')}` : '';
+  const unsavedRemark =
+    unsavedNames.length > 0 ? `, with your unsaved changes to ${unsavedNames.join(', ')}` : '';
   const answer = await prompts.askUser({
     title: `Delete “${getBaseName(path)}”?`,
     message: `“${path}” and all that it holds will be deleted${unsavedRemark}. This cannot be undone.`,
@@ -27,5 +28,6 @@ export async function deleteWithConfirmation(
   if (!answer) return;
 
   await treeOperations.deleteEntry(path);
-  for (const tab of editor.store.getState().tabs) if (isWithin(tab.path, path)) await editor.closeTab(tab.path);
+  for (const tab of editor.store.getState().tabs)
+    if (isWithin(tab.path, path)) await editor.closeTab(tab.path);
 }

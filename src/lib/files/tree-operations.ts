@@ -94,7 +94,9 @@ export class TreeOperations {
       for (const [name] of (await this.volume.listDirectory(sourcePath)).entries)
         await this.copyEntry(`${sourcePath}/${name}`, `${path}/${name}`);
     } else {
-      await this.writeInSlices(path, size, (offset) => this.volume.readRange(sourcePath, offset, COPY_SLICE_BYTES));
+      await this.writeInSlices(path, size, (offset) =>
+        this.volume.readRange(sourcePath, offset, COPY_SLICE_BYTES),
+      );
       if (mode !== DEFAULT_FILE_MODE) await this.applyOperation({ type: 'setMetadata', path, mode });
     }
   }
@@ -108,7 +110,10 @@ export class TreeOperations {
     const writerId = `${WRITER_ID}:${path}`;
     try {
       for (let offset = 0; offset < byteCount; offset += COPY_SLICE_BYTES)
-        await this.volume.applyOperation({ type: 'stageChunk', path, data: await readSlice(offset) }, writerId);
+        await this.volume.applyOperation(
+          { type: 'stageChunk', path, data: await readSlice(offset) },
+          writerId,
+        );
       await this.volume.applyOperation({ type: 'replaceFile', path, data: '' }, writerId);
     } finally {
       await this.volume.discardStagedChunks(writerId);

@@ -1,5 +1,7 @@
 import { createStore } from 'zustand/vanilla';
+import { isWithin, toProjectPath } from '../../protocol/paths';
 import { type AppDatabase, createInsertStatement } from '../database/app-database';
+import type { Volume } from '../files/volume';
 import type { Finding, Problem } from './problem';
 
 const COLUMNS = ['id', 'projectId', 'file', 'line', 'column', 'severity', 'source', 'message'] as const;
@@ -41,11 +43,37 @@ export class ProblemList {
     await this.loadProblems();
   }
 
+  /** Problems follow a renamed file, and go with a deleted one. Returns a function that stops it. */
+  watchVolume(volume: Volume, reportError: (error: unknown) => void): () => void {
+    return volume.subscribe((records) => {
+      // A removal has one record, and a rename one for each of its two paths.
+      const [oldPath, newPath] = records.map(({ path, isRelinked }) =>
+        isRelinked ? toProjectPath(path) : undefined,
+      );
+      if (oldPath && this.store.getState().problems.some(({ file }) => isWithin(file, oldPath)))
+        this.moveProblems(oldPath, newPath).catch(reportError);
+    });
+  }
+
   async clearProblems(): Promise<void> {
     await this.database.execute({
       sql: 'DELETE FROM problems WHERE projectId = ?',
       parameters: [this.projectId],
     });
+    await this.loadProblems();
+  }
+
+  /** Without `newPath`, the problems at or under `oldPath` are removed. */
+  private async moveProblems(oldPath: string, newPath: string | undefined): Promise<void> {
+    const condition = "projectId = ? AND instr(file || '/', ? || '/') = 1";
+    await this.database.execute(
+      newPath === undefined
+        ? { sql: `DELETE FROM problems WHERE ${condition}`, parameters: [this.projectId, oldPath] }
+        : {
+            sql: `UPDATE problems SET file = ? || substr(file, length(?) + 1) WHERE ${condition}`,
+            parameters: [newPath, oldPath, this.projectId, oldPath],
+          },
+    );
     await this.loadProblems();
   }
 }

@@ -75,7 +75,9 @@ export class ProjectSearch {
     if (pattern !== '') return this.connection.getProgram().findFiles(pattern);
     const { editor, volume } = this.dependencies;
     const { recentPaths } = editor.store.getState();
-    const statuses = await Promise.all(recentPaths.map((path) => volume.getStatus(toVolumePath(path)).catch(ignoreFileError)));
+    const statuses = await Promise.all(
+      recentPaths.map((path) => volume.getStatus(toVolumePath(path)).catch(ignoreFileError)),
+    );
     return recentPaths.filter((_, index) => statuses[index]);
   }
 
@@ -123,7 +125,11 @@ export class ProjectSearch {
     const files = replacedFiles.map(({ path, matches }) => ({ path, edits: matches }));
     const undoEdit = await applyWorkspaceEdit(this.dependencies, { files });
     this.abandonSearch();
-    this.store.setState({ progress: { status: 'replaced', replacedFiles, undoEdit }, files: [], excludedPaths: [] });
+    this.store.setState({
+      progress: { status: 'replaced', replacedFiles, undoEdit },
+      files: [],
+      excludedPaths: [],
+    });
   }
 
   async undoReplacement(): Promise<void> {
@@ -165,7 +171,9 @@ export class ProjectSearch {
   private async requestSearch(id: number): Promise<SearchProgress> {
     const { query, scope } = this.store.getState();
     try {
-      const summary = await this.connection.getProgram().searchText({ id, query, scope, buffers: this.getBuffers() });
+      const summary = await this.connection
+        .getProgram()
+        .searchText({ id, query, scope, buffers: this.getBuffers() });
       return { status: 'done', ...summary };
     } catch (error) {
       return toError(error).name === 'SyntaxError' ? { status: 'invalid' } : { status: 'failed', error };

@@ -147,7 +147,11 @@ class FindFeature implements PageFeature<FindCommand> {
 
   private reportMatches(): void {
     if (!this.matches) return;
-    this.reportResult({ status: 'done', matchCount: this.matches.length, currentIndex: this.findCurrentIndex() });
+    this.reportResult({
+      status: 'done',
+      matchCount: this.matches.length,
+      currentIndex: this.findCurrentIndex(),
+    });
   }
 
   private reportSelection(): void {

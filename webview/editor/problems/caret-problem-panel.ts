@@ -6,7 +6,8 @@ import { type Panel, showPanel } from '@codemirror/view';
 export const caretProblemPanel: Extension = StateField.define<Diagnostic | undefined>({
   create: () => undefined,
   update: (_, { state }) => findCaretDiagnostic(state),
-  provide: (field) => showPanel.from(field, (diagnostic) => (diagnostic ? (): Panel => createPanel(diagnostic) : null)),
+  provide: (field) =>
+    showPanel.from(field, (diagnostic) => (diagnostic ? (): Panel => createPanel(diagnostic) : null)),
 });
 
 function findCaretDiagnostic(state: EditorState): Diagnostic | undefined {

@@ -37,7 +37,11 @@ const TWIG_EXPRESSION_MODE = simpleMode({
 const TWIG_SYNTAX = {
   name: 'twig',
   comment: { open: '{#', close: '#}' },
-  tagPatterns: [/(\{#[^]*?(?:#\}|$))/, /(\{\{[-~]?)([^]*?)([-~]?\}\}|$)/, /(\{%[-~]?\s*\w*)([^]*?)([-~]?%\}|$)/],
+  tagPatterns: [
+    /(\{#[^]*?(?:#\}|$))/,
+    /(\{\{[-~]?)([^]*?)([-~]?\}\}|$)/,
+    /(\{%[-~]?\s*\w*)([^]*?)([-~]?%\}|$)/,
+  ],
   codeParser: StreamLanguage.define(TWIG_EXPRESSION_MODE).parser,
 };
 

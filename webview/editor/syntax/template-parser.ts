@@ -30,7 +30,9 @@ const LEAF_SIZE = 4;
 
 export function defineTemplateLanguage(syntax: TemplateSyntax): Language {
   const data = defineLanguageFacet({ commentTokens: { block: syntax.comment } });
-  const nodeSet = new NodeSet(NODE_NAMES.map((name, id) => NodeType.define({ id, name, top: id === 0 }))).extend(
+  const nodeSet = new NodeSet(
+    NODE_NAMES.map((name, id) => NodeType.define({ id, name, top: id === 0 })),
+  ).extend(
     styleTags({ Comment: tags.blockComment, Delimiter: tags.processingInstruction }),
     languageDataProp.add({ Template: data }),
   );

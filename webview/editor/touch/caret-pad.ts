@@ -38,7 +38,10 @@ const ARROWS_ICON = 'M12 3v18M3 12h18M9 6l3-3 3 3M9 18l3 3 3-3M6 9l-3 3 3 3M18 9
 
 /** A drag that starts on this key moves the caret. After a tap on it, the next drag selects. */
 export function createCaretPad(view: EditorView): HTMLElement {
-  const pad = createButton('Caret pad: drag to move, or tap and then drag to select', createIcon(ARROWS_ICON));
+  const pad = createButton(
+    'Caret pad: drag to move, or tap and then drag to select',
+    createIcon(ARROWS_ICON),
+  );
   pad.classList.add('caret-pad');
   /** Where the pointer was at the last step. */
   let drag: { clientX: number; clientY: number; hasMoved: boolean } | undefined;
@@ -59,7 +62,8 @@ export function createCaretPad(view: EditorView): HTMLElement {
     for (const { coordinate, pixelsPerStep, moveCommands, selectCommands } of AXES) {
       const stepCount = Math.trunc((event[coordinate] - drag[coordinate]) / pixelsPerStep);
       const [stepBackward, stepForward] = isSelecting ? selectCommands : moveCommands;
-      for (let step = 0; step < Math.abs(stepCount); step++) (stepCount < 0 ? stepBackward : stepForward)(view);
+      for (let step = 0; step < Math.abs(stepCount); step++)
+        (stepCount < 0 ? stepBackward : stepForward)(view);
       drag[coordinate] += stepCount * pixelsPerStep;
       drag.hasMoved ||= stepCount !== 0;
     }

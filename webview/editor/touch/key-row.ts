@@ -22,12 +22,16 @@ export function mountKeyRow(view: EditorView): void {
   row.setAttribute('aria-label', 'Code keys');
   row.append(scrollingKeys, createCaretPad(view), hideKey);
   // The default action of these events would take the focus from the editor.
-  for (const type of ['mousedown', 'contextmenu']) row.addEventListener(type, (event) => event.preventDefault());
+  for (const type of ['mousedown', 'contextmenu'])
+    row.addEventListener(type, (event) => event.preventDefault());
   view.dom.after(row);
   keepCaretVisible(view);
 }
 
-function createKey(view: EditorView, { label, accessibilityLabel = label, run, alternate }: Key): HTMLElement {
+function createKey(
+  view: EditorView,
+  { label, accessibilityLabel = label, run, alternate }: Key,
+): HTMLElement {
   const button = createButton(accessibilityLabel, label);
   button.className = clsx('key', { 'word-key': /^[A-Z]/.test(label) });
   if (alternate) button.dataset.alternate = alternate.label.replace('$this->', 'this');

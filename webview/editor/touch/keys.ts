@@ -48,7 +48,10 @@ const TAB_KEY: Key = {
 
 export const KEYS: Key[] = [
   TAB_KEY,
-  ...SYMBOLS.map(([symbol, alternate]) => ({ ...createSymbolKey(symbol), alternate: createSymbolKey(alternate) })),
+  ...SYMBOLS.map(([symbol, alternate]) => ({
+    ...createSymbolKey(symbol),
+    alternate: createSymbolKey(alternate),
+  })),
   { label: '←', accessibilityLabel: 'Move caret left', run: cursorCharLeft },
   { label: '→', accessibilityLabel: 'Move caret right', run: cursorCharRight },
   { label: 'Comment', run: toggleComment },

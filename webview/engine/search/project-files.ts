@@ -75,7 +75,9 @@ export class ProjectFiles {
   ): Generator<ProjectFile> {
     const entries = unlessRemoved(() => this.files.listChildren(directory)) ?? [];
     const ignoreFile = entries.find(({ name, status }) => name === '.gitignore' && status.type === 'file');
-    const scopes = ignoreFile ? [{ pathPrefix, rules: this.readRules(ignoreFile) }, ...outerScopes] : outerScopes;
+    const scopes = ignoreFile
+      ? [{ pathPrefix, rules: this.readRules(ignoreFile) }, ...outerScopes]
+      : outerScopes;
 
     for (const entry of entries.sort((first, second) => (first.name < second.name ? -1 : 1))) {
       const path = pathPrefix + entry.name;

@@ -57,7 +57,9 @@ function compileFileFilter(fileFilter: string): (path: string) => boolean {
 
   const includedPatterns = patterns.filter((pattern) => !pattern.startsWith('!'));
   const included = parseRules(includedPatterns.length > 0 ? includedPatterns : '*');
-  const excluded = parseRules(patterns.flatMap((pattern) => (pattern.startsWith('!') ? pattern.slice(1) : [])));
+  const excluded = parseRules(
+    patterns.flatMap((pattern) => (pattern.startsWith('!') ? pattern.slice(1) : [])),
+  );
   return (path) => included.ignores(path) && !excluded.ignores(path);
 }
 

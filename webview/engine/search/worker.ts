@@ -11,7 +11,8 @@ const MAX_FOUND_FILE_COUNT = 50;
 serveProgram(async () => (context) => {
   const projectFiles = new ProjectFiles(context.files);
   const program: SearchProgram = {
-    searchText: (request) => searchText(projectFiles, request, (files) => app.receiveMatches(request.id, files)),
+    searchText: (request) =>
+      searchText(projectFiles, request, (files) => app.receiveMatches(request.id, files)),
     findFiles: (pattern) => {
       const paths = Array.from(projectFiles.listFiles('ignoredDirectories'), ({ path }) => path);
       const results = fuzzysort.go(pattern, paths, { limit: MAX_FOUND_FILE_COUNT, threshold: 0 });
