@@ -40,6 +40,7 @@ const ASSET_BUILDERS: Record<AssetName, () => AssetContent | Promise<AssetConten
     listPhpPackages().find(({ name }) => name === 'composer/composer')?.version ?? '',
   'demo.json': () => JSON.stringify(buildDemoArchive()),
   'editor.html': () => readSource('webview/editor/editor.html'),
+  'editor-find-worker.js': () => bundlePageScript('webview/editor/find/worker.ts'),
   'editor-font.ttf': () =>
     readFileSync(
       getPackagePath('@expo-google-fonts/jetbrains-mono', '400Regular/JetBrainsMono_400Regular.ttf'),
@@ -53,6 +54,7 @@ const ASSET_BUILDERS: Record<AssetName, () => AssetContent | Promise<AssetConten
   'server-worker.js': () => bundlePageScript('webview/engine/server/worker.ts'),
   'php-worker.js': () => bundlePageScript('webview/engine/php/worker.ts'),
   'php.wasm': () => buildRuntimeFile(BUNDLED_RUNTIME_VERSION, 'php.wasm'),
+  'search-worker.js': () => bundlePageScript('webview/engine/search/worker.ts'),
   'shell-utilities.js': () =>
     bundlePageScript('webview/engine/shell/buffered/main.ts', {
       alias: { 'node:zlib': './webview/engine/shell/buffered/missing-zlib.ts' },

@@ -5,6 +5,7 @@ import caBundle from '../../generated/ca-certificates.crt.bin';
 import composerVersion from '../../generated/composer-version.txt.bin';
 import composer from '../../generated/composer.phar.bin';
 import demo from '../../generated/demo.json.bin';
+import editorFindWorker from '../../generated/editor-find-worker.js.bin';
 import editorFont from '../../generated/editor-font.ttf.bin';
 import editorScript from '../../generated/editor-page.js.bin';
 import editorHtml from '../../generated/editor.html.bin';
@@ -15,6 +16,7 @@ import licenses from '../../generated/licenses.json.bin';
 import phpLoader from '../../generated/php-loader.js.bin';
 import phpWorker from '../../generated/php-worker.js.bin';
 import phpBinary from '../../generated/php.wasm.bin';
+import searchWorker from '../../generated/search-worker.js.bin';
 import serverWorker from '../../generated/server-worker.js.bin';
 import shellUtilities from '../../generated/shell-utilities.js.bin';
 import shellWorker from '../../generated/shell-worker.js.bin';
@@ -33,6 +35,7 @@ const ASSET_IDS: Record<AssetName, number> = {
   'composer-version.txt': composerVersion,
   'demo.json': demo,
   'editor.html': editorHtml,
+  'editor-find-worker.js': editorFindWorker,
   'editor-font.ttf': editorFont,
   'editor-page.js': editorScript,
   'engine.html': engineHtml,
@@ -42,6 +45,7 @@ const ASSET_IDS: Record<AssetName, number> = {
   'php-loader.js': phpLoader,
   'php-worker.js': phpWorker,
   'php.wasm': phpBinary,
+  'search-worker.js': searchWorker,
   'server-worker.js': serverWorker,
   'shell-utilities.js': shellUtilities,
   'shell-worker.js': shellWorker,

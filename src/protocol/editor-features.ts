@@ -1,7 +1,11 @@
+import type { ControlMessage } from './editor-controls';
+import type { FindCommand, FindMessage } from './editor-find';
 import type { ProblemsCommand } from './editor-problems';
 
 /** Each feature that has a module in the editor page: a `command` goes to that module, a `message` comes from it. */
 export interface EditorFeatures {
+  controls: { command: never; message: ControlMessage };
+  find: { command: FindCommand; message: FindMessage };
   problems: { command: ProblemsCommand; message: never };
 }
 

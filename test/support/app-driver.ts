@@ -103,20 +103,27 @@ export class AppDriver {
     return readFileSync(path.join(await this.getProjectDirectory(projectName), filePath), 'utf8');
   }
 
-  /** Opens a file whose directories are collapsed. */
-  async openFile(filePath: string) {
+  /** Returns the file tree, after opening its drawer where it has one. */
+  async showFiles() {
+    await expect(this.getButton(/^(Show|Hide) files$/)).toBeVisible();
     if (await this.getButton('Show files').isVisible()) await this.tapButton('Show files');
-    const tree = this.page.getByRole('navigation', { name: 'Files' });
-    const segments = filePath.split('/');
-    for (const [index, segment] of segments.entries()) {
-      await tree
-        .getByRole('button', {
-          name: index < segments.length - 1 ? `${segment} folder` : segment,
-          exact: true,
-        })
-        .first()
-        .tap();
+    return this.page.getByRole('navigation', { name: 'Files' });
+  }
+
+  /** Expands the directories of `filePath` in the tree, and taps the file. */
+  async tapFile(filePath: string) {
+    const tree = await this.showFiles();
+    const getRow = (name: string) => tree.getByRole('button', { name, exact: true }).first();
+    for (const directoryName of filePath.split('/').slice(0, -1)) {
+      const row = getRow(`${directoryName} folder`);
+      if ((await row.getAttribute('aria-expanded')) !== 'true') await row.tap();
+      await expect(row).toHaveAttribute('aria-expanded', 'true');
     }
+    await getRow(path.basename(filePath)).tap();
+  }
+
+  async openFile(filePath: string) {
+    await this.tapFile(filePath);
     await expect(this.code).toHaveAttribute('aria-label', filePath);
   }
 

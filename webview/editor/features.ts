@@ -1,4 +1,6 @@
 import type { FeatureCommand, FeatureMessage, FeatureName } from '../../src/protocol/editor-features';
+import { createControlsFeature } from './controls/controls-feature';
+import { createFindFeature } from './find/find-feature';
 import type { FeatureContext, PageFeature } from './page-feature';
 import { createProblemsFeature } from './problems/problems-feature';
 
@@ -8,5 +10,7 @@ type FeatureFactories = {
 
 /** The module of each feature in `EditorFeatures`. Their extensions apply in this order. */
 export const FEATURE_FACTORIES: FeatureFactories = {
+  controls: createControlsFeature,
+  find: createFindFeature,
   problems: createProblemsFeature,
 };

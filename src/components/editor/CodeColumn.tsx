@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useStore } from 'zustand';
 import { EngineBanner } from '../app/EngineBanner';
+import { RuntimeFallbackBanner } from '../runtimes/RuntimeFallbackBanner';
 import { useBreakpoint } from '../ui/use-breakpoint';
 import { BottomPanel } from './BottomPanel';
 import { CodeArea } from './CodeArea';
@@ -34,6 +35,7 @@ export function CodeColumn({ workspace, filePanel }: EditorPartProps): ReactElem
     <View style={styles.column}>
       <EditorTabBar workspace={workspace} />
       <EngineBanner />
+      <RuntimeFallbackBanner project={workspace.project} style={styles.banner} />
       <ConflictBar workspace={workspace} />
       {isFindOpen && <FindBar workspace={workspace} canReplace={isEditable} />}
       <CodeArea workspace={workspace} filePanel={filePanel} />
@@ -51,4 +53,4 @@ export function CodeColumn({ workspace, filePanel }: EditorPartProps): ReactElem
   );
 }
 
-const styles = StyleSheet.create({ column: { flex: 1 } });
+const styles = StyleSheet.create({ column: { flex: 1 }, banner: { padding: 8 } });

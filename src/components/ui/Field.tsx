@@ -5,7 +5,7 @@ import { MONO_FONT, Text } from './Text';
 import { createStylesHook, useTheme } from './theme-context';
 
 /** Keeps the keyboard from changing what is typed. Without spell checking, iOS also drops smart punctuation. */
-const VERBATIM_INPUT_PROPS = {
+export const VERBATIM_INPUT_PROPS = {
   autoCapitalize: 'none',
   autoComplete: 'off',
   autoCorrect: false,

@@ -153,4 +153,23 @@ export const MIGRATIONS: readonly string[] = [
     routerScript TEXT NOT NULL
   );
   `,
+
+  // 6: the editor's state. A draft is JSON, which can hold any character of a buffer.
+  `
+  CREATE TABLE drafts (
+    tabId TEXT PRIMARY KEY,
+    projectId TEXT NOT NULL REFERENCES projects ON DELETE CASCADE,
+    json TEXT NOT NULL
+  );
+
+  CREATE TABLE recentFiles (
+    projectId TEXT NOT NULL REFERENCES projects ON DELETE CASCADE,
+    path TEXT NOT NULL,
+    "order" INTEGER NOT NULL,
+    PRIMARY KEY (projectId, path)
+  );
+
+  ALTER TABLE openFiles ADD COLUMN encoding TEXT;
+  ALTER TABLE settings ADD COLUMN wrapsLines INTEGER NOT NULL DEFAULT 0;
+  `,
 ];

@@ -5,6 +5,7 @@ import { SERVER_WORKER_COMMAND } from '../../protocol/server';
 /** The programs that serve the app's screens, and have no command line for a user. */
 const INTERNAL_PROGRAM_BY_COMMAND_NAME = new Map<string, Program>([
   ['archive', 'archive'],
+  ['project-search', 'search'],
   ['ssh-keys', 'ssh-keys'],
   [SERVER_WORKER_COMMAND, 'server'],
 ]);

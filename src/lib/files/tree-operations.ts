@@ -1,6 +1,7 @@
 import { type Base64, DEFAULT_FILE_MODE, FileError, type FileOperation } from '../../protocol/files';
 import { getBaseName, getParentPath, toVolumePath } from '../../protocol/paths';
 import type { Device } from '../platform/platform';
+import { createTransferDirectory } from '../projects/transfer-files';
 import { getCopyName, joinPath } from './entry-name';
 import type { Volume } from './volume';
 
@@ -49,8 +50,7 @@ export class TreeOperations {
   /** Copies a file from the system picker. Returns its path, or undefined when the user cancels. */
   async importFile(directoryPath: string): Promise<string | undefined> {
     const { files, pickers } = this.device;
-    const transferDirectory = `transfers/${this.device.createUuid()}`;
-    await files.createDirectory(transferDirectory);
+    const transferDirectory = await createTransferDirectory(this.device);
     try {
       const pickedPath = `${transferDirectory}/picked`;
       const name = await pickers.pickFile(pickedPath);

@@ -9,6 +9,7 @@ export interface Settings {
   theme: 'system' | 'light' | 'dark';
   fontSize: number;
   tabWidth: (typeof TAB_WIDTHS)[number];
+  wrapsLines: boolean;
   defaultRuntime: string;
 }
 
@@ -29,11 +30,11 @@ export class SettingsService {
   /** Takes effect at once, and is undone when it cannot be stored. */
   async updateSettings(changes: Partial<Settings>): Promise<void> {
     this.store.setState(changes);
-    const { theme, fontSize, tabWidth, defaultRuntime } = this.store.getState();
+    const { theme, fontSize, tabWidth, wrapsLines, defaultRuntime } = this.store.getState();
     try {
       await this.database.execute({
-        sql: 'UPDATE settings SET theme = ?, fontSize = ?, tabWidth = ?, defaultRuntime = ?',
-        parameters: [theme, fontSize, tabWidth, defaultRuntime],
+        sql: 'UPDATE settings SET theme = ?, fontSize = ?, tabWidth = ?, wrapsLines = ?, defaultRuntime = ?',
+        parameters: [theme, fontSize, tabWidth, Number(wrapsLines), defaultRuntime],
       });
     } catch (error) {
       this.store.setState(await selectSettings(this.database));
@@ -44,8 +45,8 @@ export class SettingsService {
 
 async function selectSettings(database: AppDatabase): Promise<Settings> {
   const [settings] = await database.query<Settings>(
-    'SELECT theme, fontSize, tabWidth, defaultRuntime FROM settings',
+    'SELECT theme, fontSize, tabWidth, wrapsLines, defaultRuntime FROM settings',
   );
   if (!settings) throw new Error('The settings table has no row');
-  return settings;
+  return { ...settings, wrapsLines: Boolean(settings.wrapsLines) };
 }

@@ -1,15 +1,16 @@
 import { toVolumePath } from '../../protocol/paths';
-import { createThrottle } from '../async/throttle';
 import type { CredentialService } from '../credentials/credential-service';
 import type { AppDatabase } from '../database/app-database';
 import { EditorActions } from '../editor/editor-actions';
+import { startAutosave } from '../editor/editor-autosave';
 import { EditorService } from '../editor/editor-service';
-import { selectTabs, storeTabs } from '../editor/open-file-table';
+import { selectStoredEditor } from '../editor/editor-tables';
 import type { Spawn, SpawnFactory } from '../engine/spawn';
 import type { PromptService } from '../feedback/prompt-service';
 import type { ToastService } from '../feedback/toast-service';
 import type { FileService } from '../files/file-service';
 import { FileTree } from '../files/file-tree';
+import { TreeOperations } from '../files/tree-operations';
 import type { Volume } from '../files/volume';
 import type { Gateway } from '../gateway/gateway';
 import type { Device } from '../platform/platform';
@@ -17,6 +18,7 @@ import { ProblemList } from '../problems/problem-list';
 import { showProblemMarks } from '../problems/problem-marks';
 import type { Project } from '../projects/project';
 import type { RuntimeService } from '../runtimes/runtime-service';
+import { ProjectSearch } from '../search/project-search';
 import { ProjectServer } from '../server/project-server';
 import type { ServerService } from '../server/server-service';
 import type { SessionService } from '../sessions/session-service';
@@ -44,6 +46,8 @@ export interface Workspace {
   volume: Volume;
   spawn: Spawn;
   fileTree: FileTree;
+  treeOperations: TreeOperations;
+  search: ProjectSearch;
   editor: EditorService;
   editorActions: EditorActions;
   problems: ProblemList;
@@ -55,7 +59,6 @@ export interface Workspace {
 }
 
 const ENTRY_FILE_PATH = 'index.php';
-const TAB_STORE_DELAY_MS = 500;
 
 export async function openWorkspace(
   project: Project,
@@ -68,26 +71,26 @@ export async function openWorkspace(
   const fileTree = new FileTree(volume);
   const problems = new ProblemList(project.id, database, device.createUuid);
   const editor = new EditorService(volume, device.createUuid, () => gateway.getPageUrl('editor.html'));
+  const search = new ProjectSearch({ volume, editor, spawn });
   const editorActions = new EditorActions({ ...dependencies, editor, problems, spawn, terminal });
   const server = new ProjectServer({ ...dependencies, project, volume, problems, terminal });
 
-  const storedTabs = await selectTabs(database, project.id);
-  if (storedTabs.length > 0) await editor.restoreTabs({ tabs: storedTabs });
+  const storedEditor = await selectStoredEditor(database, project.id);
+  if (storedEditor.tabs.length > 0) await editor.restoreTabs(storedEditor);
   else if (await volume.getStatus(toVolumePath(ENTRY_FILE_PATH))) await editor.openFile(ENTRY_FILE_PATH);
   await Promise.all([fileTree.refreshRows(), problems.loadProblems()]);
 
-  const tabThrottle = createThrottle(() => {
-    storeTabs(database, project.id, editor.store.getState().tabs).catch(toasts.showError);
-  }, TAB_STORE_DELAY_MS);
+  const autosave = startAutosave(editor, database, project.id, toasts.showError);
   const subscriptions = [
     server.watchServers(),
-    editor.store.subscribe(tabThrottle.schedule),
+    autosave.stop,
+    search.close,
+    problems.watchVolume(volume, toasts.showError),
     editor.watchVolume(),
     showProblemMarks(problems, editor),
     fileTree.watchVolume(toasts.showError),
   ];
   const close = (): void => {
-    tabThrottle.flush();
     for (const unsubscribe of subscriptions) unsubscribe();
   };
 
@@ -96,12 +99,14 @@ export async function openWorkspace(
     volume,
     spawn,
     fileTree,
+    treeOperations: new TreeOperations(volume, device),
+    search,
     editor,
     editorActions,
     problems,
     server,
     terminal,
-    flushState: tabThrottle.flush,
+    flushState: autosave.flush,
     close,
   };
 }
