@@ -15,7 +15,7 @@ export function getRuntimePackageName(version: string): string {
 }
 
 /** The `jspi` build is the one without Asyncify. The worker replaces its suspending imports with blocking ones. */
-function findRuntimeFile(version: string, extension: string): string {
+export function findRuntimeFile(version: string, extension: string): string {
   const buildDirectory = getPackagePath(getRuntimePackageName(version), 'jspi');
   const fileName = `php_${version.replace('.', '_')}.${extension}`;
   const relativePath = readdirSync(buildDirectory, { recursive: true, encoding: 'utf8' }).find(

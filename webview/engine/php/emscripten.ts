@@ -145,7 +145,7 @@ export interface ModuleOptions {
 }
 
 export interface PhpLoader {
-  init(environment: 'WORKER', options: ModuleOptions): EmscriptenModule;
+  init(environment: 'WORKER' | 'NODE', options: ModuleOptions): EmscriptenModule;
 }
 
 export function viewBytes(heap: ArrayBufferView, offset: number, length: number): Uint8Array {

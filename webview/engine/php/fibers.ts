@@ -34,7 +34,7 @@ export function createFiberSupport(getInstance: GetInstance): FiberSupport {
 }
 
 /** The loader wraps its imports and exports for JSPI, which most WebViews lack. Identity functions undo that. */
-function takeJspi(): Jspi | undefined {
+export function takeJspi(): Jspi | undefined {
   const { Suspending, promising } = WebAssembly as Partial<Jspi>;
   // The loader calls `Suspending` with `new`, so this cannot be an arrow function.
   function returnUnwrapped(wrappedFunction: unknown): unknown {
