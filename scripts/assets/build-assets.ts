@@ -3,6 +3,7 @@ import { existsSync, mkdirSync, readFileSync } from 'node:fs';
 import path from 'node:path';
 import { rootCertificates } from 'node:tls';
 import { type AssetName, BUNDLED_RUNTIME_VERSION } from '../../src/protocol/assets';
+import { buildDatabaseDriver } from './database-driver';
 import { buildDemoArchive, buildTemplateArchive } from './demo-archive';
 import { buildExtraRuntimes, EXTRA_VERSIONS } from './extra-runtimes';
 import { listFiles } from './list-files';
@@ -38,6 +39,7 @@ const ASSET_BUILDERS: Record<AssetName, () => AssetContent | Promise<AssetConten
   'composer.phar': () => buildFromPhpPackages(readComposerPhar),
   'composer-version.txt': () =>
     listPhpPackages().find(({ name }) => name === 'composer/composer')?.version ?? '',
+  'database-driver.php': buildDatabaseDriver,
   'demo.json': () => JSON.stringify(buildDemoArchive()),
   'editor.html': () => readSource('webview/editor/editor.html'),
   'editor-find-worker.js': () => bundlePageScript('webview/editor/find/worker.ts'),
@@ -62,7 +64,8 @@ const ASSET_BUILDERS: Record<AssetName, () => AssetContent | Promise<AssetConten
   'shell-worker.js': () => bundlePageScript('webview/engine/shell/worker.ts'),
   'templates.json': () => JSON.stringify(buildTemplateArchive()),
   'xdebug.so': () => buildRuntimeFile(BUNDLED_RUNTIME_VERSION, 'xdebug.so'),
-  'ssh-keys-worker.js': () => bundlePageScript('webview/engine/ssh/keys/worker.ts', NODE_POLYFILLS),
+  'ssh-client-worker.js': () => bundlePageScript('webview/engine/ssh/worker.ts', NODE_POLYFILLS),
+  'postgres-driver-worker.js': () => bundlePageScript('webview/engine/databases/worker.ts'),
 };
 
 /** Writes the assets to `generated/`, unless their inputs are unchanged. Several builds may run at once. */

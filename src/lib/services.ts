@@ -2,6 +2,7 @@ import { CredentialService } from './credentials/credential-service';
 import { createKeyProgram } from './credentials/key-program';
 import { createComposerLaunchHook } from './composer/composer-launch-hook';
 import { AppDatabase } from './database/app-database';
+import { eraseDeletedPasswords } from './databases/connection-store';
 import { Engine } from './engine/engine';
 import { PromptService } from './feedback/prompt-service';
 import { ToastService } from './feedback/toast-service';
@@ -60,6 +61,10 @@ export async function startServices(device: Device): Promise<Services> {
   const volumeDisposal = new VolumeDisposal(database, files, engine);
   volumeDisposal.disposeRecordedVolumes().catch(toasts.showError);
   const projects: ProjectService = new ProjectService(device, database, files, runtimes, volumeDisposal);
+  // Deleting a project deletes its database connections.
+  projects.store.subscribe(
+    () => void eraseDeletedPasswords(database, device.secrets).catch(toasts.showError),
+  );
   await projects.loadProjects();
   await removeTransferFiles(device.files).catch(toasts.showError);
   const projectImporter = new ProjectImporter({ device, files, engine, projects });

@@ -4,6 +4,7 @@ import archiveWorker from '../../generated/archive-worker.js.bin';
 import caBundle from '../../generated/ca-certificates.crt.bin';
 import composerVersion from '../../generated/composer-version.txt.bin';
 import composer from '../../generated/composer.phar.bin';
+import databaseDriver from '../../generated/database-driver.php.bin';
 import demo from '../../generated/demo.json.bin';
 import editorFindWorker from '../../generated/editor-find-worker.js.bin';
 import editorFont from '../../generated/editor-font.ttf.bin';
@@ -16,11 +17,12 @@ import licenses from '../../generated/licenses.json.bin';
 import phpLoader from '../../generated/php-loader.js.bin';
 import phpWorker from '../../generated/php-worker.js.bin';
 import phpBinary from '../../generated/php.wasm.bin';
+import postgresDriverWorker from '../../generated/postgres-driver-worker.js.bin';
 import searchWorker from '../../generated/search-worker.js.bin';
 import serverWorker from '../../generated/server-worker.js.bin';
 import shellUtilities from '../../generated/shell-utilities.js.bin';
 import shellWorker from '../../generated/shell-worker.js.bin';
-import sshKeysWorker from '../../generated/ssh-keys-worker.js.bin';
+import sshClientWorker from '../../generated/ssh-client-worker.js.bin';
 import templates from '../../generated/templates.json.bin';
 import xdebugExtension from '../../generated/xdebug.so.bin';
 import type { Assets } from '../lib/platform/platform';
@@ -33,6 +35,7 @@ const ASSET_IDS: Record<AssetName, number> = {
   'ca-certificates.crt': caBundle,
   'composer.phar': composer,
   'composer-version.txt': composerVersion,
+  'database-driver.php': databaseDriver,
   'demo.json': demo,
   'editor.html': editorHtml,
   'editor-find-worker.js': editorFindWorker,
@@ -51,7 +54,8 @@ const ASSET_IDS: Record<AssetName, number> = {
   'shell-worker.js': shellWorker,
   'templates.json': templates,
   'xdebug.so': xdebugExtension,
-  'ssh-keys-worker.js': sshKeysWorker,
+  'ssh-client-worker.js': sshClientWorker,
+  'postgres-driver-worker.js': postgresDriverWorker,
 };
 
 export function createNativeAssets(): Assets {

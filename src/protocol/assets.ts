@@ -4,6 +4,7 @@ export const ASSET_MEDIA_TYPES = {
   'ca-certificates.crt': 'application/x-pem-file',
   'composer.phar': 'application/octet-stream',
   'composer-version.txt': 'text/plain; charset=utf-8',
+  'database-driver.php': 'text/plain; charset=utf-8',
   'demo.json': 'application/json',
   'editor.html': 'text/html; charset=utf-8',
   'editor-find-worker.js': 'text/javascript; charset=utf-8',
@@ -21,8 +22,9 @@ export const ASSET_MEDIA_TYPES = {
   'shell-worker.js': 'text/javascript; charset=utf-8',
   'templates.json': 'application/json',
   'xdebug.so': 'application/wasm',
-  'ssh-keys-worker.js': 'text/javascript; charset=utf-8',
+  'ssh-client-worker.js': 'text/javascript; charset=utf-8',
   'server-worker.js': 'text/javascript; charset=utf-8',
+  'postgres-driver-worker.js': 'text/javascript; charset=utf-8',
 } as const;
 
 export type AssetName = keyof typeof ASSET_MEDIA_TYPES;

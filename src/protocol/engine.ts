@@ -13,7 +13,7 @@ export const STDOUT_HANDLE = 1;
 export const STDERR_HANDLE = 2;
 
 /** Each program has its own worker script. */
-export type Program = 'archive' | 'php' | 'search' | 'shell' | 'ssh-keys' | 'server';
+export type Program = 'archive' | 'php' | 'search' | 'shell' | 'ssh-client' | 'server' | 'postgres-driver';
 
 export interface TerminalSize {
   columnCount: number;

@@ -29,7 +29,13 @@ export interface SshAppFunctions {
   getPrivateKey: () => Promise<string | undefined>;
 }
 
-/** The calls that the `ssh-keys` program answers. */
+/** The `ssh-client` program answers these calls. */
+export interface SshTunnelFunctions {
+  /** Once it resolves, the program's standard input and output are a TCP connection to `destination`. */
+  openTunnel: (target: SshTarget, destination: SshEndpoint) => Promise<void>;
+}
+
+/** The `ssh-client` program answers these calls too. */
 export interface SshKeyFunctions {
   generateKey(): Promise<SshKeyPair>;
   /** Rejects with a `KeyImportError`. */

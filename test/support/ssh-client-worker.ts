@@ -1,4 +1,4 @@
-// The `ssh-keys` program with further calls, through which tests drive the SSH client in a browser.
+// The `ssh-client` program with further calls, through which tests drive the SSH client in a browser.
 import { Buffer } from 'buffer';
 import type { SshAppFunctions, SshTarget } from '../../src/protocol/ssh';
 import { AsyncStreams } from '../../webview/engine/process/async-streams';

@@ -1,16 +1,16 @@
 import { router } from 'expo-router';
 import { type ReactElement, useEffect, useState } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 import { type Credential, type CredentialKind, getCredentialDetail } from '../../lib/credentials/credential';
 import { useServices } from '../app/app-context';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
+import { RadioRow } from '../ui/RadioRow';
 import { Section } from '../ui/Section';
 import { Text } from '../ui/Text';
 import { CREDENTIAL_KINDS } from './credential-kinds';
 import { CredentialDialog } from './CredentialDialog';
-import { RadioRow } from './RadioRow';
 
 const ALL_KINDS: readonly CredentialKind[] = ['httpsToken', 'sshKey'];
 
@@ -53,20 +53,23 @@ export function CredentialChooser(props: CredentialChooserProps): ReactElement {
     <Section title="Credential">
       <View role="radiogroup" aria-label="Credential">
         <Card>
-          {!isRequired && <RadioRow title="None" isChecked={!selected} onPress={() => onChange(undefined)} />}
+          {!isRequired && (
+            <RadioRow title="None" isSelected={!selected} onSelect={() => onChange(undefined)} />
+          )}
           {kinds.map((kind) => (
-            <RadioRow
-              key={kind}
-              title={CREDENTIAL_KINDS[kind].name}
-              detail={selected?.kind === kind ? describeSelection(selected) : undefined}
-              isChecked={selected?.kind === kind}
-              onPress={() => selectKind(kind)}
-              action={
-                selected?.kind === kind && (
-                  <Button label="Change" variant="link" onPress={() => setDialogKind(kind)} />
-                )
-              }
-            />
+            <View key={kind} style={styles.row}>
+              <View style={styles.radio}>
+                <RadioRow
+                  title={CREDENTIAL_KINDS[kind].name}
+                  detail={selected?.kind === kind ? describeSelection(selected) : undefined}
+                  isSelected={selected?.kind === kind}
+                  onSelect={() => selectKind(kind)}
+                />
+              </View>
+              {selected?.kind === kind && (
+                <Button label="Change" variant="link" onPress={() => setDialogKind(kind)} />
+              )}
+            </View>
           ))}
         </Card>
       </View>
@@ -99,3 +102,8 @@ function describeSelection(credential: Credential): string {
   const detail = getCredentialDetail(credential);
   return detail === credential.label ? detail : `${credential.label} · ${detail}`;
 }
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', paddingRight: 12 },
+  radio: { flex: 1 },
+});

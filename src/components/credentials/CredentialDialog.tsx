@@ -3,8 +3,8 @@ import { View } from 'react-native';
 import { type Credential, type CredentialKind, getCredentialDetail } from '../../lib/credentials/credential';
 import { Card } from '../ui/Card';
 import { Dialog } from '../ui/Dialog';
+import { RadioRow } from '../ui/RadioRow';
 import { CREDENTIAL_KINDS } from './credential-kinds';
-import { RadioRow } from './RadioRow';
 
 interface CredentialDialogProps {
   kind: CredentialKind;
@@ -35,8 +35,8 @@ export function CredentialDialog(props: CredentialDialogProps): ReactElement {
                 key={credential.id}
                 title={credential.label}
                 detail={getCredentialDetail(credential)}
-                isChecked={credential.id === selectedId}
-                onPress={() => onSelect(credential.id)}
+                isSelected={credential.id === selectedId}
+                onSelect={() => onSelect(credential.id)}
               />
             ))}
           </Card>

@@ -2,9 +2,9 @@ import { yupResolver } from '@hookform/resolvers/yup';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
-import { IMPORTED_KEY_SCHEMA } from '../../lib/credentials/credential-forms';
-import { pickKeyFile } from '../../lib/credentials/pick-key-file';
+import { IMPORTED_KEY_SCHEMA, MAX_PRIVATE_KEY_LENGTH } from '../../lib/credentials/credential-forms';
 import { describeError } from '../../lib/errors/describe-error';
+import { pickTextFile } from '../../lib/platform/pick-text-file';
 import { isKeyImportError } from '../../protocol/ssh';
 import { useServices } from '../app/app-context';
 import { useFormExit } from '../app/use-form-exit';
@@ -32,7 +32,7 @@ export function ImportSshKeyScreen(): ReactElement {
     setError(findFieldAtFault(error), { message: describeError(error) });
   const submitForm = handleSubmit((values) => credentials.importSshKey(values).catch(showError));
   const chooseFile = async (): Promise<void> => {
-    const text = await pickKeyFile(device);
+    const text = await pickTextFile(device, MAX_PRIVATE_KEY_LENGTH);
     if (text !== undefined) setValue('privateKey', text, { shouldDirty: true, shouldValidate: true });
   };
   const failureMessage = formState.errors.root?.message;

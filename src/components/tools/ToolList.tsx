@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { DetailLinkRow } from '../app/DetailLinkRow';
+import { DatabasesToolRow } from '../databases/DatabasesToolRow';
 import { ProblemsToolRow } from '../problems/ProblemsToolRow';
 import { ServerToolCard } from '../server/ServerToolCard';
 import { ActiveSessions } from '../sessions/ActiveSessions';
@@ -18,6 +19,7 @@ export function ToolList(): ReactElement {
         <ServerToolCard />
         <Card>
           <ProblemsToolRow />
+          <DatabasesToolRow />
           <DetailLinkRow
             href="/tools/php"
             icon="cpu"

@@ -15,12 +15,16 @@ const FIELD_CLEARANCE = 128;
 interface FormScreenProps {
   title: string;
   submitButton: Pick<ButtonProps, 'label' | 'onPress' | 'isBusy' | 'isDisabled'>;
+  secondaryButton?: FormScreenProps['submitButton'];
+  /** Stays in view above the buttons, however long the form is. */
+  notice?: ReactNode;
   onClose: () => void;
   children: ReactNode;
 }
 
 /** A modal form whose focused field and submit button stay above the keyboard. */
-export function FormScreen({ title, submitButton, onClose, children }: FormScreenProps): ReactElement {
+export function FormScreen(props: FormScreenProps): ReactElement {
+  const { title, submitButton, secondaryButton, notice, onClose, children } = props;
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   return (
@@ -34,7 +38,11 @@ export function FormScreen({ title, submitButton, onClose, children }: FormScree
       </KeyboardAwareScrollView>
       <KeyboardStickyView offset={{ opened: insets.bottom }} style={styles.footer}>
         <View style={CONTENT_COLUMN_STYLE}>
-          <Button {...submitButton} variant="primary" style={styles.submitButton} />
+          {notice}
+          <View style={styles.buttons}>
+            {secondaryButton && <Button {...secondaryButton} style={styles.button} />}
+            <Button {...submitButton} variant="primary" style={styles.button} />
+          </View>
         </View>
       </KeyboardStickyView>
     </Screen>
@@ -43,5 +51,6 @@ export function FormScreen({ title, submitButton, onClose, children }: FormScree
 
 const useStyles = createStylesHook(({ colors }) => ({
   footer: { marginTop: 'auto', backgroundColor: colors.background },
-  submitButton: { minHeight: 48 },
+  buttons: { flexDirection: 'row', gap: 8 },
+  button: { flex: 1, minHeight: 48 },
 }));

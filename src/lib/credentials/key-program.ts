@@ -4,13 +4,13 @@ import { connectToProgram } from '../engine/program-connection';
 import type { SpawnFactory } from '../engine/spawn';
 
 /** Keys belong to no project, so the program runs on a volume of its own, which stays empty. */
-const SPAWN_TARGET = { rootPath: 'ssh-keys', fixedRuntimeVersion: BUNDLED_RUNTIME_VERSION };
+const SPAWN_TARGET = { rootPath: 'ssh-client', fixedRuntimeVersion: BUNDLED_RUNTIME_VERSION };
 
-/** Runs each call in a new process of the `ssh-keys` program. */
+/** Runs each call in a new process of the `ssh-client` program. */
 export function createKeyProgram(engine: SpawnFactory): SshKeyFunctions {
   function runCall(call: (program: SshKeyFunctions) => Promise<SshKeyPair>): Promise<SshKeyPair> {
     const { program, process } = connectToProgram<SshKeyFunctions>(engine.createSpawn(SPAWN_TARGET), [
-      'ssh-keys',
+      'ssh-client',
     ]);
     return call(program).finally(() => process.kill());
   }

@@ -172,4 +172,24 @@ export const MIGRATIONS: readonly string[] = [
   ALTER TABLE openFiles ADD COLUMN encoding TEXT;
   ALTER TABLE settings ADD COLUMN wrapsLines INTEGER NOT NULL DEFAULT 0;
   `,
+
+  // 7: TLS and tunnel settings, the SQL history, and the passwords that secure storage must still erase.
+  `
+  ALTER TABLE dbConnections ADD COLUMN tlsMode TEXT NOT NULL DEFAULT 'automatic'
+    CHECK (tlsMode IN ('automatic', 'on', 'off'));
+  ALTER TABLE dbConnections ADD COLUMN caCertificate TEXT NOT NULL DEFAULT '';
+  ALTER TABLE dbConnections ADD COLUMN sshUsername TEXT NOT NULL DEFAULT '';
+
+  CREATE TABLE queryHistory (
+    projectId TEXT NOT NULL REFERENCES projects ON DELETE CASCADE,
+    script TEXT NOT NULL,
+    ranAt INTEGER NOT NULL,
+    UNIQUE (projectId, script)
+  );
+
+  CREATE TABLE deletedPasswords (passwordRef TEXT NOT NULL PRIMARY KEY);
+  CREATE TRIGGER recordDeletedPassword AFTER DELETE ON dbConnections BEGIN
+    INSERT OR IGNORE INTO deletedPasswords VALUES (OLD.passwordRef);
+  END;
+  `,
 ];

@@ -21,7 +21,7 @@ import { Pipe } from './pipe';
 import { createSocketEndpoint } from './socket-endpoint';
 import { EXIT_CODES, type ProcessResult, type SpawnOptions, type SpawnTarget } from './spawn';
 
-export interface ProcessRequest extends Pick<SpawnOptions, 'onMessage'> {
+export interface ProcessRequest extends Pick<SpawnOptions, 'onMessage' | 'connectSocket'> {
   project: SpawnTarget;
   command: string[];
   cwd: string;
@@ -159,7 +159,10 @@ export class EngineProcess {
           createFileEndpoint(await this.volume, operation, kernel.stateChanges),
         );
       case 'connect': {
-        const connection = kernel.sockets.connect(operation.host, operation.port, operation.timeoutMs);
+        const { host, port, timeoutMs } = operation;
+        const connection =
+          this.request.connectSocket?.(host, port, timeoutMs) ??
+          kernel.sockets.connect(host, port, timeoutMs);
         return handles.openHandle(operation.handle, createSocketEndpoint(connection, kernel.stateChanges));
       }
       case 'spawn':

@@ -68,6 +68,7 @@ export class Engine implements SpawnFactory {
         env: { ...DEFAULT_ENVIRONMENT, PWD: cwd, ...env },
         endpoints: processEnds,
         onMessage: options?.onMessage,
+        connectSocket: options?.connectSocket,
       });
       return {
         ...callerEnds,

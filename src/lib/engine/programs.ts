@@ -6,7 +6,8 @@ import { SERVER_WORKER_COMMAND } from '../../protocol/server';
 const INTERNAL_PROGRAM_BY_COMMAND_NAME = new Map<string, Program>([
   ['archive', 'archive'],
   ['project-search', 'search'],
-  ['ssh-keys', 'ssh-keys'],
+  ['postgres-driver', 'postgres-driver'],
+  ['ssh-client', 'ssh-client'],
   [SERVER_WORKER_COMMAND, 'server'],
 ]);
 

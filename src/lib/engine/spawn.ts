@@ -1,6 +1,7 @@
 import type { StoreApi } from 'zustand/vanilla';
 import type { TerminalMode, TerminalSize } from '../../protocol/engine';
 import type { Base64 } from '../../protocol/files';
+import type { Sockets } from '../platform/sockets';
 
 export type OutputStreamName = 'stdout' | 'stderr';
 
@@ -38,6 +39,8 @@ export interface SpawnOptions {
   terminalMode?: StoreApi<TerminalMode>;
   /** Receives the program's JSON messages, each after the file writes that preceded it are stored. */
   onMessage?: (message: unknown) => void;
+  /** Opens the process's TCP connections, in place of the device. Its children do not inherit it. */
+  connectSocket?: Sockets['connect'];
 }
 
 /** The one way to run anything. `command` is an argument array, which no shell interprets. `cwd` is a volume path. */

@@ -3,6 +3,7 @@ import type { CrashCause, EngineFailure } from '../../protocol/engine';
 import { FileError, type FileErrorCode } from '../../protocol/files';
 import { toProjectPath } from '../../protocol/paths';
 import { describeCredentialError } from '../credentials/describe-credential-error';
+import { describeDatabaseError } from '../databases/describe-database-error';
 import { describeEditorError } from '../editor/describe-editor-error';
 import {
   EngineTerminatedError,
@@ -48,7 +49,12 @@ const ENGINE_FAILURE_MESSAGES: Record<EngineFailure, string> = {
 const FULL_DISK_PATTERN = /ENOSPC|no space left|enough space|out of space|disk is full/i;
 
 /** Each returns undefined for an error that is not its feature's. */
-const FEATURE_DESCRIBERS = [describeCredentialError, describeEditorError, describeServerError];
+const FEATURE_DESCRIBERS = [
+  describeCredentialError,
+  describeDatabaseError,
+  describeEditorError,
+  describeServerError,
+];
 
 /** The one place where an error becomes the user's words. */
 export function describeError(error: unknown): string {

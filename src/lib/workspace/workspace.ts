@@ -1,6 +1,7 @@
 import { toVolumePath } from '../../protocol/paths';
 import type { CredentialService } from '../credentials/credential-service';
 import type { AppDatabase } from '../database/app-database';
+import { DatabaseService } from '../databases/database-service';
 import { EditorActions } from '../editor/editor-actions';
 import { startAutosave } from '../editor/editor-autosave';
 import { EditorService } from '../editor/editor-service';
@@ -51,6 +52,7 @@ export interface Workspace {
   editor: EditorService;
   editorActions: EditorActions;
   problems: ProblemList;
+  databases: DatabaseService;
   server: ProjectServer;
   terminal: TerminalService;
   /** Writes what would otherwise wait for a timer. */
@@ -74,6 +76,8 @@ export async function openWorkspace(
   const search = new ProjectSearch({ volume, editor, spawn });
   const editorActions = new EditorActions({ ...dependencies, editor, problems, spawn, terminal });
   const server = new ProjectServer({ ...dependencies, project, volume, problems, terminal });
+  const databases = new DatabaseService(project, dependencies);
+  await databases.connections.loadConnections();
 
   const storedEditor = await selectStoredEditor(database, project.id);
   if (storedEditor.tabs.length > 0) await editor.restoreTabs(storedEditor);
@@ -83,6 +87,7 @@ export async function openWorkspace(
   const autosave = startAutosave(editor, database, project.id, toasts.showError);
   const subscriptions = [
     server.watchServers(),
+    databases.disconnect,
     autosave.stop,
     search.close,
     problems.watchVolume(volume, toasts.showError),
@@ -104,6 +109,7 @@ export async function openWorkspace(
     editor,
     editorActions,
     problems,
+    databases,
     server,
     terminal,
     flushState: autosave.flush,

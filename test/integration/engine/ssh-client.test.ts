@@ -29,7 +29,8 @@ describe('the SSH client against OpenSSH', () => {
     const { assets } = getApp().device;
     const { readAsset } = assets;
     const script = await bundlePageScript('test/support/ssh-client-worker.ts', NODE_POLYFILLS);
-    assets.readAsset = async (name) => (name === 'ssh-keys-worker.js' ? encodeText(script) : readAsset(name));
+    assets.readAsset = async (name) =>
+      name === 'ssh-client-worker.js' ? encodeText(script) : readAsset(name);
   });
   afterEach(async () => {
     for (const cleanUp of cleanUps.splice(0)) cleanUp();
@@ -53,7 +54,7 @@ describe('the SSH client against OpenSSH', () => {
     const { askedPrompts, stop } = answerPrompts(prompts, answer);
     const { program, process } = connectToProgram(
       createProject().spawn,
-      ['ssh-keys'],
+      ['ssh-client'],
       credentials.createSshFunctions(key.id),
     );
     cleanUps.push(stop, process.kill, server.close);

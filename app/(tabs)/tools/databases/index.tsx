@@ -1,0 +1,1 @@
+export { DatabasesScreen as default } from '../../../../src/components/databases/DatabasesScreen';

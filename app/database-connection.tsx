@@ -1,0 +1,1 @@
+export { ConnectionFormScreen as default } from '../src/components/databases/ConnectionFormScreen';

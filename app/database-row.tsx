@@ -1,0 +1,1 @@
+export { RowFormScreen as default } from '../src/components/databases/RowFormScreen';

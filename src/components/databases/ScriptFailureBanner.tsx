@@ -1,0 +1,23 @@
+import type { ReactElement } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
+import { QueryStoppedError } from '../../lib/databases/errors';
+import type { ScriptFailure } from '../../lib/databases/sql-console';
+import { describeError } from '../../lib/errors/describe-error';
+import { Banner } from '../ui/Banner';
+
+export function ScriptFailureBanner({ failure }: { failure: ScriptFailure }): ReactElement {
+  const { error, statementNumber, statementCount, isTransactionLost } = failure;
+  const isStopped = error instanceof QueryStoppedError;
+  const subject = statementCount > 1 ? `Statement ${statementNumber} of ${statementCount}` : 'The statement';
+  return (
+    <ScrollView alwaysBounceVertical={false} style={styles.viewport}>
+      <Banner
+        tone={isStopped ? 'info' : 'error'}
+        title={`${subject} ${isStopped ? 'did not finish' : 'failed'}`}
+        message={describeError(error) + (isTransactionLost ? '\nThe open transaction was rolled back.' : '')}
+      />
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({ viewport: { flexGrow: 0 } });
