@@ -12,7 +12,10 @@ type StartedProxy = Pick<PageProxy, 'url' | 'close'>;
 /** Offers `device` to the tab behind `socket`. Returns a function that releases everything the tab holds. */
 export function serveTab(socket: WebSocket, device: NodeDevice): () => void {
   const proxies = new Map<string | number, Promise<StartedProxy>>();
-  const getProxyUrl = async (key: string | number, startProxy: () => Promise<StartedProxy>): Promise<string> => {
+  const getProxyUrl = async (
+    key: string | number,
+    startProxy: () => Promise<StartedProxy>,
+  ): Promise<string> => {
     const proxy = proxies.get(key) ?? startProxy();
     proxies.set(key, proxy);
     return (await proxy).url;

@@ -26,9 +26,18 @@ export async function startSiteProxy(sitePort: number, frameScript: string): Pro
   const proxyHost = `localhost:${await listenOnLoopback(server, 0)}`;
 
   async function forwardRequest(request: http.IncomingMessage, response: http.ServerResponse): Promise<void> {
-    const headers = { ...replaceInHeaders(request.headers, proxyHost, siteHost), 'accept-encoding': 'identity' };
+    const headers = {
+      ...replaceInHeaders(request.headers, proxyHost, siteHost),
+      'accept-encoding': 'identity',
+    };
     const upstream = await new Promise<http.IncomingMessage>((resolve, reject) => {
-      const options = { host: LOOPBACK_ADDRESS, port: sitePort, method: request.method, path: request.url, headers };
+      const options = {
+        host: LOOPBACK_ADDRESS,
+        port: sitePort,
+        method: request.method,
+        path: request.url,
+        headers,
+      };
       request.pipe(http.request({ ...options, agent: false }, resolve).on('error', reject));
     });
     const responseHeaders = replaceInHeaders(upstream.headers, siteHost, proxyHost);
@@ -37,7 +46,10 @@ export async function startSiteProxy(sitePort: number, frameScript: string): Pro
     if (!upstream.headers['content-type']?.startsWith('text/html')) return pipeline(upstream, response);
 
     const html = (await buffer(upstream)).toString('latin1').replaceAll(`/${siteHost}`, `/${proxyHost}`);
-    response.end(html.replace(/^(\s*<!doctype[^>]*>)?/i, (doctype) => `${doctype}<script>${frameScript}</script>`), 'latin1');
+    response.end(
+      html.replace(/^(\s*<!doctype[^>]*>)?/i, (doctype) => `${doctype}<script>${frameScript}</script>`),
+      'latin1',
+    );
   }
 
   function reportFailure(response: http.ServerResponse, error: unknown): void {
@@ -49,6 +61,10 @@ export async function startSiteProxy(sitePort: number, frameScript: string): Pro
   return { url: `http://${proxyHost}`, close: () => server.close().closeAllConnections() };
 }
 
-function replaceInHeaders(headers: http.IncomingHttpHeaders, text: string, replacement: string): http.IncomingHttpHeaders {
+function replaceInHeaders(
+  headers: http.IncomingHttpHeaders,
+  text: string,
+  replacement: string,
+): http.IncomingHttpHeaders {
   return JSON.parse(JSON.stringify(headers).replaceAll(text, replacement)) as http.IncomingHttpHeaders;
 }

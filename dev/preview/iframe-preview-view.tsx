@@ -1,12 +1,18 @@
-import { type ComponentType, type ReactElement, useEffect, useEffectEvent, useImperativeHandle, useRef, useState } from 'react';
+import {
+  type ComponentType,
+  type ReactElement,
+  useEffect,
+  useEffectEvent,
+  useImperativeHandle,
+  useRef,
+  useState,
+} from 'react';
 import type { PreviewWebViewProps } from '../../src/lib/platform/web-view';
 import { COOKIE_RESET_PATH } from '../host/host-protocol';
 import type { RemoteDevice } from './remote-device';
 
 type FrameMessage =
-  | { type: 'load'; path: string; failure?: string }
-  | { type: 'unload' }
-  | { type: 'leave'; url: string };
+  { type: 'load'; path: string; failure?: string } | { type: 'unload' } | { type: 'leave'; url: string };
 
 /** Reports what a WebView would. Leaving the origin, or opening a window, is left to the app to decide. */
 const FRAME_SCRIPT = `if (parent === top) {
@@ -28,7 +34,9 @@ const FRAME_SCRIPT = `if (parent === top) {
 const FRAME_STYLE = { flex: 1, width: '100%', minHeight: 0, border: 0, background: 'white' };
 const SANDBOX = 'allow-downloads allow-forms allow-modals allow-same-origin allow-scripts';
 
-export function createIframePreviewView(proxySite: RemoteDevice['proxySite']): ComponentType<PreviewWebViewProps> {
+export function createIframePreviewView(
+  proxySite: RemoteDevice['proxySite'],
+): ComponentType<PreviewWebViewProps> {
   async function getFrameUrl(url: string): Promise<string> {
     const { port, pathname, search, hash } = new URL(url);
     return (await proxySite(Number(port || 80), FRAME_SCRIPT)) + pathname + search + hash;
@@ -43,7 +51,9 @@ export function createIframePreviewView(proxySite: RemoteDevice['proxySite']): C
 
     const loadUrl = (url: string): void => {
       onProgress(0.1);
-      void getFrameUrl(url).then((frameUrl) => setFrame(({ loadCount }) => ({ url, frameUrl, loadCount: loadCount + 1 })));
+      void getFrameUrl(url).then((frameUrl) =>
+        setFrame(({ loadCount }) => ({ url, frameUrl, loadCount: loadCount + 1 })),
+      );
     };
     useImperativeHandle(ref, () => ({
       loadUrl,
@@ -63,7 +73,10 @@ export function createIframePreviewView(proxySite: RemoteDevice['proxySite']): C
       return onNavigate({ url, canGoBack: historyRef.current.length > 1 });
     });
     const openFirstPage = useEffectEvent(async (): Promise<void> => {
-      await fetch(await getFrameUrl(new URL(COOKIE_RESET_PATH, initialUrl).href), { mode: 'no-cors', credentials: 'include' });
+      await fetch(await getFrameUrl(new URL(COOKIE_RESET_PATH, initialUrl).href), {
+        mode: 'no-cors',
+        credentials: 'include',
+      });
       loadUrl(initialUrl);
     });
     useEffect(() => {
@@ -72,6 +85,15 @@ export function createIframePreviewView(proxySite: RemoteDevice['proxySite']): C
       return (): void => removeEventListener('message', handleMessage);
     }, []);
 
-    return <iframe key={frame.loadCount} ref={frameRef} src={frame.frameUrl} title="Preview" sandbox={SANDBOX} style={FRAME_STYLE} />;
+    return (
+      <iframe
+        key={frame.loadCount}
+        ref={frameRef}
+        src={frame.frameUrl}
+        title="Preview"
+        sandbox={SANDBOX}
+        style={FRAME_STYLE}
+      />
+    );
   };
 }

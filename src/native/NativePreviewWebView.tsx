@@ -11,7 +11,8 @@ export function NativePreviewWebView(props: PreviewWebViewProps): ReactElement {
   const [source] = useState({ uri: initialUrl });
 
   // Changing `source` would do nothing for the URL that it already holds.
-  const loadUrl = (url: string): void => webViewRef.current?.injectJavaScript(`location.assign(${JSON.stringify(url)}); true;`);
+  const loadUrl = (url: string): void =>
+    webViewRef.current?.injectJavaScript(`location.assign(${JSON.stringify(url)}); true;`);
   useImperativeHandle(ref, () => ({
     loadUrl,
     goBack: () => webViewRef.current?.goBack(),
@@ -41,7 +42,9 @@ export function NativePreviewWebView(props: PreviewWebViewProps): ReactElement {
         if (isTopFrame !== false) onBlockedUrl(url);
         return false;
       }}
-      onOpenWindow={({ nativeEvent: { targetUrl } }) => (isAllowedUrl(targetUrl) ? loadUrl : onBlockedUrl)(targetUrl)}
+      onOpenWindow={({ nativeEvent: { targetUrl } }) =>
+        (isAllowedUrl(targetUrl) ? loadUrl : onBlockedUrl)(targetUrl)
+      }
       onNavigationStateChange={handleNavigation}
       onLoadProgress={({ nativeEvent }) => onProgress(nativeEvent.progress)}
       onError={({ nativeEvent }) => onLoadFailure(nativeEvent.description)}

@@ -26,5 +26,6 @@ export interface ResponseHead {
 
 export type PhpResponseMessage =
   | { type: 'head'; head: ResponseHead }
+  | { type: 'fatalError' }
   /** Without a `head` before it, the router has returned false and there is no script. */
   | { type: 'end'; bodyByteCount: number; memoryByteCount: number };

@@ -5,7 +5,12 @@ import { findUnusedPort, startServer } from '../support/server-fixture';
 
 const { createProject, getApp } = setUpEngine();
 
-const SITE_FILES = { 'secret.txt': 'secret', 'public/.env': 'secret', 'public/.git/HEAD': 'secret', 'public/a.txt': 'a' };
+const SITE_FILES = {
+  'secret.txt': 'secret',
+  'public/.env': 'secret',
+  'public/.git/HEAD': 'secret',
+  'public/a.txt': 'a',
+};
 
 for (const [description, target, options, expectedStatus] of [
   ['an encoded ".."', '/%2e%2e/secret.txt', {}, 404],
@@ -24,7 +29,9 @@ for (const [description, target, options, expectedStatus] of [
 }
 
 test('a fatal error answers 500 with its message, and the next request works', async () => {
-  const server = await startServer(createProject({ 'fatal.php': '<?php echo "a"; missing();', 'index.php': '<?php echo "ok";' }));
+  const server = await startServer(
+    createProject({ 'fatal.php': '<?php missing();', 'index.php': '<?php echo "ok";' }),
+  );
 
   const { status, body } = await server.request('/fatal.php');
 

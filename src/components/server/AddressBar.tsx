@@ -32,7 +32,12 @@ export function AddressBar({ url, port, onSubmit, onBack, onReload }: AddressBar
   return (
     <View style={styles.bar}>
       <View style={styles.controls}>
-        <IconButton icon="arrow-left" accessibilityLabel="Previous page" isDisabled={!onBack} onPress={() => onBack?.()} />
+        <IconButton
+          icon="arrow-left"
+          accessibilityLabel="Previous page"
+          isDisabled={!onBack}
+          onPress={() => onBack?.()}
+        />
         <TextInput
           aria-label="Address"
           value={text}

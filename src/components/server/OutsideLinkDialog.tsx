@@ -17,7 +17,11 @@ export function OutsideLinkDialog({ url, onClose }: { url: string; onClose: () =
     <Dialog
       title="This link leaves your project"
       message="The preview shows only pages on localhost."
-      buttons={OPENABLE_URL_PATTERN.test(url) ? [{ label: 'Open in browser', icon: 'external-link', variant: 'primary', onPress: openOutside }] : []}
+      buttons={
+        OPENABLE_URL_PATTERN.test(url)
+          ? [{ label: 'Open in browser', icon: 'external-link', variant: 'primary', onPress: openOutside }]
+          : []
+      }
       onCancel={onClose}
     >
       <Text variant="code" numberOfLines={4}>

@@ -12,11 +12,20 @@ import { useBackButton } from '../ui/use-back-button';
 import { AddressBar } from './AddressBar';
 import { OutsideLinkDialog } from './OutsideLinkDialog';
 
-export function PreviewBrowser({ workspace: { editor, server }, port }: { workspace: Workspace; port: number }): ReactElement {
+export function PreviewBrowser({
+  workspace: { editor, server },
+  port,
+}: {
+  workspace: Workspace;
+  port: number;
+}): ReactElement {
   const styles = useStyles();
   const { PreviewWebView } = usePlatform();
   const webViewRef = useRef<PreviewWebViewHandle>(null);
-  const [page, setPage] = useState(() => ({ url: getServerUrl(port, server.store.getState().previewRequest.path), canGoBack: false }));
+  const [page, setPage] = useState(() => ({
+    url: getServerUrl(port, server.store.getState().previewRequest.path),
+    canGoBack: false,
+  }));
   const [progress, setProgress] = useState(0);
   const [failure, setFailure] = useState<string>();
   const [outsideUrl, setOutsideUrl] = useState<string>();
@@ -39,13 +48,23 @@ export function PreviewBrowser({ workspace: { editor, server }, port }: { worksp
   const handlePreviewRequest = useEffectEvent((path: string) => loadUrl(getServerUrl(port, path)));
   useEffect(() => editor.subscribeToBuffers({ onSave: () => handleSave() }), [editor]);
   useEffect(
-    () => server.store.subscribe(({ previewRequest }, previous) => previewRequest !== previous.previewRequest && handlePreviewRequest(previewRequest.path)),
+    () =>
+      server.store.subscribe(
+        ({ previewRequest }, previous) =>
+          previewRequest !== previous.previewRequest && handlePreviewRequest(previewRequest.path),
+      ),
     [server],
   );
 
   return (
     <>
-      <AddressBar url={page.url} port={port} onSubmit={loadUrl} onBack={canGoBack ? goBack : undefined} onReload={reloadPage} />
+      <AddressBar
+        url={page.url}
+        port={port}
+        onSubmit={loadUrl}
+        onBack={canGoBack ? goBack : undefined}
+        onReload={reloadPage}
+      />
       {failure === undefined ? (
         <View style={styles.page}>
           <PreviewWebView
@@ -72,7 +91,9 @@ export function PreviewBrowser({ workspace: { editor, server }, port }: { worksp
           action={{ label: 'Open the home page', icon: 'home', onPress: () => loadUrl(getServerUrl(port)) }}
         />
       )}
-      {outsideUrl !== undefined && <OutsideLinkDialog url={outsideUrl} onClose={() => setOutsideUrl(undefined)} />}
+      {outsideUrl !== undefined && (
+        <OutsideLinkDialog url={outsideUrl} onClose={() => setOutsideUrl(undefined)} />
+      )}
     </>
   );
 }

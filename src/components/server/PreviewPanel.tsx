@@ -15,7 +15,11 @@ export function PreviewPanel({ workspace }: { workspace: Workspace }): ReactElem
       color="textSecondary"
       title="The server is stopped"
       message="Start it to see this project’s pages here."
-      action={{ label: 'Start server', icon: 'play', onPress: () => void workspace.server.startServer().catch(toasts.showError) }}
+      action={{
+        label: 'Start server',
+        icon: 'play',
+        onPress: () => void workspace.server.startServer().catch(toasts.showError),
+      }}
     />
   );
 }

@@ -19,7 +19,9 @@ export function PreviewScreen(): ReactElement {
   };
   const actions = (
     <>
-      {isTablet && <IconButton icon="columns" accessibilityLabel="Show beside the editor" onPress={moveBesideEditor} />}
+      {isTablet && (
+        <IconButton icon="columns" accessibilityLabel="Show beside the editor" onPress={moveBesideEditor} />
+      )}
       <IconButton
         icon={reloadsOnSave ? 'zap' : 'zap-off'}
         color={reloadsOnSave ? 'accentText' : 'textSecondary'}
@@ -30,7 +32,12 @@ export function PreviewScreen(): ReactElement {
   );
   return (
     <>
-      <DetailHeader isNested title="Preview" subtitle={reloadsOnSave ? 'Reloads when you save' : 'Reload on save is off'} actions={actions} />
+      <DetailHeader
+        isNested
+        title="Preview"
+        subtitle={reloadsOnSave ? 'Reloads when you save' : 'Reload on save is off'}
+        actions={actions}
+      />
       <PreviewPanel workspace={workspace} />
     </>
   );

@@ -20,18 +20,30 @@ import { ServerActions } from './ServerActions';
 /** By the first digit of the status code. */
 const STATUS_COLORS: Record<number, ColorToken> = { 2: 'success', 3: 'info', 4: 'warning', 5: 'error' };
 
-export function RequestLog({ projectServer, server }: { projectServer: ProjectServer; server: WebServer }): ReactElement {
+export function RequestLog({
+  projectServer,
+  server,
+}: {
+  projectServer: ProjectServer;
+  server: WebServer;
+}): ReactElement {
   const requests = useStore(server.activity.store, (state) => state.requests);
   const header = (
     <View style={styles.header}>
       <Card>
         <View>
-          <ListRow title="Running" detail={describeSite(server.site)} leading={<IconTile icon="globe" color="success" />} />
+          <ListRow
+            title="Running"
+            detail={describeSite(server.site)}
+            leading={<IconTile icon="globe" color="success" />}
+          />
           <ServerActions projectServer={projectServer} />
         </View>
       </Card>
       <Section title="Requests">
-        {requests.length === 0 && <Text color="textSecondary">None yet. Open the preview, and each request appears here.</Text>}
+        {requests.length === 0 && (
+          <Text color="textSecondary">None yet. Open the preview, and each request appears here.</Text>
+        )}
       </Section>
     </View>
   );
@@ -48,7 +60,11 @@ export function RequestLog({ projectServer, server }: { projectServer: ProjectSe
   );
 }
 
-function RequestRow({ request: { statusCode, method, target, durationMs } }: { request: LoggedRequest }): ReactElement {
+function RequestRow({
+  request: { statusCode, method, target, durationMs },
+}: {
+  request: LoggedRequest;
+}): ReactElement {
   return (
     <View accessible style={styles.row}>
       <Tag label={String(statusCode)} color={STATUS_COLORS[Math.floor(statusCode / 100)]} />

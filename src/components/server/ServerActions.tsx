@@ -8,8 +8,18 @@ import { showPreviewScreen } from './open-preview';
 export function ServerActions({ projectServer }: { projectServer: ProjectServer }): ReactElement {
   return (
     <View style={styles.actions}>
-      <Button label="Open preview" variant="primary" onPress={showPreviewScreen} style={styles.previewButton} />
-      <Button label="Stop" accessibilityLabel="Stop server" icon="square" onPress={() => void projectServer.stopServer()} />
+      <Button
+        label="Open preview"
+        variant="primary"
+        onPress={showPreviewScreen}
+        style={styles.previewButton}
+      />
+      <Button
+        label="Stop"
+        accessibilityLabel="Stop server"
+        icon="square"
+        onPress={() => void projectServer.stopServer()}
+      />
     </View>
   );
 }

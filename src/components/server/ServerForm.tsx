@@ -34,12 +34,33 @@ export function ServerForm({ workspace: { server, volume }, initialValues }: Ser
     <KeyboardAwareScrollView bottomOffset={FIELD_CLEARANCE} keyboardShouldPersistTaps="handled">
       <View style={CONTENT_COLUMN_STYLE}>
         <FormField control={control} name="port" label="Port" keyboardType="number-pad" isMonospaced />
-        <FormField control={control} name="documentRoot" label="Document root" placeholder="The project’s root" isMonospaced />
-        <FormField control={control} name="routerScript" label="Router script (optional)" placeholder="None" isMonospaced />
-        <Button label="Start server" icon="play" variant="primary" isBusy={formState.isSubmitting} onPress={() => void submitForm()} />
-        {failureMessage !== undefined && <Banner tone="error" title="The server did not start" message={failureMessage} />}
+        <FormField
+          control={control}
+          name="documentRoot"
+          label="Document root"
+          placeholder="The project’s root"
+          isMonospaced
+        />
+        <FormField
+          control={control}
+          name="routerScript"
+          label="Router script (optional)"
+          placeholder="None"
+          isMonospaced
+        />
+        <Button
+          label="Start server"
+          icon="play"
+          variant="primary"
+          isBusy={formState.isSubmitting}
+          onPress={() => void submitForm()}
+        />
+        {failureMessage !== undefined && (
+          <Banner tone="error" title="The server did not start" message={failureMessage} />
+        )}
         <Text variant="secondary" color="textSecondary">
-          This is PHP’s built-in web server. It works offline, only this device can reach it, and it stops when you close Howdah.
+          This is PHP’s built-in web server. It works offline, only this device can reach it, and it stops
+          when you close Howdah.
         </Text>
       </View>
     </KeyboardAwareScrollView>

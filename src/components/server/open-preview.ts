@@ -9,7 +9,11 @@ export function showPreviewScreen(): void {
   router.navigate('/tools/preview', { withAnchor: true });
 }
 
-async function previewPage({ editor, editorActions, server }: Workspace, pagePath: string, isTablet: boolean): Promise<void> {
+async function previewPage(
+  { editor, editorActions, server }: Workspace,
+  pagePath: string,
+  isTablet: boolean,
+): Promise<void> {
   const dirtyPaths = editor.getDirtyPaths();
   if (dirtyPaths.length > 0) await editorActions.saveFiles(dirtyPaths);
   server.requestPreview(pagePath);

@@ -11,7 +11,11 @@ export interface ResolvedPath {
 const MAX_SYMLINK_COUNT = 40;
 
 /** `realpath()` on a volume. `path` is absolute, or relative to `cwd`. Returns undefined when it leads nowhere. */
-export async function resolveRealPath(volume: Volume, path: string, cwd: string = ''): Promise<ResolvedPath | undefined> {
+export async function resolveRealPath(
+  volume: Volume,
+  path: string,
+  cwd: string = '',
+): Promise<ResolvedPath | undefined> {
   const segments = splitPath(path.startsWith('/') ? path : `${cwd}/${path}`);
   let realPath = '';
   let symlinkCount = 0;

@@ -36,7 +36,13 @@ export class RequestParser {
     // The default, ASCII, drops the high bit of each byte.
     HTTPParser.encoding = 'utf8';
     this.parser.maxHeaderSize = MAX_HEAD_BYTES;
-    this.parser[HTTPParser.kOnHeadersComplete] = ({ method, url, headers, versionMajor, versionMinor }): void => {
+    this.parser[HTTPParser.kOnHeadersComplete] = ({
+      method,
+      url,
+      headers,
+      versionMajor,
+      versionMinor,
+    }): void => {
       // http-parser-js 0.5 checks the size only of a head that spans several chunks.
       if ([url, ...headers].join('').length > MAX_HEAD_BYTES) throw createHeadSizeError();
       const rawHeaders = mergeRepeatedHeaders(headers);
@@ -54,7 +60,9 @@ export class RequestParser {
   parseData(data: Base64): ParsedRequest[] {
     const result = this.parser.execute(Buffer.from(data, 'base64'));
     if (result instanceof Error) {
-      throw result.message.includes('header size') ? createHeadSizeError() : new MalformedRequestError(400, result.message);
+      throw result.message.includes('header size')
+        ? createHeadSizeError()
+        : new MalformedRequestError(400, result.message);
     }
     return this.completedRequests.splice(0);
   }
@@ -74,7 +82,8 @@ export class RequestParser {
   }
 
   private assertBodySize(byteCount: number): void {
-    if (byteCount > this.maxBodyBytes) throw new MalformedRequestError(413, `Request body exceeds ${this.maxBodyBytes} bytes`);
+    if (byteCount > this.maxBodyBytes)
+      throw new MalformedRequestError(413, `Request body exceeds ${this.maxBodyBytes} bytes`);
   }
 }
 

@@ -15,7 +15,13 @@ for (const [typedText, expectedUrl] of [
   });
 }
 
-for (const typedText of ['localhost.example.com', 'localhost@example.com', 'http://localhost:80@example.com', 'javascript:alert(1)', 'file:///etc/hosts']) {
+for (const typedText of [
+  'localhost.example.com',
+  'localhost@example.com',
+  'http://localhost:80@example.com',
+  'javascript:alert(1)',
+  'file:///etc/hosts',
+]) {
   test(`"${typedText}" is not localhost`, () => {
     assert.equal(parseTypedAddress(typedText, 8080), undefined);
   });

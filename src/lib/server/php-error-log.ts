@@ -23,7 +23,8 @@ export class PhpErrorLog {
 }
 
 function parseEntry(entry: string): Finding[] {
-  const [, level = '', text = '', path = '', line] = /^PHP ([A-Za-z ]+): {2}([^]*) in (\/.*) on line (\d+)\n/m.exec(entry) ?? [];
+  const [, level = '', text = '', path = '', line] =
+    /^PHP ([A-Za-z ]+): {2}([^]*) in (\/.*) on line (\d+)\n/m.exec(entry) ?? [];
   const severity = SEVERITY_BY_LEVEL[level];
   const file = toProjectPath(path);
   // An uncaught exception repeats its location, and adds a stack trace.

@@ -6,7 +6,11 @@ import { PhpWorker } from './php-worker';
 
 test('a worker whose request stays silent times out and is not used again', async () => {
   const { spawn } = createFakeSpawn(() => ({ isEndless: true }));
-  const worker = new PhpWorker({ spawnWorker: () => spawn([], '/project', {}), onLog: assert.fail, silenceTimeoutMs: 1 });
+  const worker = new PhpWorker({
+    spawnWorker: () => spawn([], '/project', {}),
+    onLog: assert.fail,
+    silenceTimeoutMs: 1,
+  });
 
   await assert.rejects(worker.serveRequest({}, {}), RequestTimeoutError);
 

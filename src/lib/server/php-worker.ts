@@ -5,6 +5,7 @@ import { ConditionVariable } from '../async/condition-variable';
 import { getByteLength } from '../encoding/base64';
 import { ProgramEndedError } from '../engine/errors';
 import type { SpawnedProcess } from '../engine/spawn';
+import { DelayedResponse } from './delayed-response';
 import { RequestTimeoutError } from './errors';
 import type { ResponseWriter } from './response-writer';
 
@@ -18,7 +19,8 @@ export interface WorkerDependencies {
 export type WorkerRequest = Omit<PhpRequest, 'relinkedPaths'>;
 
 interface Exchange {
-  response: ResponseWriter;
+  response: DelayedResponse;
+  isClientConnected: () => boolean;
   receivedByteCount: number;
   /** Known when the worker has finished. The last of the body may still be on its way. */
   bodyByteCount?: number;
@@ -56,13 +58,30 @@ export class PhpWorker {
 
   /** Writes nothing to `response` when the router declines. Rejects when the worker ends or times out. */
   async serveRequest(request: WorkerRequest, response: ResponseWriter): Promise<void> {
-    const exchange: Exchange = { response, receivedByteCount: 0, lastOutputAtMs: Date.now() };
+    const exchange: Exchange = {
+      response: new DelayedResponse(response),
+      isClientConnected: () => response.isClientConnected,
+      receivedByteCount: 0,
+      lastOutputAtMs: Date.now(),
+    };
     this.exchange = exchange;
     this.requestCount += 1;
-    const relinkedPaths = this.relinkedPaths.size > MAX_RELINKED_PATH_COUNT ? [PROJECT_DIRECTORY] : [...this.relinkedPaths];
+    const relinkedPaths =
+      this.relinkedPaths.size > MAX_RELINKED_PATH_COUNT ? [PROJECT_DIRECTORY] : [...this.relinkedPaths];
     this.relinkedPaths.clear();
     this.process.sendMessage({ ...request, relinkedPaths } satisfies PhpRequest);
+    try {
+      await this.waitForCompletion(exchange);
+    } finally {
+      exchange.response.flush();
+    }
+  }
 
+  stop(): void {
+    this.process.kill();
+  }
+
+  private async waitForCompletion(exchange: Exchange): Promise<void> {
     const { silenceTimeoutMs } = this.dependencies;
     const isComplete = (): boolean => exchange.receivedByteCount === exchange.bodyByteCount;
     while (!isComplete()) {
@@ -73,13 +92,10 @@ export class PhpWorker {
     }
   }
 
-  stop(): void {
-    this.process.kill();
-  }
-
   private handleMessage(message: PhpResponseMessage): void {
     if (!this.exchange) return;
-    if (message.type === 'head') return void this.exchange.response.writeHead(message.head);
+    if (message.type === 'head') return this.exchange.response.writeHead(message.head);
+    if (message.type === 'fatalError') return this.exchange.response.reportFatalError();
     this.exchange.bodyByteCount = message.bodyByteCount;
     this.memoryByteCount = message.memoryByteCount;
     this.stateChanges.notifyAll();
@@ -99,7 +115,7 @@ export class PhpWorker {
     await exchange.response.writeBody(data);
     exchange.receivedByteCount += getByteLength(data);
     // An endless stream whose client has left must time out too.
-    if (exchange.response.isClientConnected) exchange.lastOutputAtMs = Date.now();
+    if (exchange.isClientConnected()) exchange.lastOutputAtMs = Date.now();
     this.stateChanges.notifyAll();
   }
 }

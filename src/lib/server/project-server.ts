@@ -43,7 +43,10 @@ const PROBLEM_DELAY_MS = 100;
 
 /** The open project's server as its screens see it, whether it was started from them or from the Terminal. */
 export class ProjectServer {
-  readonly store = createStore<ProjectServerState>(() => ({ previewRequest: { path: '/' }, reloadsOnSave: true }));
+  readonly store = createStore<ProjectServerState>(() => ({
+    previewRequest: { path: '/' },
+    reloadsOnSave: true,
+  }));
 
   constructor(private readonly dependencies: Dependencies) {}
 
@@ -91,7 +94,9 @@ export class ProjectServer {
   async stopServer(): Promise<void> {
     const { sessions, project } = this.dependencies;
     const { activeSessions } = sessions.store.getState();
-    const session = activeSessions.find(({ projectId, kind }) => projectId === project.id && kind === 'server');
+    const session = activeSessions.find(
+      ({ projectId, kind }) => projectId === project.id && kind === 'server',
+    );
     if (session) await sessions.stopSession(session.id);
     else this.findRunningServer()?.process.stop({ exitCode: 0 });
   }
@@ -104,8 +109,12 @@ export class ProjectServer {
     const runningRoot = this.store.getState().server?.site.documentRoot;
     const documentRoot = runningRoot ?? toVolumePath((await this.loadFormValues()).documentRoot);
     const volumePath = toVolumePath(projectPath);
-    if (!isWithin(volumePath, documentRoot) || (!runningRoot && documentRoot === toVolumePath(''))) return undefined;
-    const segments = volumePath.slice(documentRoot.length).replace(/\/index\.php$/, '/').split('/');
+    if (!isWithin(volumePath, documentRoot) || (!runningRoot && documentRoot === toVolumePath('')))
+      return undefined;
+    const segments = volumePath
+      .slice(documentRoot.length)
+      .replace(/\/index\.php$/, '/')
+      .split('/');
     return segments.map(encodeURIComponent).join('/');
   }
 
@@ -132,10 +141,14 @@ export class ProjectServer {
   private watchFindings({ activity }: WebServer): () => void {
     const { problems, toasts } = this.dependencies;
     const throttle = createThrottle(() => {
-      problems.replaceProblems({ source: PROBLEM_SOURCE }, activity.store.getState().findings).catch(toasts.showError);
+      problems
+        .replaceProblems({ source: PROBLEM_SOURCE }, activity.store.getState().findings)
+        .catch(toasts.showError);
     }, PROBLEM_DELAY_MS);
     throttle.schedule();
-    return activity.store.subscribe((state, previous) => state.findings !== previous.findings && throttle.schedule());
+    return activity.store.subscribe(
+      (state, previous) => state.findings !== previous.findings && throttle.schedule(),
+    );
   }
 
   private findRunningServer(): RunningServer | undefined {

@@ -18,7 +18,9 @@ const FIRST_VERSION_WITH_DOTTED_FALLBACK = '8.4';
 /** Decodes and normalises the path of a request target. `..` stops at the root. Returns undefined when it is malformed. */
 export function parseRequestPath(target: string): string | undefined {
   const [encodedPath = ''] = target.split(/[?#]/);
-  const path = encodedPath.replace(/(%[\da-f]{2})+/gi, (escapes) => Buffer.from(escapes.replaceAll('%', ''), 'hex').toString());
+  const path = encodedPath.replace(/(%[\da-f]{2})+/gi, (escapes) =>
+    Buffer.from(escapes.replaceAll('%', ''), 'hex').toString(),
+  );
   if (!path.startsWith('/') || path.includes('\0')) return undefined;
 
   const segments: string[] = [];
@@ -45,7 +47,8 @@ export async function resolveTarget(
     const file = await resolveRealPath(volume, `${documentRoot}${prefix}/${segment}`);
     if (!file) break;
     prefix += `/${segment}`;
-    if (file.status.type === 'file') return { file, scriptName: prefix, pathInfo: requestPath.slice(prefix.length) };
+    if (file.status.type === 'file')
+      return { file, scriptName: prefix, pathInfo: requestPath.slice(prefix.length) };
   }
 
   if (requestPath.includes('.') && runtimeVersion < FIRST_VERSION_WITH_DOTTED_FALLBACK) return undefined;

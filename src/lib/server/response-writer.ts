@@ -12,6 +12,7 @@ export class ResponseWriter {
   isClientConnected = true;
   /** Set for a HEAD request. */
   omitsBody = false;
+  private lastWrite = Promise.resolve();
 
   constructor(private readonly socket: TcpSocket) {}
 
@@ -23,11 +24,11 @@ export class ResponseWriter {
       'Connection: close',
       ...headerLines,
     ];
-    return this.socket.write(Buffer.from(`${lines.join('\r\n')}\r\n\r\n`, 'latin1').toString('base64'));
+    return this.writeData(Buffer.from(`${lines.join('\r\n')}\r\n\r\n`, 'latin1').toString('base64'));
   }
 
   async writeBody(data: Base64): Promise<void> {
-    if (!this.omitsBody) await this.socket.write(data);
+    if (!this.omitsBody && data !== '') await this.writeData(data);
   }
 
   /** Sends a page of the server's own, unless a response has begun. */
@@ -41,6 +42,17 @@ export class ResponseWriter {
     const headerLines = ['Content-Type: text/html; charset=UTF-8', `Content-Length: ${getByteLength(body)}`];
     await this.writeHead({ statusCode, headerLines: [...headerLines, ...extraHeaderLines] });
     await this.writeBody(body);
+  }
+
+  /** Closing a socket discards its unsent data, so this waits for the last write. */
+  async endResponse(): Promise<void> {
+    await this.lastWrite;
+    this.socket.close();
+  }
+
+  private writeData(data: Base64): Promise<void> {
+    this.lastWrite = this.socket.write(data);
+    return this.lastWrite;
   }
 }
 

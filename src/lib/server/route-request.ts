@@ -15,7 +15,11 @@ export interface RoutingContext {
 }
 
 /** Answers one request as `php -S` does: the router script first, then the script or static file that the path names. */
-export async function routeRequest({ site, volume, runPhp }: RoutingContext, request: ParsedRequest & { connectionNumber: number }, response: ResponseWriter): Promise<void> {
+export async function routeRequest(
+  { site, volume, runPhp }: RoutingContext,
+  request: ParsedRequest & { connectionNumber: number },
+  response: ResponseWriter,
+): Promise<void> {
   if (!isLocalHost(request.headers.get('host') ?? 'localhost')) {
     return response.sendErrorPage(403, 'This server answers only as localhost.');
   }

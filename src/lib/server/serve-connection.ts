@@ -5,7 +5,7 @@ import { ResponseWriter } from './response-writer';
 
 const MAX_BODY_MEGABYTES = 32;
 /** Closing a socket with unread input resets it, so a refused client gets this long to read the answer and leave. */
-const LINGER_MS = 5000;
+const LINGER_MS = 1000;
 
 const REFUSAL_MESSAGES = {
   400: 'The request is malformed.',
@@ -14,7 +14,10 @@ const REFUSAL_MESSAGES = {
 } as const;
 
 /** Serves the first request of `socket`, and closes it. Resolves when the connection has closed. */
-export function serveConnection(socket: TcpSocket, handleRequest: (request: ParsedRequest, response: ResponseWriter) => Promise<void>): Promise<void> {
+export function serveConnection(
+  socket: TcpSocket,
+  handleRequest: (request: ParsedRequest, response: ResponseWriter) => Promise<void>,
+): Promise<void> {
   const parser = new RequestParser(MAX_BODY_MEGABYTES * 1024 * 1024);
   const response = new ResponseWriter(socket);
   let isReading = true;
@@ -23,12 +26,13 @@ export function serveConnection(socket: TcpSocket, handleRequest: (request: Pars
     isReading = false;
     response.omitsBody = request.method === 'HEAD';
     await handleRequest(request, response);
-    socket.close();
+    await response.endResponse();
   }
 
   function refuseRequest(error: unknown): void {
     isReading = false;
-    if (error instanceof MalformedRequestError) void response.sendErrorPage(error.statusCode, REFUSAL_MESSAGES[error.statusCode]);
+    if (error instanceof MalformedRequestError)
+      void response.sendErrorPage(error.statusCode, REFUSAL_MESSAGES[error.statusCode]);
     else void response.sendErrorPage(500, describeError(error));
     setTimeout(() => socket.close(), LINGER_MS);
   }

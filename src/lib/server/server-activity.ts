@@ -61,7 +61,9 @@ export class ServerActivity {
 
   private addFinding(finding: Finding): void {
     const { file, line, message } = finding;
-    const otherFindings = this.store.getState().findings.filter((other) => other.file !== file || other.line !== line || other.message !== message);
+    const otherFindings = this.store
+      .getState()
+      .findings.filter((other) => other.file !== file || other.line !== line || other.message !== message);
     this.store.setState({ findings: [...otherFindings, finding].slice(-MAX_FINDING_COUNT) });
   }
 }

@@ -10,12 +10,18 @@ export interface ServerArguments {
   iniLines: string[];
 }
 
-const OPTION_NAMES: Record<string, string> = { '--server': '-S', '--docroot': '-t', '--define': '-d', '--php-ini': '-c' };
+const OPTION_NAMES: Record<string, string> = {
+  '--server': '-S',
+  '--docroot': '-t',
+  '--define': '-d',
+  '--php-ini': '-c',
+};
 const OPTIONS_WITH_VALUE = Object.values(OPTION_NAMES);
 const IGNORED_FLAGS = ['-n', '-q'];
 
 /** Returns undefined unless `command` starts PHP's web server. */
-export function parseServerCommand([commandName = '', ...commandArguments]: string[]): ServerArguments | undefined {
+export function parseServerCommand([commandName = '', ...commandArguments]: string[]):
+  ServerArguments | undefined {
   if (!/^((\/usr)?\/bin\/)?php$/.test(commandName)) return undefined;
 
   const options: [name: string, value: string][] = [];

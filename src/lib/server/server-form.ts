@@ -28,7 +28,11 @@ export function createServerFormSchema(volume: Volume): ObjectSchema<ServerFormV
     port: string()
       .trim()
       .defined()
-      .test('range', `Enter a port from ${MIN_PORT} to ${MAX_PORT}.`, (port) => /^\d+$/.test(port) && Number(port) >= MIN_PORT && Number(port) <= MAX_PORT),
+      .test(
+        'range',
+        `Enter a port from ${MIN_PORT} to ${MAX_PORT}.`,
+        (port) => /^\d+$/.test(port) && Number(port) >= MIN_PORT && Number(port) <= MAX_PORT,
+      ),
     documentRoot: string()
       .transform(normalizePath)
       .defined()
@@ -36,29 +40,49 @@ export function createServerFormSchema(volume: Volume): ObjectSchema<ServerFormV
     routerScript: string()
       .transform(normalizePath)
       .defined()
-      .test('exists', 'The project has no such file.', (path) => path === '' || isProjectEntry(volume, path, 'file')),
+      .test(
+        'exists',
+        'The project has no such file.',
+        (path) => path === '' || isProjectEntry(volume, path, 'file'),
+      ),
   });
 }
 
 export function createServerCommand({ port, documentRoot, routerScript }: ServerFormValues): string[] {
   // A leading dash would make the router script an option.
   const routerArguments = routerScript === '' ? [] : [routerScript.replace(/^-/, './-')];
-  return ['php', '-S', `localhost:${port}`, ...(documentRoot === '' ? [] : ['-t', documentRoot]), ...routerArguments];
+  return [
+    'php',
+    '-S',
+    `localhost:${port}`,
+    ...(documentRoot === '' ? [] : ['-t', documentRoot]),
+    ...routerArguments,
+  ];
 }
 
 /** Returns what the user last started the server with, or else a proposal. */
-export async function loadFormValues(database: AppDatabase, projectId: string, volume: Volume): Promise<ServerFormValues> {
+export async function loadFormValues(
+  database: AppDatabase,
+  projectId: string,
+  volume: Volume,
+): Promise<ServerFormValues> {
   const [storedValues] = await database.query<ServerFormValues>(
     'SELECT CAST(port AS TEXT) AS port, documentRoot, routerScript FROM serverSettings WHERE projectId = ?',
     [projectId],
   );
   if (storedValues) return storedValues;
-  const candidatesExist = await Promise.all(PROPOSED_DOCUMENT_ROOTS.map((path) => isProjectEntry(volume, path, 'directory')));
+  const candidatesExist = await Promise.all(
+    PROPOSED_DOCUMENT_ROOTS.map((path) => isProjectEntry(volume, path, 'directory')),
+  );
   const documentRoot = PROPOSED_DOCUMENT_ROOTS[candidatesExist.indexOf(true)] ?? '';
   return { port: String(DEFAULT_PORT), documentRoot, routerScript: '' };
 }
 
-export function storeFormValues(database: AppDatabase, projectId: string, values: ServerFormValues): Promise<void> {
+export function storeFormValues(
+  database: AppDatabase,
+  projectId: string,
+  values: ServerFormValues,
+): Promise<void> {
   return database.execute({
     sql: 'INSERT OR REPLACE INTO serverSettings (projectId, port, documentRoot, routerScript) VALUES (?, ?, ?, ?)',
     parameters: [projectId, Number(values.port), values.documentRoot, values.routerScript],

@@ -45,24 +45,32 @@ export class ServerService {
   /** A server whose port another app has taken meanwhile fails. */
   async reopenListeners(): Promise<void> {
     for (const { server, process } of this.store.getState().servers) {
-      await server.reopenListener().catch((error: unknown) => process.stop({ exitCode: EXIT_CODES.failure, error: toError(error) }));
+      await server
+        .reopenListener()
+        .catch((error: unknown) => process.stop({ exitCode: EXIT_CODES.failure, error: toError(error) }));
     }
   }
 
   private async runServer(process: EngineProcess, serverArguments: ServerArguments): Promise<void> {
     const { project, cwd, env } = process.request;
     const volume = await process.volume;
-    const site = { ...(await resolveSite(volume, cwd, serverArguments)), runtimeVersion: this.getRuntimeVersion(project) };
+    const site = {
+      ...(await resolveSite(volume, cwd, serverArguments)),
+      runtimeVersion: this.getRuntimeVersion(project),
+    };
     const runningPort = this.portByRootPath.get(project.rootPath);
     if (runningPort !== undefined) throw new ServerRunningError(runningPort);
     this.portByRootPath.set(project.rootPath, site.port);
 
     const spawn = this.engine.createSpawn(project);
-    const activity = new ServerActivity((data) => process.receiveOperations([{ type: 'write', handle: STDERR_HANDLE, data }]));
+    const activity = new ServerActivity((data) =>
+      process.receiveOperations([{ type: 'write', handle: STDERR_HANDLE, data }]),
+    );
     const server = new WebServer(site, activity, {
       sockets: this.sockets,
       volume,
-      spawnWorker: (onMessage) => spawn([SERVER_WORKER_COMMAND, ...serverArguments.iniLines], cwd, env, { onMessage }),
+      spawnWorker: (onMessage) =>
+        spawn([SERVER_WORKER_COMMAND, ...serverArguments.iniLines], cwd, env, { onMessage }),
     });
     try {
       await this.serveUntilStopped({ rootPath: project.rootPath, server, process });
@@ -81,17 +89,25 @@ export class ServerService {
     } catch (error) {
       if (!(error instanceof PortInUseError)) throw error;
       const freePort = await findFreePort(this.sockets, port);
-      server.activity.printLine(`Failed to listen on ${hostName}:${port} (reason: Address already in use). Port ${freePort} is free.`);
+      server.activity.printLine(
+        `Failed to listen on ${hostName}:${port} (reason: Address already in use). Port ${freePort} is free.`,
+      );
       return process.stop({ exitCode: EXIT_CODES.failure });
     }
     this.store.setState(({ servers }) => ({ servers: [...servers, runningServer] }));
     process.receiveOperations([{ type: 'reportStart' }]);
-    server.activity.printLine(`PHP ${runtimeVersion} Development Server (http://${hostName}:${port}) started`);
+    server.activity.printLine(
+      `PHP ${runtimeVersion} Development Server (http://${hostName}:${port}) started`,
+    );
     await process.ended;
   }
 }
 
-async function resolveSite(volume: Volume, cwd: string, { address, documentRoot, routerScript }: ServerArguments): Promise<Omit<Site, 'runtimeVersion'>> {
+async function resolveSite(
+  volume: Volume,
+  cwd: string,
+  { address, documentRoot, routerScript }: ServerArguments,
+): Promise<Omit<Site, 'runtimeVersion'>> {
   const [, host, portText] = ADDRESS_PATTERN.exec(address) ?? [];
   const port = Number(portText);
   if (!(port >= MIN_PORT && port <= MAX_PORT)) throw new InvalidServerAddressError(address);

@@ -48,6 +48,7 @@ export function createServerVariables(site: Site, request: RoutedRequest): Recor
 function parseAuthorization(header: string): Record<string, string> {
   const [, scheme = '', parameters = ''] = /^(\w+) +(.*)/.exec(header) ?? [];
   if (scheme.toLowerCase() === 'digest') return { PHP_AUTH_DIGEST: parameters };
-  const [, user, password = ''] = /^([^:]*):(.*)/s.exec(scheme.toLowerCase() === 'basic' ? decodeText(parameters) : '') ?? [];
+  const [, user, password = ''] =
+    /^([^:]*):(.*)/s.exec(scheme.toLowerCase() === 'basic' ? decodeText(parameters) : '') ?? [];
   return user === undefined ? {} : { PHP_AUTH_USER: user, PHP_AUTH_PW: password };
 }

@@ -11,13 +11,20 @@ const MAX_WHOLE_READ_BYTES = 8 * 1024 * 1024;
 const RANGE_CHUNK_BYTES = 192 * 1024;
 const MODIFYING_METHODS = ['DELETE', 'PATCH', 'PUT'];
 
-export async function sendStaticFile(volume: Volume, { path, status: { size } }: ResolvedPath, request: ParsedRequest, response: ResponseWriter): Promise<void> {
+export async function sendStaticFile(
+  volume: Volume,
+  { path, status: { size } }: ResolvedPath,
+  request: ParsedRequest,
+  response: ResponseWriter,
+): Promise<void> {
   if (MODIFYING_METHODS.includes(request.method)) {
     return response.sendErrorPage(405, 'A static file cannot be changed.', ['Allow: GET, HEAD, POST']);
   }
   const ranges = parseRange(size, request.headers.get('range') ?? '', { combine: true });
-  if (ranges === -1) return response.sendErrorPage(416, 'The file is shorter than that.', [`Content-Range: bytes */${size}`]);
-  const range = Array.isArray(ranges) && ranges.type === 'bytes' && ranges.length === 1 ? ranges[0] : undefined;
+  if (ranges === -1)
+    return response.sendErrorPage(416, 'The file is shorter than that.', [`Content-Range: bytes */${size}`]);
+  const range =
+    Array.isArray(ranges) && ranges.type === 'bytes' && ranges.length === 1 ? ranges[0] : undefined;
 
   const writeHead = (length: number): Promise<void> =>
     response.writeHead({

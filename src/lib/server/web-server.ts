@@ -37,16 +37,31 @@ export class WebServer {
     private readonly dependencies: WebServerDependencies,
   ) {
     const { volume, spawnWorker } = dependencies;
-    this.pool = new WorkerPool(() => new PhpWorker({ spawnWorker, onLog: activity.createLogReceiver(), silenceTimeoutMs: SILENCE_TIMEOUT_MS }));
-    this.routingContext = { site, volume, runPhp: (request, response) => this.pool.serveRequest(request, response) };
-    this.unwatchVolume = volume.subscribe((records) => records.forEach((record) => this.handleChange(record)));
+    this.pool = new WorkerPool(
+      () =>
+        new PhpWorker({
+          spawnWorker,
+          onLog: activity.createLogReceiver(),
+          silenceTimeoutMs: SILENCE_TIMEOUT_MS,
+        }),
+    );
+    this.routingContext = {
+      site,
+      volume,
+      runPhp: (request, response) => this.pool.serveRequest(request, response),
+    };
+    this.unwatchVolume = volume.subscribe((records) =>
+      records.forEach((record) => this.handleChange(record)),
+    );
   }
 
   /** Also for a return to the foreground, because iOS closes a listener while the app is suspended. */
   reopenListener(): Promise<void> {
     return this.listenerQueue.enqueue(async () => {
       await this.listener?.close();
-      this.listener = await this.dependencies.sockets.listen(this.site.port, (socket) => this.acceptConnection(socket));
+      this.listener = await this.dependencies.sockets.listen(this.site.port, (socket) =>
+        this.acceptConnection(socket),
+      );
     });
   }
 
@@ -59,7 +74,9 @@ export class WebServer {
 
   private acceptConnection(socket: TcpSocket): void {
     this.connections.add(socket);
-    void serveConnection(socket, (request, response) => this.answerRequest(request, response)).then(() => this.connections.delete(socket));
+    void serveConnection(socket, (request, response) => this.answerRequest(request, response)).then(() =>
+      this.connections.delete(socket),
+    );
   }
 
   private async answerRequest(request: ParsedRequest, response: ResponseWriter): Promise<void> {
@@ -73,7 +90,13 @@ export class WebServer {
     }
     const { method, target } = request;
     const { statusCode = 500 } = response;
-    this.activity.recordRequest({ connectionNumber, method, target, statusCode, durationMs: Date.now() - startedAtMs });
+    this.activity.recordRequest({
+      connectionNumber,
+      method,
+      target,
+      statusCode,
+      durationMs: Date.now() - startedAtMs,
+    });
   }
 
   private handleChange({ path, isRelinked }: ChangeRecord): void {

@@ -54,7 +54,10 @@ export class WorkerPool {
     for (;;) {
       const workerCount = this.workers.size;
       const delayMs = GROWTH_STEPS.find(({ belowWorkerCount }) => workerCount < belowWorkerCount)?.delayMs;
-      await this.stateChanges.waitUntil(() => this.idleWorkers.length > 0 || this.workers.size < workerCount, delayMs);
+      await this.stateChanges.waitUntil(
+        () => this.idleWorkers.length > 0 || this.workers.size < workerCount,
+        delayMs,
+      );
       if (this.isStopped) throw new ProgramEndedError(EXIT_CODES.killed);
 
       const worker = this.idleWorkers.pop() ?? this.createWorker();

@@ -7,7 +7,8 @@ import { startServer } from '../../support/server-fixture';
 
 const { createProject, gatewayCalls, getApp } = setUpEngine();
 
-const WAITING_SCRIPT = '<?php echo "first"; flush(); while (!file_exists("go")) usleep(20000); echo "second";';
+const WAITING_SCRIPT =
+  '<?php echo "first"; flush(); while (!file_exists("go")) usleep(20000); echo "second";';
 
 /** OPcache takes only files that are older than two seconds. */
 function createAgedProject(files) {
@@ -27,7 +28,9 @@ test('flushed output arrives while the script still runs', async () => {
 });
 
 test('a slow request does not block the request that it waits for', async () => {
-  const server = await startServer(createProject({ 'wait.php': WAITING_SCRIPT, 'go.php': '<?php touch("go");' }));
+  const server = await startServer(
+    createProject({ 'wait.php': WAITING_SCRIPT, 'go.php': '<?php touch("go");' }),
+  );
   const slowResponse = await fetch(`http://127.0.0.1:${server.port}/wait.php`);
 
   await server.request('/go.php');
@@ -41,17 +44,24 @@ test('five pages at once may each request their own server', async () => {
 
   const responses = await Promise.all(Array.from({ length: 5 }, () => server.request('/outer.php')));
 
-  assert.deepEqual(responses.map(({ body }) => body), Array(5).fill('outer inner'));
+  assert.deepEqual(
+    responses.map(({ body }) => body),
+    Array(5).fill('outer inner'),
+  );
 });
 
 test('a script is served from OPcache', async () => {
-  const server = await startServer(createAgedProject({ 'index.php': '<?php var_dump(opcache_is_script_cached(__FILE__));' }));
+  const server = await startServer(
+    createAgedProject({ 'index.php': '<?php var_dump(opcache_is_script_cached(__FILE__));' }),
+  );
 
   assert.equal((await server.request('/')).body, 'bool(true)\n');
 });
 
 test('a warm request takes one gateway round trip', async () => {
-  const server = await startServer(createAgedProject({ 'index.php': '<?php require "a/b.php";', 'a/b.php': 'ok' }));
+  const server = await startServer(
+    createAgedProject({ 'index.php': '<?php require "a/b.php";', 'a/b.php': 'ok' }),
+  );
   await server.request('/');
   gatewayCalls.length = 0;
 
@@ -104,12 +114,17 @@ test('a range of a static file answers 206', async () => {
 
 test('a symlink is followed, but not to .env', async () => {
   const project = createProject({ '.env': 'secret', 'storage/a.txt': 'a', 'public/index.php': '' });
-  await project.runPhp('symlink("/project/storage", "public/storage"); symlink("../.env", "public/config.txt");');
+  await project.runPhp(
+    'symlink("/project/storage", "public/storage"); symlink("../.env", "public/config.txt");',
+  );
   const server = await startServer(project, ['-t', 'public']);
 
   const responses = [await server.request('/storage/a.txt'), await server.request('/config.txt')];
 
-  assert.deepEqual(responses.map(({ status }) => status), [200, 403]);
+  assert.deepEqual(
+    responses.map(({ status }) => status),
+    [200, 403],
+  );
 });
 
 test('the server answers again after the engine has restarted', async () => {

@@ -15,7 +15,9 @@ const ERROR_PAGE_STATUSES = [404, 405];
 
 async function startNativeServer(context, serverArguments) {
   const port = await findUnusedPort();
-  const server = spawn('php', ['-S', `127.0.0.1:${port}`, ...serverArguments], { cwd: createTemporaryDirectory(SITE_FILES) });
+  const server = spawn('php', ['-S', `127.0.0.1:${port}`, ...serverArguments], {
+    cwd: createTemporaryDirectory(SITE_FILES),
+  });
   context.after(() => server.kill());
   await once(server.stderr, 'data');
   return port;
@@ -25,7 +27,9 @@ async function summarizeResponse(port, [target, options]) {
   const { status, getHeaders, body } = await sendRequest(port, target, options);
   const headers = Object.fromEntries(COMPARED_HEADERS.map((name) => [name, getHeaders(name)]));
   const summary = { request: `${options?.method ?? 'GET'} ${target}`, status, headers, body };
-  return ERROR_PAGE_STATUSES.includes(status) ? { ...summary, headers: { ...headers, 'content-length': [] }, body: '' } : summary;
+  return ERROR_PAGE_STATUSES.includes(status)
+    ? { ...summary, headers: { ...headers, 'content-length': [] }, body: '' }
+    : summary;
 }
 
 for (const [description, serverArguments, requests] of [

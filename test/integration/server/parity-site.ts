@@ -36,7 +36,8 @@ export const SITE_FILES = {
   'public/json.php': '<?php header("Content-Type: application/json"); header("X-Name: é\\t\\\\"); echo "[]";',
   'public/large.php': '<?php echo str_repeat("0123456789", 300000);',
   'public/exit.php': '<?php register_shutdown_function(fn () => print " and after"); echo "before"; exit(3);',
-  'public/session.php': '<?php session_start(["save_path" => dirname(__DIR__), "use_strict_mode" => 0]); echo $_SESSION["n"] = ($_SESSION["n"] ?? 0) + 1;',
+  'public/session.php':
+    '<?php session_start(["save_path" => dirname(__DIR__), "use_strict_mode" => 0]); echo $_SESSION["n"] = ($_SESSION["n"] ?? 0) + 1;',
 };
 
 const FORM = { 'Content-Type': 'application/x-www-form-urlencoded' };
@@ -100,7 +101,14 @@ export const REQUESTS = [
   ['/report.php', { method: 'PATCH', headers: FORM, body: 'a=1' }],
   ['/report.php', { method: 'PUT', headers: { 'Content-Type': 'application/json' }, body: '{"é":1}' }],
   ['/report.php?upload', UPLOAD],
-  ['/report.php?chunked', { method: 'POST', headers: { ...FORM, 'Transfer-Encoding': 'chunked' }, body: '2\r\na=\r\n1\r\n1\r\n0\r\n\r\n' }],
+  [
+    '/report.php?chunked',
+    {
+      method: 'POST',
+      headers: { ...FORM, 'Transfer-Encoding': 'chunked' },
+      body: '2\r\na=\r\n1\r\n1\r\n0\r\n\r\n',
+    },
+  ],
   ['/report.php?cookies', { headers: { Cookie: 'a=1; b=%C3%A9', 'X-Name': 'é' } }],
   ['/report.php?login', { headers: { Authorization: `Basic ${btoa('ana:pass:word')}` } }],
   ['/cookies.php'],
@@ -116,4 +124,10 @@ export const REQUESTS = [
   ['/session.php?second', SESSION],
 ];
 
-export const ROUTER_REQUESTS = [['/route/a'], ['/route.json'], ['/assets/app.css'], ['/assets/missing.css'], ['/admin/users?a=1']];
+export const ROUTER_REQUESTS = [
+  ['/route/a'],
+  ['/route.json'],
+  ['/assets/app.css'],
+  ['/assets/missing.css'],
+  ['/admin/users?a=1'],
+];

@@ -1,7 +1,8 @@
 import { expect, test } from '../../support/app-fixture';
 import { enterAddress, getPreviewFrame, startServerByTouch } from '../../support/preview-driver';
 
-const VISIT_COUNTER = '<?php $count = ($_COOKIE["visits"] ?? 0) + 1; setcookie("visits", $count); echo "visit $count";';
+const VISIT_COUNTER =
+  '<?php $count = ($_COOKIE["visits"] ?? 0) + 1; setcookie("visits", $count); echo "visit $count";';
 
 async function previewSite(app, files) {
   await app.seedProject('site', files);
@@ -23,7 +24,10 @@ test('the demo shop takes an order, with a form, a session and SQLite', async ({
 });
 
 test('the address follows a link, and Back returns', async ({ app }) => {
-  const { port, preview } = await previewSite(app, { 'index.php': '<a href="/about.php">About</a>', 'about.php': 'us' });
+  const { port, preview } = await previewSite(app, {
+    'index.php': '<a href="/about.php">About</a>',
+    'about.php': 'us',
+  });
 
   await preview.getByRole('link', { name: 'About' }).tap();
   await expect(app.getField('Address')).toHaveValue(`localhost:${port}/about.php`);
@@ -33,7 +37,9 @@ test('the address follows a link, and Back returns', async ({ app }) => {
 });
 
 test('an outside link is not loaded, and is offered to the browser', async ({ app }) => {
-  const { preview } = await previewSite(app, { 'index.php': '<a href="http://localhost.example.test/">Out</a>' });
+  const { preview } = await previewSite(app, {
+    'index.php': '<a href="http://localhost.example.test/">Out</a>',
+  });
 
   await preview.getByRole('link', { name: 'Out' }).tap();
 
@@ -42,7 +48,10 @@ test('an outside link is not loaded, and is offered to the browser', async ({ ap
 });
 
 test('a PHP error of a request appears in Problems with its file and line', async ({ app }) => {
-  await previewSite(app, { 'index.php': '<?php require "src/a.php";', 'src/a.php': '<?php\n\nthrow new Exception("no");' });
+  await previewSite(app, {
+    'index.php': '<?php require "src/a.php";',
+    'src/a.php': '<?php\n\nthrow new Exception("no");',
+  });
 
   await app.openTab('Editor');
   await app.tapButton(/^Problems: 1 error/);

@@ -11,7 +11,6 @@ const FATAL_ERROR_PATTERN = /^PHP (Fatal|Parse) error: /m;
 /** Turns what the web SAPI writes to its three devices into a response for the app. */
 export class ResponseCapture {
   private headText = '';
-  private hasFatalError = false;
   private state: 'pending' | 'sent' | 'declined' = 'pending';
   private bodyByteCount = 0;
 
@@ -43,7 +42,7 @@ export class ResponseCapture {
     this.sendHead();
     this.sendMessage({ type: 'end', bodyByteCount: this.bodyByteCount, memoryByteCount });
     this.context.host.flushOperations();
-    Object.assign(this, { headText: '', hasFatalError: false, state: 'pending', bodyByteCount: 0 });
+    Object.assign(this, { headText: '', state: 'pending', bodyByteCount: 0 });
   }
 
   private writeBody(bytes: Uint8Array): void {
@@ -54,17 +53,14 @@ export class ResponseCapture {
   }
 
   private writeLog(bytes: Uint8Array): void {
-    this.hasFatalError ||= FATAL_ERROR_PATTERN.test(new TextDecoder().decode(bytes));
+    if (FATAL_ERROR_PATTERN.test(new TextDecoder().decode(bytes))) this.sendMessage({ type: 'fatalError' });
     this.writeAllBytes(STDERR_HANDLE, bytes);
   }
 
-  /** The head waits for the first bytes that leave libc's buffer, so an early fatal error can still change the status. */
   private sendHead(): void {
     if (this.state !== 'pending') return;
     const head = parseHead(this.headText);
     this.state = head.headerLines.includes(DECLINED_HEADER_LINE) ? 'declined' : 'sent';
-    // PHP answers 200 to a fatal error while it displays errors.
-    if (this.hasFatalError && head.statusCode === 200) head.statusCode = 500;
     if (this.state === 'sent') this.sendMessage({ type: 'head', head });
   }
 
@@ -74,7 +70,11 @@ export class ResponseCapture {
 
   private writeAllBytes(handle: number, bytes: Uint8Array): void {
     const { streams } = this.context;
-    for (let offset = 0; offset < bytes.length; offset += streams.writeBytes(handle, bytes.subarray(offset))) {
+    for (
+      let offset = 0;
+      offset < bytes.length;
+      offset += streams.writeBytes(handle, bytes.subarray(offset))
+    ) {
       streams.waitForHandles({ writeHandles: [handle] }, Infinity);
     }
   }
@@ -82,7 +82,10 @@ export class ResponseCapture {
 
 /** The SAPI writes `{ "status": 200, "headers": ["a",⏎"b",⏎"__terminator__"]}`, but escapes only quotes and backslashes. */
 function parseHead(text: string): ResponseHead {
-  const quotedLines = text.slice(text.indexOf('[') + 1).split(',\n').slice(0, -1);
+  const quotedLines = text
+    .slice(text.indexOf('[') + 1)
+    .split(',\n')
+    .slice(0, -1);
   return {
     statusCode: Number(/"status": (\d+)/.exec(text)?.[1] ?? 500),
     headerLines: quotedLines.map((line) => line.slice(1, -1).replace(/\\(["\\])/g, '$1')),

@@ -14,7 +14,11 @@ const READ_ONLY = { mode: 0o444 };
 /** `iniLines` are the `-d` options of `php -S`. */
 export function createSapiFiles(fs: EmscriptenFs, iniLines: string[]): void {
   const projectIni = fs.readFile(PHP_INI_PATH, { encoding: 'utf8' });
-  fs.writeFile(SERVER_INI_PATH, [projectIni, ...iniLines, `auto_prepend_file = ${PRELUDE_PATH}`].join('\n'), READ_ONLY);
+  fs.writeFile(
+    SERVER_INI_PATH,
+    [projectIni, ...iniLines, `auto_prepend_file = ${PRELUDE_PATH}`].join('\n'),
+    READ_ONLY,
+  );
   fs.writeFile(PRELUDE_PATH, prelude, READ_ONLY);
   fs.writeFile(EMPTY_SCRIPT_PATH, '', READ_ONLY);
 }
@@ -55,7 +59,12 @@ function describeRequest(php: PhpInstance, request: PhpRequest): void {
     if (value !== undefined) php.callWithStrings(`wasm_set_${name}`, value);
   }
 
-  const preludeContext = JSON.stringify({ headers: Object.fromEntries(headers), scriptPath, routerPath, relinkedPaths });
+  const preludeContext = JSON.stringify({
+    headers: Object.fromEntries(headers),
+    scriptPath,
+    routerPath,
+    relinkedPaths,
+  });
   for (const [name, value] of Object.entries({ ...serverVariables, HOWDAH_CONTEXT: preludeContext })) {
     php.callWithStrings('wasm_add_SERVER_entry', name, value);
   }

@@ -18,4 +18,4 @@ export type FileHandler = (request: FileRequest) => boolean | Promise<boolean>;
 export const OPEN_HANDLERS: FileHandler[] = [];
 
 /** Asked in order when the user presses Run, before anything is saved. */
-export const RUN_HANDLERS: FileHandler[] = [offerPreview,];
+export const RUN_HANDLERS: FileHandler[] = [offerPreview];

@@ -15,7 +15,9 @@ interface Panel<Id> {
 }
 
 /** On a tablet, right of the code, one at a time. Each gets a toolbar button, and a heading with its title. */
-export const SIDE_PANELS: (Panel<SidePanelId> & { icon: IconName; width: DimensionValue })[] = [{ id: 'preview', title: 'Preview', icon: 'globe', width: '42%', Content: PreviewPanel },];
+export const SIDE_PANELS: (Panel<SidePanelId> & { icon: IconName; width: DimensionValue })[] = [
+  { id: 'preview', title: 'Preview', icon: 'globe', width: '42%', Content: PreviewPanel },
+];
 
 /** On a tablet, the tabs of the panel under the code. */
 export const BOTTOM_PANELS: Panel<BottomPanelId>[] = [
