@@ -36,6 +36,7 @@ export function createPreviewPlatform(hostUrl: string): Platform {
     applySystemAppearance: (_, backgroundColor) => {
       document.body.style.backgroundColor = backgroundColor;
     },
+    setKeepAwake: () => Promise.resolve(),
     BridgedWebView: createIframeWebView(proxyPage),
     PreviewWebView: createIframePreviewView(proxySite),
   };

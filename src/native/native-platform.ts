@@ -2,6 +2,7 @@ import { setStringAsync } from 'expo-clipboard';
 import Constants from 'expo-constants';
 import { randomUUID } from 'expo-crypto';
 import { notificationAsync, NotificationFeedbackType } from 'expo-haptics';
+import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 import { shareAsync } from 'expo-sharing';
 import { setBackgroundColorAsync } from 'expo-system-ui';
 import { Appearance } from 'react-native';
@@ -49,6 +50,7 @@ export function createNativePlatform(): Platform {
       Appearance.setColorScheme(preference === 'system' ? 'unspecified' : preference);
       void setBackgroundColorAsync(backgroundColor);
     },
+    setKeepAwake: (isEnabled) => (isEnabled ? activateKeepAwakeAsync() : deactivateKeepAwake()),
     BridgedWebView: NativeBridgedWebView,
     PreviewWebView: NativePreviewWebView,
   };

@@ -9,11 +9,11 @@ export const BUILTIN_NAMES = [
   'type', 'unalias', 'unset', 'wait',
 ] as const;
 
-/** Utilities that are part of the shell's own script, and process their input as it arrives. */
+/** Utilities that are part of the shell's own script. The filters among them write while they read. */
 // prettier-ignore
 export const UTILITY_NAMES = [
   'bash', 'cat', 'clear', 'env', 'grep', 'head', 'ls', 'mkdir', 'nproc', 'printenv', 'realpath', 'rm', 'seq', 'sh',
-  'sleep', 'stty', 'tail', 'tee', 'timeout', 'uname', 'wc', 'which', 'whoami', 'xargs', 'yes',
+  'sleep', 'sort', 'stty', 'tail', 'tee', 'timeout', 'uname', 'wc', 'which', 'whoami', 'xargs', 'yes',
 ] as const;
 
 /** Utilities that are loaded on first use, and read all of their input before they write. */
@@ -21,7 +21,7 @@ export const UTILITY_NAMES = [
 export const BUFFERED_UTILITY_NAMES = [
   'awk', 'base64', 'basename', 'chmod', 'comm', 'cp', 'cut', 'date', 'diff', 'dirname', 'du', 'expr', 'find', 'jq',
   'ln', 'md5sum', 'mktemp', 'mv', 'nl', 'od', 'paste', 'readlink', 'rev', 'rmdir', 'sed', 'sha1sum', 'sha256sum',
-  'sort', 'stat', 'tac', 'touch', 'tr', 'tree', 'uniq',
+  'stat', 'tac', 'touch', 'tr', 'tree', 'uniq',
 ] as const;
 
 export type BuiltinName = (typeof BUILTIN_NAMES)[number];

@@ -20,6 +20,7 @@ export async function renderApp(getScript?: (command: string[]) => ScriptedRun) 
     ...createNodeDevice(createTemporaryDirectory()),
     playSuccessHaptic: jest.fn(() => Promise.resolve()),
     applySystemAppearance: jest.fn(),
+    setKeepAwake: jest.fn(() => Promise.resolve()),
     BridgedWebView: FakeWebView,
   };
   const Root = createRootComponent(platform);

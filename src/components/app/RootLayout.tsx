@@ -1,6 +1,7 @@
 import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
 import { DarkTheme, DefaultTheme, Stack, ThemeProvider as NavigationThemeProvider } from 'expo-router';
 import type { ReactElement } from 'react';
+import { useKeepAwake } from '../sessions/use-keep-awake';
 import { useSessionAnnouncements } from '../sessions/use-session-announcements';
 import { useTheme } from '../ui/theme-context';
 import { FeedbackOverlay } from './FeedbackOverlay';
@@ -13,6 +14,7 @@ export function RootLayout(): ReactElement {
   const { colors, isDark } = useTheme();
   const baseTheme = isDark ? DarkTheme : DefaultTheme;
   useSessionAnnouncements();
+  useKeepAwake();
   return (
     <NavigationThemeProvider
       value={{ ...baseTheme, colors: { ...baseTheme.colors, background: colors.background } }}

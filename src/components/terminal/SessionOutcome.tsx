@@ -22,12 +22,12 @@ export function SessionOutcome({ session }: { session: RunSession }): ReactEleme
           </Text>
         )}
       </View>
-      {state === 'starting' && <ProgressBar accessibilityLabel="Starting PHP" />}
+      {state === 'starting' && <ProgressBar accessibilityLabel="Starting" />}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  outcome: { gap: 8, paddingTop: 8, paddingRight: SCREEN_PADDING },
+  outcome: { gap: 8, paddingTop: 8, paddingBottom: 12, paddingRight: SCREEN_PADDING },
   summary: { flexDirection: 'row', alignItems: 'center', gap: 12 },
 });

@@ -1,61 +1,43 @@
-import type { ReactElement } from 'react';
-import { ScrollView, View } from 'react-native';
-import { useStore } from 'zustand';
-import { describeSessionState, isActive } from '../../lib/sessions/run-session';
+import { type ReactElement, useState } from 'react';
+import { View } from 'react-native';
 import type { Workspace } from '../../lib/workspace/workspace';
 import { SCREEN_PADDING } from '../../theme';
-import { SESSION_STATE_COLORS } from '../sessions/session-colors';
-import { StopButton } from '../sessions/StopButton';
-import { Chip } from '../ui/Chip';
+import { Text } from '../ui/Text';
 import { createStylesHook } from '../ui/theme-context';
-import { NothingRunState } from './NothingRunState';
-import { TerminalOutput } from './TerminalOutput';
+import { CommandInput } from './CommandInput';
+import { CompletionBar } from './CompletionBar';
+import { TabOutput } from './TabOutput';
+import { TerminalKeyRow } from './TerminalKeyRow';
+import { TerminalTabBar } from './TerminalTabBar';
+import { useSelectedTab } from './use-selected-tab';
 
-export function TerminalPanel({ workspace }: { workspace: Workspace }): ReactElement {
+/** The terminal for a wide, low space: the tabs share a row with the input, and the keys appear while it has focus. */
+export function TerminalPanel({ workspace: { terminal } }: { workspace: Workspace }): ReactElement {
   const styles = useStyles();
-  const { terminal } = workspace;
-  const { tabs, selectedSessionId } = useStore(terminal.store);
-  const selectedTab = tabs.find(({ session }) => session.id === selectedSessionId);
-  if (!selectedTab) return <NothingRunState workspace={workspace} />;
-
+  const { id, tab, inputLine } = useSelectedTab(terminal);
+  const [hasFocus, setHasFocus] = useState(false);
+  const emptyState = (
+    <Text variant="secondary" color="textSecondary" style={styles.hint}>
+      Run a file or type a command, and its output appears here.
+    </Text>
+  );
   return (
     <>
-      <View style={styles.chipBar}>
-        <ScrollView
-          horizontal
-          role="tablist"
-          showsHorizontalScrollIndicator={false}
-          contentContainerStyle={styles.chips}
-        >
-          {tabs.map(({ session }) => (
-            <Chip
-              key={session.id}
-              label={session.command}
-              accessibilityLabel={`${session.command}: ${describeSessionState(session)}`}
-              dotColor={session.state === 'exited' ? undefined : SESSION_STATE_COLORS[session.state]}
-              isSelected={session.id === selectedSessionId}
-              onPress={() => terminal.selectTab(session.id)}
-            />
-          ))}
-        </ScrollView>
-      </View>
-      <TerminalOutput key={selectedSessionId} {...selectedTab} onResize={(size) => terminal.resize(size)} />
-      {isActive(selectedTab.session) && (
-        <View style={styles.actionBar}>
-          <StopButton session={selectedTab.session} />
+      <TabOutput key={id} terminal={terminal} tab={tab} emptyState={emptyState} />
+      <CompletionBar inputLine={inputLine} />
+      <View style={styles.bar}>
+        <CommandInput tab={tab} inputLine={inputLine} onFocusChange={setHasFocus} />
+        <View style={styles.tabs}>
+          <TerminalTabBar terminal={terminal} />
         </View>
-      )}
+      </View>
+      {hasFocus && <TerminalKeyRow inputLine={inputLine} />}
     </>
   );
 }
 
 const useStyles = createStylesHook(({ colors }) => ({
-  chipBar: { borderBottomWidth: 1, borderBottomColor: colors.border },
-  chips: { gap: 8, minHeight: 55, paddingHorizontal: SCREEN_PADDING },
-  actionBar: {
-    paddingHorizontal: SCREEN_PADDING,
-    paddingVertical: 8,
-    borderTopWidth: 1,
-    borderTopColor: colors.border,
-  },
+  hint: { flex: 1, paddingHorizontal: SCREEN_PADDING, paddingVertical: 12 },
+  bar: { flexDirection: 'row', borderTopWidth: 1, borderTopColor: colors.border },
+  tabs: { flexDirection: 'row', width: '46%', borderLeftWidth: 1, borderLeftColor: colors.border },
 }));

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { Text as NativeText, type TextStyle } from 'react-native';
+import type { FileLink } from '../../lib/terminal/file-links';
 import type { SpanStyle, TerminalColor, TerminalSpan } from '../../lib/terminal/terminal-row';
 import type { ColorToken, Theme } from '../../theme';
 import { Text } from '../ui/Text';
@@ -17,13 +18,16 @@ const ANSI_TOKENS: ColorToken[] = [
   'textPrimary',
 ];
 
+const LINK_STYLE: Partial<SpanStyle> = { foreground: ANSI_TOKENS.indexOf('info'), isUnderlined: true };
+
 interface TerminalRowProps {
   spans: TerminalSpan[];
   fontSize: number;
   lineHeight: number;
+  onOpenLink: (link: FileLink) => void;
 }
 
-export function TerminalRow({ spans, fontSize, lineHeight }: TerminalRowProps): ReactElement {
+export function TerminalRow({ spans, fontSize, lineHeight, onOpenLink }: TerminalRowProps): ReactElement {
   const theme = useTheme();
   return (
     <Text
@@ -32,11 +36,22 @@ export function TerminalRow({ spans, fontSize, lineHeight }: TerminalRowProps): 
       allowFontScaling={false}
       style={{ fontSize, lineHeight, minHeight: lineHeight }}
     >
-      {spans.map((span, index) => (
-        <NativeText key={index} style={getSpanStyle(span, theme)}>
-          {span.text}
-        </NativeText>
-      ))}
+      {spans.map(({ text, link, ...style }, index) =>
+        link ? (
+          <NativeText
+            key={index}
+            role="link"
+            onPress={() => onOpenLink(link)}
+            style={getSpanStyle({ ...style, ...LINK_STYLE }, theme)}
+          >
+            {text}
+          </NativeText>
+        ) : (
+          <NativeText key={index} style={getSpanStyle(style, theme)}>
+            {text}
+          </NativeText>
+        ),
+      )}
     </Text>
   );
 }

@@ -1,16 +1,56 @@
 import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import type { Workspace } from '../../lib/workspace/workspace';
 import { useWorkspace } from '../app/app-context';
+import { EngineBanner } from '../app/EngineBanner';
 import { NoProjectState } from '../app/NoProjectState';
 import { Screen } from '../ui/Screen';
-import { TerminalPanel } from './TerminalPanel';
+import { createStylesHook } from '../ui/theme-context';
+import { CommandInput } from './CommandInput';
+import { CompletionBar } from './CompletionBar';
+import { EmptyShellState } from './EmptyShellState';
+import { TabOutput } from './TabOutput';
+import { TerminalKeyRow } from './TerminalKeyRow';
+import { TerminalTabBar } from './TerminalTabBar';
+import { useSelectedTab } from './use-selected-tab';
 
 export function TerminalScreen(): ReactElement {
   const workspace = useWorkspace();
   if (!workspace)
     return <NoProjectState title="Terminal" icon="terminal" message="Open a project to run its scripts." />;
+  return <ProjectTerminal key={workspace.project.id} workspace={workspace} />;
+}
+
+function ProjectTerminal({ workspace }: { workspace: Workspace }): ReactElement {
+  const styles = useStyles();
+  const { terminal } = workspace;
+  const { id, tab, inputLine } = useSelectedTab(terminal);
   return (
-    <Screen>
-      <TerminalPanel key={workspace.project.id} workspace={workspace} />
-    </Screen>
+    <KeyboardAvoidingView behavior="padding" style={styles.fill}>
+      <Screen>
+        <View style={styles.header}>
+          <TerminalTabBar terminal={terminal} />
+        </View>
+        <EngineBanner />
+        <TabOutput
+          key={id}
+          terminal={terminal}
+          tab={tab}
+          emptyState={<EmptyShellState workspace={workspace} />}
+        />
+        <CompletionBar inputLine={inputLine} />
+        <View style={styles.inputBar}>
+          <CommandInput tab={tab} inputLine={inputLine} />
+        </View>
+        <TerminalKeyRow inputLine={inputLine} />
+      </Screen>
+    </KeyboardAvoidingView>
   );
 }
+
+const useStyles = createStylesHook(({ colors }) => ({
+  fill: { flex: 1 },
+  header: { flexDirection: 'row', minHeight: 56, borderBottomWidth: 1, borderBottomColor: colors.border },
+  inputBar: { flexDirection: 'row', borderTopWidth: 1, borderTopColor: colors.border },
+}));

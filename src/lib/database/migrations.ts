@@ -192,4 +192,14 @@ export const MIGRATIONS: readonly string[] = [
     INSERT OR IGNORE INTO deletedPasswords VALUES (OLD.passwordRef);
   END;
   `,
+
+  // 8: the command lines of each project's terminal.
+  `
+  CREATE TABLE commandHistory (
+    id INTEGER PRIMARY KEY,
+    projectId TEXT NOT NULL REFERENCES projects ON DELETE CASCADE,
+    line TEXT NOT NULL,
+    UNIQUE (projectId, line)
+  );
+  `,
 ];

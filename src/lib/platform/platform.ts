@@ -82,6 +82,8 @@ export interface Device {
 export interface Platform extends Device {
   /** Makes what the system draws, such as the keyboard and the window behind the app, follow the app's theme. */
   applySystemAppearance: (preference: 'system' | 'light' | 'dark', backgroundColor: string) => void;
+  /** While true, the screen does not lock by itself. */
+  setKeepAwake: (isEnabled: boolean) => Promise<void>;
   BridgedWebView: ComponentType<BridgedWebViewProps>;
   PreviewWebView: ComponentType<PreviewWebViewProps>;
 }

@@ -1,4 +1,5 @@
 import { type AppDatabase, createInsertStatement } from '../database/app-database';
+import { redactCredentials } from '../text/redact-credentials';
 import type { RunSession } from './run-session';
 
 const COLUMNS = ['id', 'projectId', 'kind', 'command', 'state', 'exitCode', 'startedAt', 'port'] as const;
@@ -7,7 +8,9 @@ const MAX_STORED_SESSION_COUNT = 200;
 export function storeSession(database: AppDatabase, session: RunSession): Promise<void> {
   return database.execute(
     { sql: 'DELETE FROM runSessions WHERE id = ?', parameters: [session.id] },
-    createInsertStatement('runSessions', COLUMNS, [session]),
+    createInsertStatement('runSessions', COLUMNS, [
+      { ...session, command: redactCredentials(session.command) },
+    ]),
   );
 }
 

@@ -1,4 +1,5 @@
 import type { IBufferCell, IBufferLine } from '@xterm/headless';
+import type { FileLink } from './file-links';
 
 /** A number from 0 to 15 is an ANSI colour, which the theme decides. A string is a CSS colour. */
 export type TerminalColor = number | string;
@@ -13,6 +14,7 @@ export interface SpanStyle {
 
 export interface TerminalSpan extends SpanStyle {
   text: string;
+  link?: FileLink;
 }
 
 const ANSI_COLOR_COUNT = 16;

@@ -61,10 +61,8 @@ export class WorkspaceService {
   }
 
   private async replaceWorkspace(project: Project): Promise<void> {
-    const { engine, sessions } = this.dependencies;
     const terminal =
-      this.terminalsByProjectId.get(project.id) ??
-      new TerminalService(project.id, engine.createSpawn(project), sessions);
+      this.terminalsByProjectId.get(project.id) ?? new TerminalService(project, this.dependencies);
     this.terminalsByProjectId.set(project.id, terminal);
 
     const workspace = await openWorkspace(project, terminal, this.dependencies);

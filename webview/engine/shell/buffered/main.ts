@@ -2,12 +2,14 @@
 import { Buffer } from 'buffer';
 import { Bash, defineCommand, type ExecResult } from 'just-bash/browser';
 import { SYSTEM_DIRECTORY } from '../../../../src/protocol/commands';
+import type { BufferedUtilityName } from '../../../../src/protocol/shell';
 import { decodeText, encodeText, hasEscapedBytes } from '../io/text-codec';
 import type { UtilityScope } from './buffered-run';
 import { createFileSystemAdapter } from './file-system-adapter';
 
 /** Inserted after `find -exec`, so that the shell runs the command and not just-bash's own interpreter. */
 const DELEGATE_COMMAND_NAME = 'run-in-shell';
+const TEXT_FILTER_NAMES: BufferedUtilityName[] = ['awk', 'sed', 'tr'];
 /** just-bash's defaults are meant for untrusted scripts on a server, and would reject a file of ordinary size. */
 const MAX_STEP_COUNT = 100_000_000;
 const EXECUTION_LIMITS = {
@@ -32,7 +34,7 @@ const EXECUTION_LIMITS = {
   const recordResult = defineCommand(name, async (utilityArguments, { origCommand }) => {
     if (!origCommand) throw new Error(`just-bash has no command named ${name}`);
     utilityResult = await origCommand(utilityArguments);
-    return { ...utilityResult, stdout: '' };
+    return { stdout: '', stderr: utilityResult.stderr, exitCode: utilityResult.exitCode };
   });
   const delegateToShell = defineCommand(DELEGATE_COMMAND_NAME, async (command) => {
     const { output, exitCode } = await runCommand(command);
@@ -52,7 +54,7 @@ const EXECUTION_LIMITS = {
     args: args.flatMap((argument) =>
       name === 'find' && argument === '-exec' ? [argument, DELEGATE_COMMAND_NAME] : argument,
     ),
-    stdin: Buffer.from(stdin).toString('latin1'),
+    stdin: encodeInput(name, stdin),
     stdinKind: 'bytes',
   });
   return {
@@ -61,6 +63,15 @@ const EXECUTION_LIMITS = {
     exitCode,
   };
 };
+
+/**
+ * just-bash 3.6.5 reads input that is not UTF-8 as Latin-1, and a text filter then writes it as UTF-8. It leaves text
+ * with escaped bytes alone, so in that form the bytes come out as they went in.
+ */
+function encodeInput(name: BufferedUtilityName, bytes: Uint8Array): string {
+  const text = TEXT_FILTER_NAMES.includes(name) ? decodeText(bytes) : '';
+  return hasEscapedBytes(text) ? text : Buffer.from(bytes).toString('latin1');
+}
 
 function encodeOutput({ stdout, stdoutKind, stdoutEncoding }: ExecResult): Uint8Array {
   const isBinary = (stdoutKind === 'bytes' || stdoutEncoding === 'binary') && !hasEscapedBytes(stdout);

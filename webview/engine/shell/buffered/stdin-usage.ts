@@ -23,7 +23,6 @@ const FILTERS: Partial<Record<BufferedUtilityName, FilterSyntax>> = {
   sed: { valueLetters: 'ef', scriptLetters: 'ef' },
   sha1sum: {},
   sha256sum: {},
-  sort: { valueLetters: 'kot' },
   tac: {},
   uniq: { valueLetters: 'fsw' },
 };

@@ -7,6 +7,7 @@ import { searchFiles } from './grep';
 import { printHead, printTail } from './head-tail';
 import { runNewShell, runWithEnvironment, runWithTimeout, sleepForDuration } from './launchers';
 import { listFiles } from './ls';
+import { sortLines } from './sort';
 import { concatenateFiles, countContent, duplicateInput } from './stream-commands';
 import { configureTerminal } from './stty';
 import { printEnvironment, printSystemName } from './system-information';
@@ -30,6 +31,7 @@ export const UTILITIES: Record<UtilityName, Command> = {
   seq: printSequence,
   sh: runNewShell,
   sleep: sleepForDuration,
+  sort: sortLines,
   stty: configureTerminal,
   tail: printTail,
   tee: duplicateInput,

@@ -1,0 +1,87 @@
+import type { ReactElement, ReactNode } from 'react';
+import { ScrollView, View } from 'react-native';
+import { RADIUS } from '../../theme';
+import { Icon, type IconName } from '../ui/Icon';
+import { Text } from '../ui/Text';
+import { createStylesHook } from '../ui/theme-context';
+import { Touchable } from '../ui/Touchable';
+
+/** A row of keys that scrolls sideways. Pressing one leaves the focus, and so the keyboard, where it is. */
+export function KeyStrip({
+  accessibilityLabel,
+  children,
+}: {
+  accessibilityLabel: string;
+  children: ReactNode;
+}): ReactElement {
+  const styles = useStyles();
+  return (
+    <View
+      role="toolbar"
+      aria-label={accessibilityLabel}
+      onPointerDown={(event) => event.preventDefault()}
+      style={styles.strip}
+    >
+      <ScrollView
+        horizontal
+        keyboardShouldPersistTaps="always"
+        showsHorizontalScrollIndicator={false}
+        contentContainerStyle={styles.keys}
+      >
+        {children}
+      </ScrollView>
+    </View>
+  );
+}
+
+interface KeyProps {
+  label: string;
+  accessibilityLabel?: string;
+  /** Shown instead of `label`. */
+  icon?: IconName;
+  /** Present for a key that reveals other keys. */
+  isExpanded?: boolean;
+  onPress: () => void;
+}
+
+export function Key({
+  label,
+  accessibilityLabel = label,
+  icon,
+  isExpanded,
+  onPress,
+}: KeyProps): ReactElement {
+  const styles = useStyles();
+  return (
+    <Touchable
+      aria-label={accessibilityLabel}
+      aria-expanded={isExpanded}
+      onPress={onPress}
+      style={[styles.key, isExpanded && styles.expandedKey]}
+    >
+      {icon ? (
+        <Icon name={icon} size={16} color="textPrimary" />
+      ) : (
+        <Text
+          variant="detail"
+          color={isExpanded ? 'textOnAccent' : 'textPrimary'}
+          maxFontSizeMultiplier={1.5}
+        >
+          {label}
+        </Text>
+      )}
+    </Touchable>
+  );
+}
+
+const useStyles = createStylesHook(({ colors }) => ({
+  strip: { borderTopWidth: 1, borderTopColor: colors.border, backgroundColor: colors.surface },
+  keys: { gap: 4, padding: 4 },
+  key: {
+    justifyContent: 'center',
+    paddingHorizontal: 7,
+    borderRadius: RADIUS,
+    backgroundColor: colors.surfaceRaised,
+  },
+  expandedKey: { backgroundColor: colors.accentFill },
+}));
