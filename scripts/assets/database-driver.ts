@@ -5,6 +5,7 @@ import { REPOSITORY_DIRECTORY } from './locations';
 const SOURCE_DIRECTORY = path.join(REPOSITORY_DIRECTORY, 'webview/engine/databases/php');
 const FILE_NAMES = [
   'protocol.php',
+  'ca-file.php',
   'sqlite-driver.php',
   'mysql-driver.php',
   'postgres-tls-relay.php',

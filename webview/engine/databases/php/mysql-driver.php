@@ -23,7 +23,7 @@ final class MysqlDriver implements Driver
         $this->connection->options(MYSQLI_OPT_CONNECT_TIMEOUT, $request->timeoutSeconds);
         if ($request->isTlsEnabled) {
             $this->connection->options(MYSQLI_OPT_SSL_VERIFY_SERVER_CERT, 1);
-            $this->connection->ssl_set(null, null, createCaFile($request), null, null);
+            $this->connection->ssl_set(null, null, CaFile::createPath($request), null, null);
         }
         $this->connection->real_connect(
             // To mysqli, "localhost" means a Unix socket.

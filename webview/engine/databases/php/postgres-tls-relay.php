@@ -15,7 +15,7 @@ final class PostgresTlsRelay
         $context = stream_context_create(['ssl' => [
             'verify_peer' => true,
             'verify_peer_name' => true,
-            'cafile' => createCaFile($request),
+            'cafile' => CaFile::createPath($request),
         ]]);
         $address = "tcp://$request->host:$request->port";
         $this->socket = stream_socket_client($address, timeout: $request->timeoutSeconds, context: $context);

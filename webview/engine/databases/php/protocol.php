@@ -81,14 +81,3 @@ function collectRows(array $columnNames, callable $fetchRow, callable $getValueT
 
     return $result;
 }
-
-/** Returns the path of the certificates to trust. /dev/shm is in the memory of this process. */
-function createCaFile(object $request): string
-{
-    if ($request->caCertificate === '') {
-        return openssl_get_cert_locations()['default_cert_file'];
-    }
-    file_put_contents('/dev/shm/ca.pem', $request->caCertificate);
-
-    return '/dev/shm/ca.pem';
-}
