@@ -2,7 +2,8 @@
 import { execFileSync } from 'node:child_process';
 import { cpSync, existsSync, mkdirSync, renameSync, rmSync } from 'node:fs';
 import { getPackagePath } from '../../scripts/assets/locations';
-import { createTemporaryDirectory } from './temporary-files';
+import { readFixtureDirectory } from './read-fixture';
+import { createTemporaryDirectory, writeFiles } from './temporary-files';
 
 /** The newest Laravel that Debian 12's PHP 8.2 can run. */
 const LARAVEL_MAJOR_VERSION = 12;
@@ -24,22 +25,36 @@ export function runNativeComposer(directory: string, composerArguments: string[]
   });
 }
 
-/**
- * Copies a new Laravel application, with vendor/, its key and a migrated SQLite database, into `directory` and
- * returns that. Only the first call after `npm ci` needs the network.
- */
+/** Copies a new Laravel application, with vendor/, its key and a migrated SQLite database, into `directory`. */
 export function createLaravelProject(directory = createTemporaryDirectory()) {
-  const cacheDirectory = getPackagePath('.cache', 'howdah', `laravel-${LARAVEL_MAJOR_VERSION}`);
+  return copyCachedProject(`laravel-${LARAVEL_MAJOR_VERSION}`, directory, (cacheDirectory) =>
+    runNativeComposer(cacheDirectory, ['create-project', `laravel/laravel:^${LARAVEL_MAJOR_VERSION}`, '.']),
+  );
+}
+
+/** Copies the project with known faults into `directory`, with the quality tools of `packageNames` installed. */
+export function createFaultyProject(packageNames: string[], directory = createTemporaryDirectory()) {
+  const { 'composer.json': manifest, ...sourceFiles } = readFixtureDirectory('quality/project');
+  writeFiles(directory, sourceFiles);
+  return copyCachedProject(packageNames.join('+').replaceAll('/', '-'), directory, (cacheDirectory) => {
+    writeFiles(cacheDirectory, { 'composer.json': manifest });
+    runNativeComposer(cacheDirectory, ['require', '--dev', ...packageNames]);
+  });
+}
+
+/** Returns `directory`. Only the first call after `npm ci` needs the network. */
+function copyCachedProject(
+  cacheName: string,
+  directory: string,
+  installProject: (directory: string) => void,
+) {
+  const cacheDirectory = getPackagePath('.cache', 'howdah', cacheName);
   if (!existsSync(cacheDirectory)) {
     // Several test processes may get here at once.
     const stagingDirectory = `${cacheDirectory}.${process.pid}`;
     mkdirSync(stagingDirectory, { recursive: true });
     try {
-      runNativeComposer(stagingDirectory, [
-        'create-project',
-        `laravel/laravel:^${LARAVEL_MAJOR_VERSION}`,
-        '.',
-      ]);
+      installProject(stagingDirectory);
       if (!existsSync(cacheDirectory)) renameSync(stagingDirectory, cacheDirectory);
     } finally {
       rmSync(stagingDirectory, { recursive: true, force: true });

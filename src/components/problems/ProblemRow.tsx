@@ -9,7 +9,7 @@ import { createStylesHook } from '../ui/theme-context';
 import { Touchable } from '../ui/Touchable';
 
 interface ProblemRowProps {
-  problem: Problem;
+  problem: Omit<Problem, 'id' | 'projectId'>;
   isFirstInFile: boolean;
   isLastInFile: boolean;
   onPress: () => void;

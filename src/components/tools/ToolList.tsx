@@ -1,7 +1,9 @@
 import type { ReactElement } from 'react';
 import { DetailLinkRow } from '../app/DetailLinkRow';
+import { ComposerToolRow } from '../composer/ComposerToolRow';
 import { DatabasesToolRow } from '../databases/DatabasesToolRow';
 import { ProblemsToolRow } from '../problems/ProblemsToolRow';
+import { QualityToolRow } from '../quality/QualityToolRow';
 import { ServerToolCard } from '../server/ServerToolCard';
 import { ActiveSessions } from '../sessions/ActiveSessions';
 import { Card } from '../ui/Card';
@@ -19,6 +21,8 @@ export function ToolList(): ReactElement {
         <ServerToolCard />
         <Card>
           <ProblemsToolRow />
+          <ComposerToolRow />
+          <QualityToolRow />
           <DatabasesToolRow />
           <DetailLinkRow
             href="/tools/php"

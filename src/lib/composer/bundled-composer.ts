@@ -1,11 +1,12 @@
 import { decodeText } from '../encoding/base64';
 import type { Assets } from '../platform/platform';
 
+export const BUNDLING_ADVICE =
+  'Install PHP 8 and Composer 2 on the computer that builds Howdah, then build it again while online.';
+
 export class ComposerMissingError extends Error {
   constructor() {
-    super(
-      'This build of Howdah has no Composer. Install PHP 8 and Composer 2 on the computer that builds the app, then build it again while online.',
-    );
+    super(`Composer is not in this build. ${BUNDLING_ADVICE}`);
     this.name = 'ComposerMissingError';
   }
 }

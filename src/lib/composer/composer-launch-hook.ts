@@ -4,7 +4,7 @@ import type { Volume } from '../files/volume';
 import { OfflineError } from '../platform/offline-error';
 import type { Device, Network } from '../platform/platform';
 import { ComposerMissingError, readComposerVersion } from './bundled-composer';
-import { backUpManifests } from './manifest-backup';
+import { PackageTransaction } from './package-transaction';
 
 /** Composer also accepts a prefix of each. */
 const DOWNLOADING_COMMANDS = [
@@ -19,7 +19,7 @@ const DOWNLOADING_COMMANDS = [
   'create-project',
 ];
 
-/** Runs `composer` as the PHP script that it is, and protects the manifests while it changes packages. */
+/** Runs `composer` as the PHP script that it is, and rolls back a change of packages that does not finish. */
 export function createComposerLaunchHook({
   assets,
   network,
@@ -32,7 +32,7 @@ export function createComposerLaunchHook({
 
     const composerLaunch = { ...launch, command };
     return isDownloadingCommand(command.slice(scriptIndex + 1))
-      ? protectManifests(composerLaunch, volume, network)
+      ? addRollback(composerLaunch, volume, network)
       : composerLaunch;
   };
 }
@@ -48,20 +48,21 @@ function isDownloadingCommand(composerArguments: string[]): boolean {
 }
 
 /** Composer writes the manifests before it downloads, and cannot revert them when it is killed. */
-async function protectManifests(launch: Launch, volume: Volume, network: Network): Promise<Launch> {
+async function addRollback(launch: Launch, volume: Volume, network: Network): Promise<Launch> {
   const wasOnline = await network.isOnline();
-  const backup = await backUpManifests(volume, launch.cwd);
+  const transaction = await PackageTransaction.begin(volume, launch.cwd);
   return {
     ...launch,
     // Composer then works from its cache, and fails at once when that is not enough.
     env: wasOnline ? launch.env : { ...launch.env, COMPOSER_DISABLE_NETWORK: '1' },
     finish: async (exitCode, hasExitedItself) => {
-      const { hasInstalledPackages } = backup.stopWatching();
+      transaction.stopRecording();
       // When only a script has failed, vendor/ matches the new manifests.
-      if (hasExitedItself && (exitCode === 0 || hasInstalledPackages)) return;
+      if (hasExitedItself && (exitCode === 0 || transaction.hasInstalledPackages)) return;
 
-      await backup.restoreManifests();
-      if (hasExitedItself && !(wasOnline && (await network.isOnline()))) throw new OfflineError();
+      await transaction.restoreManifests();
+      if (!hasExitedItself) await transaction.removeChangedPackages();
+      else if (!wasOnline || !(await network.isOnline())) throw new OfflineError();
     },
   };
 }

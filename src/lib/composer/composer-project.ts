@@ -4,7 +4,7 @@ import type { Volume } from '../files/volume';
 
 export const MANIFEST_FILE = 'composer.json';
 export const LOCK_FILE = 'composer.lock';
-/** Ends the path of the file that Composer writes when it has installed every package. */
+/** Ends the path of the file that Composer writes after it has installed a package. */
 export const INSTALLED_FILE_SUFFIX = '/composer/installed.json';
 export const MAX_MANIFEST_BYTES = 16 * 1024 * 1024;
 
@@ -51,8 +51,7 @@ export async function readComposerProject(volume: Volume): Promise<ComposerProje
     return { manifestStatus, scripts: [], packages: [], autoloadPaths: [] };
   }
 
-  const [vendorPath = 'vendor'] = listProjectPaths([toObject(manifest.config)['vendor-dir']]);
-  const installedPath = toVolumePath(vendorPath) + INSTALLED_FILE_SUFFIX;
+  const installedPath = toVolumePath(getVendorPath(manifestText)) + INSTALLED_FILE_SUFFIX;
   const installed = parseObject(await readOptionalText(volume, installedPath, MAX_MANIFEST_BYTES));
   return {
     manifestStatus: 'parsed',
@@ -60,6 +59,11 @@ export async function readComposerProject(volume: Volume): Promise<ComposerProje
     packages: listPackages(manifest, installed ?? {}),
     autoloadPaths: listProjectPaths(Object.values(toObject(toObject(manifest.autoload)['psr-4'])).flat()),
   };
+}
+
+/** Returns the vendor directory, relative to that of the manifest. */
+export function getVendorPath(manifestText: string | undefined): string {
+  return listProjectPaths([toObject(parseObject(manifestText)?.config)['vendor-dir']])[0] || 'vendor';
 }
 
 function listScripts(manifest: JsonObject): ComposerScript[] {

@@ -73,7 +73,7 @@ export class ManifestWatcher {
     });
   }
 
-  private async loadProject(): Promise<void> {
+  async loadProject(): Promise<void> {
     this.store.setState({ project: await readComposerProject(this.volume) });
   }
 }

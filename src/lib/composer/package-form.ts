@@ -14,21 +14,14 @@ const NAME_PATTERN = new RegExp(`^(${PACKAGE_NAME.source}|${PLATFORM_PACKAGE_NAM
 const CONSTRAINT_PATTERN = /^[\w*^~<>=!@][\w*^~<>=!@.,|#/+ -]*$/;
 
 export const PACKAGE_SCHEMA: ObjectSchema<PackageValues> = object({
-  name: string()
-    .trim()
-    .lowercase()
-    .required('Enter a package name.')
-    .matches(NAME_PATTERN, {
-      message: 'Use the form vendor/package, such as monolog/monolog.',
-      excludeEmptyString: true,
-    }),
-  constraint: string()
-    .trim()
-    .defined()
-    .matches(CONSTRAINT_PATTERN, {
-      message: 'Enter a version such as ^3.0, or leave this empty.',
-      excludeEmptyString: true,
-    }),
+  name: string().trim().lowercase().required('Enter a package name.').matches(NAME_PATTERN, {
+    message: 'Use the form vendor/package, such as monolog/monolog.',
+    excludeEmptyString: true,
+  }),
+  constraint: string().trim().defined().matches(CONSTRAINT_PATTERN, {
+    message: 'Enter a version such as ^3.0, or leave this empty.',
+    excludeEmptyString: true,
+  }),
   isDev: boolean().required(),
 });
 

@@ -15,3 +15,12 @@ export const QUALITY_TOOLS: readonly QualityTool[] = [
   PHP_CODESNIFFER,
   RECTOR,
 ];
+
+export function describeAvailability(availableTools: QualityTool[]): string {
+  return `${availableTools.length} of ${QUALITY_TOOLS.length} tools available`;
+}
+
+/** Pest installs PHPUnit too, which cannot run Pest's tests. */
+export function findTestRunner(availableTools: QualityTool[]): QualityTool | undefined {
+  return [PEST, PHPUNIT].find((tool) => availableTools.includes(tool));
+}

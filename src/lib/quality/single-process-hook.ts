@@ -17,7 +17,8 @@ interface ToolLaunch extends Pick<Launch, 'cwd' | 'env'> {
 
 type ToolAdapter = (launch: ToolLaunch, volume: Volume) => Partial<ToolLaunch> | Promise<Partial<ToolLaunch>>;
 
-const PHP_OPTIONS_WITH_VALUE = ['-c', '-d'];
+/** What follows one of these is not a script that PHP runs. */
+const PHP_OPTIONS_WITH_VALUE = ['-c', '-d', '-l', '-r'];
 /** PHPStan needs 440 MiB for a small project. The user's own options come later, and so take precedence. */
 const ANALYSER_PHP_OPTIONS = ['-d', 'memory_limit=1G'];
 /** PHPStan 2.1 otherwise analyses in fibers, which most WebViews cannot run. Rector has PHPStan inside it. */
@@ -50,7 +51,7 @@ export const runToolInSingleProcess: LaunchHook = async (launch, volume) => {
   );
   const script = phpArguments[scriptIndex] ?? '';
   const adaptLaunch = ADAPTERS.get(getBaseName(script).replace(/\.phar$/, ''));
-  if (!adaptLaunch) return launch;
+  if (!adaptLaunch || getBaseName(php) !== 'php') return launch;
 
   const toolLaunch = {
     ...launch,

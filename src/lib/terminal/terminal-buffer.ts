@@ -5,7 +5,7 @@ import { createStore } from 'zustand/vanilla';
 import type { TerminalSize } from '../../protocol/engine';
 import { createThrottle } from '../async/throttle';
 import { decodeBytes } from '../encoding/base64';
-import type { SpawnedProcess } from '../engine/spawn';
+import type { OutputChunk, SpawnedProcess } from '../engine/spawn';
 import type { RunSession } from '../sessions/run-session';
 import { readRow } from './read-row';
 import type { TerminalSpan } from './terminal-row';
@@ -70,8 +70,13 @@ export class TerminalBuffer {
   }
 
   /** Shows all of a process's output. Whatever that output did, the next starts below it, in the default state. */
-  async consumeOutput(output: SpawnedProcess['output']): Promise<void> {
-    for await (const { data } of output) await this.write(maskBinaryData(decodeBytes(data)));
+  async consumeOutput(
+    output: SpawnedProcess['output'],
+    filterChunk: (chunk: OutputChunk) => boolean = () => true,
+  ): Promise<void> {
+    for await (const chunk of output) {
+      if (filterChunk(chunk)) await this.write(maskBinaryData(decodeBytes(chunk.data)));
+    }
     await this.writeAndParse(SOFT_RESET_SEQUENCE);
     if (this.terminal.buffer.active.type === 'alternate')
       await this.writeAndParse(LEAVE_ALTERNATE_SCREEN_SEQUENCE);

@@ -15,7 +15,7 @@ import { CommandHistory } from './command-history';
 import { completeWord } from './completion';
 import { InputLine } from './input-line';
 import { DEFAULT_TERMINAL_SIZE } from './terminal-buffer';
-import { TerminalTab } from './terminal-tab';
+import { type TabRunOptions, TerminalTab } from './terminal-tab';
 
 interface Dependencies {
   device: Pick<Device, 'copyText' | 'createUuid'>;
@@ -71,10 +71,14 @@ export class TerminalService {
   }
 
   /** Runs `command` in the project root. Its tab replaces that of the previous run of the same command. */
-  runCommand(command: string[], kind: SessionKind): StartedSession & { tab: TerminalTab } {
+  runCommand(
+    command: string[],
+    kind: SessionKind,
+    options?: TabRunOptions,
+  ): StartedSession & { tab: TerminalTab } {
     const title = formatCommand(command);
     const parts = this.createTab();
-    const session = parts.tab.runCommand(command, kind);
+    const session = parts.tab.runCommand(command, kind, options);
     const newTab: OpenTab = { ...parts, id: session.id, title, isShell: false };
 
     const { openTabs } = this.store.getState();

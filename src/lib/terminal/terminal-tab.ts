@@ -3,7 +3,7 @@ import { DEFAULT_TERMINAL_MODE, type TerminalSize } from '../../protocol/engine'
 import { getBaseName, PROJECT_DIRECTORY } from '../../protocol/paths';
 import { createResumeCommand, INITIAL_SHELL_STATE, type ShellState } from '../../protocol/shell';
 import { encodeText } from '../encoding/base64';
-import type { Spawn, SpawnOptions } from '../engine/spawn';
+import type { OutputChunk, Spawn, SpawnOptions } from '../engine/spawn';
 import { isActive, type RunSession, type SessionKind } from '../sessions/run-session';
 import type { SessionService, StartedSession } from '../sessions/session-service';
 import { formatCommand } from '../text/format';
@@ -14,6 +14,12 @@ export interface TabDependencies {
   projectId: string;
   spawn: Spawn;
   sessions: SessionService;
+}
+
+export interface TabRunOptions extends Pick<SpawnOptions, 'onMessage'> {
+  env?: Record<string, string>;
+  /** Sees each chunk of output, and returns whether the tab shows it. */
+  filterChunk?: (chunk: OutputChunk) => boolean;
 }
 
 export interface TabState {
@@ -46,16 +52,20 @@ export class TerminalTab {
   }
 
   /** Runs `command` in the project root, without a shell. */
-  runCommand(command: string[], kind: SessionKind): StartedSession {
-    return this.startRun(command, { command: formatCommand(command), kind });
+  runCommand(command: string[], kind: SessionKind, options: TabRunOptions = {}): StartedSession {
+    return this.startRun(command, { command: formatCommand(command), kind }, options);
   }
 
   /** Runs `line` in the state that the previous line left. */
   runLine(line: string): StartedSession {
     const command = createResumeCommand(this.store.getState().shellState, line);
     const kind = /^\s*composer\s/.test(line) ? 'composer' : 'script';
-    return this.startRun(command, { command: line.trim(), kind }, (message) =>
-      this.store.setState({ shellState: message as ShellState }),
+    return this.startRun(
+      command,
+      { command: line.trim(), kind },
+      {
+        onMessage: (message) => this.store.setState({ shellState: message as ShellState }),
+      },
     );
   }
 
@@ -76,7 +86,7 @@ export class TerminalTab {
   private startRun(
     command: string[],
     fields: Pick<RunSession, 'command' | 'kind'>,
-    onMessage?: SpawnOptions['onMessage'],
+    { env, filterChunk, onMessage }: TabRunOptions,
   ): StartedSession {
     const { projectId, spawn, sessions } = this.dependencies;
     const { buffer, mode } = this;
@@ -87,13 +97,18 @@ export class TerminalTab {
         void buffer.write(
           `\x1b[33m${formatPrompt(this.store.getState().shellState.cwd)}\x1b[0m ${fields.command}\n`,
         );
-        return spawn(command, PROJECT_DIRECTORY, TERMINAL_ENVIRONMENT, {
-          terminalSize: buffer.size,
-          terminalMode: mode,
-          onMessage,
-        });
+        return spawn(
+          command,
+          PROJECT_DIRECTORY,
+          { ...TERMINAL_ENVIRONMENT, ...env },
+          {
+            terminalSize: buffer.size,
+            terminalMode: mode,
+            onMessage,
+          },
+        );
       },
-      consumeOutput: (output) => buffer.consumeOutput(output),
+      consumeOutput: (output) => buffer.consumeOutput(output, filterChunk),
       onChange: (session) => (isActive(session) ? this.store.setState({ session }) : this.finishRun(session)),
     });
     return this.activeRun;

@@ -1,4 +1,6 @@
 import { toVolumePath } from '../../protocol/paths';
+import { ComposerService } from '../composer/composer-service';
+import { ManifestWatcher } from '../composer/manifest-watcher';
 import type { CredentialService } from '../credentials/credential-service';
 import type { AppDatabase } from '../database/app-database';
 import { DatabaseService } from '../databases/database-service';
@@ -18,12 +20,15 @@ import type { Device } from '../platform/platform';
 import { ProblemList } from '../problems/problem-list';
 import { showProblemMarks } from '../problems/problem-marks';
 import type { Project } from '../projects/project';
+import { QualityService } from '../quality/quality-service';
+import { ToolDetector } from '../quality/tool-detector';
 import type { RuntimeService } from '../runtimes/runtime-service';
 import { ProjectSearch } from '../search/project-search';
 import { ProjectServer } from '../server/project-server';
 import type { ServerService } from '../server/server-service';
 import type { SessionService } from '../sessions/session-service';
 import type { TerminalService } from '../terminal/terminal-service';
+import { CommandRunner } from './command-runner';
 
 /** The app-wide services on which a workspace is built. */
 export interface WorkspaceDependencies {
@@ -52,6 +57,8 @@ export interface Workspace {
   editor: EditorService;
   editorActions: EditorActions;
   problems: ProblemList;
+  composer: ComposerService;
+  quality: QualityService;
   databases: DatabaseService;
   server: ProjectServer;
   terminal: TerminalService;
@@ -78,11 +85,19 @@ export async function openWorkspace(
   const server = new ProjectServer({ ...dependencies, project, volume, problems, terminal });
   const databases = new DatabaseService(project, dependencies);
   await databases.connections.loadConnections();
+  const runner = new CommandRunner({ ...dependencies, editor, editorActions, terminal });
+  const composer = new ComposerService(
+    new ManifestWatcher(volume, spawn, problems),
+    runner,
+    dependencies.prompts,
+  );
+  const toolDetector = new ToolDetector(project.id, volume, database);
+  const quality = new QualityService(toolDetector, { ...dependencies, volume, runner, problems });
 
   const storedEditor = await selectStoredEditor(database, project.id);
   if (storedEditor.tabs.length > 0) await editor.restoreTabs(storedEditor);
   else if (await volume.getStatus(toVolumePath(ENTRY_FILE_PATH))) await editor.openFile(ENTRY_FILE_PATH);
-  await Promise.all([fileTree.refreshRows(), problems.loadProblems()]);
+  await Promise.all([fileTree.refreshRows(), problems.loadProblems(), toolDetector.detectTools()]);
 
   const autosave = startAutosave(editor, database, project.id, toasts.showError);
   const subscriptions = [
@@ -91,6 +106,8 @@ export async function openWorkspace(
     autosave.stop,
     search.close,
     problems.watchVolume(volume, toasts.showError),
+    composer.manifest.watchVolume(toasts.showError),
+    toolDetector.watchVolume(toasts.showError),
     editor.watchVolume(),
     showProblemMarks(problems, editor),
     fileTree.watchVolume(toasts.showError),
@@ -109,6 +126,8 @@ export async function openWorkspace(
     editor,
     editorActions,
     problems,
+    composer,
+    quality,
     databases,
     server,
     terminal,

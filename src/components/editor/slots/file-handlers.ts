@@ -1,6 +1,7 @@
 // Where other features take over opening or running a file.
 import type { Services } from '../../../lib/services';
 import type { Workspace } from '../../../lib/workspace/workspace';
+import { runTestFile } from '../../quality/run-test-file';
 import { offerPreview } from '../../server/open-preview';
 
 export interface FileRequest {
@@ -18,4 +19,4 @@ export type FileHandler = (request: FileRequest) => boolean | Promise<boolean>;
 export const OPEN_HANDLERS: FileHandler[] = [];
 
 /** Asked in order when the user presses Run, before anything is saved. */
-export const RUN_HANDLERS: FileHandler[] = [offerPreview];
+export const RUN_HANDLERS: FileHandler[] = [runTestFile, offerPreview];

@@ -60,6 +60,7 @@ export function parseTestReports(
 }
 
 function parseTestCases(junitXml: string): JunitCase[] {
+  if (!/<\/?testsuites\/?>\s*$/.test(junitXml)) throw new Error('The JUnit report is incomplete');
   const parser = new XMLParser({
     ignoreAttributes: false,
     attributeNamePrefix: '',
@@ -69,9 +70,7 @@ function parseTestCases(junitXml: string): JunitCase[] {
     htmlEntities: true,
     isArray: (_name, _path, _isLeaf, isAttribute): boolean => !isAttribute,
   });
-  const { testsuites } = parser.parse(junitXml) as { testsuites?: JunitSuite[] };
-  if (!testsuites) throw new Error('The JUnit report has no <testsuites> element');
-  return testsuites.flatMap(collectTestCases);
+  return (parser.parse(junitXml) as { testsuites: JunitSuite[] }).testsuites.flatMap(collectTestCases);
 }
 
 function collectTestCases({ testcase = [], testsuite = [] }: JunitSuite): JunitCase[] {

@@ -1,0 +1,1 @@
+export { ComposerScreen as default } from '../../../src/components/composer/ComposerScreen';

@@ -1,0 +1,31 @@
+import type { ReactElement } from 'react';
+import { useStore } from 'zustand';
+import { countProblems } from '../../lib/problems/problem';
+import { describeAvailability, QUALITY_TOOLS } from '../../lib/quality/quality-tools';
+import { formatCount } from '../../lib/text/format';
+import { DetailLinkRow } from '../app/DetailLinkRow';
+import { useToolWorkspace } from '../tools/use-tool-workspace';
+import { Tag } from '../ui/Tag';
+
+const TOOL_NAMES = QUALITY_TOOLS.map(({ name }) => name);
+
+export function QualityToolRow(): ReactElement {
+  const workspace = useToolWorkspace();
+  const { availableTools } = useStore(workspace.quality.detector.store);
+  const errorCount = useStore(workspace.problems.store, ({ problems }) =>
+    countProblems(
+      problems.filter(({ source }) => TOOL_NAMES.includes(source)),
+      'error',
+    ),
+  );
+  return (
+    <DetailLinkRow
+      href="/tools/quality"
+      icon="check-circle"
+      color="type"
+      title="Quality"
+      detail={describeAvailability(availableTools)}
+      trailing={errorCount > 0 && <Tag label={formatCount(errorCount, 'error')} color="error" />}
+    />
+  );
+}

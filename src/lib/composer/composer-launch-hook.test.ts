@@ -1,0 +1,74 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import { createStoredProject, readText } from '../../../test/support/storage-fixture';
+import { encodeText } from '../encoding/base64';
+import { createComposerLaunchHook } from './composer-launch-hook';
+
+const PROCESS_ID = 101;
+
+async function launchComposer(commandLine, { isOnline = true, version = '2.11.4' } = {}) {
+  const { volume } = await createStoredProject({
+    'composer.json': 'original',
+    'vendor/composer/installed.json': '',
+  });
+  const hook = createComposerLaunchHook({
+    assets: { readAsset: async () => encodeText(version) },
+    network: { isOnline: async () => isOnline },
+  });
+  const launch = await hook({ command: commandLine.split(' '), cwd: '/project', env: {} }, volume);
+  return {
+    volume,
+    exit: async (exitCode) => launch.finish?.(exitCode, true),
+    kill: () => launch.finish(137, false),
+    writeFile: (file, text, writerId = PROCESS_ID) =>
+      volume.applyOperation(
+        { type: 'replaceFile', path: `/project/${file}`, data: encodeText(text) },
+        writerId,
+      ),
+    readManifest: () => readText(volume, '/project/composer.json'),
+  };
+}
+
+test('a build without Composer says what is missing', async () => {
+  await assert.rejects(launchComposer('composer validate', { version: '' }), /Composer is not in this build/);
+});
+
+test('a kill restores composer.json', async () => {
+  const { writeFile, kill, readManifest } = await launchComposer('composer -v req a/b');
+  await writeFile('composer.json', 'changed');
+  await kill();
+  assert.equal(await readManifest(), 'original');
+});
+
+test('a failed download removes the lock file that the command created', async () => {
+  const { writeFile, exit, volume } = await launchComposer('composer install');
+  await writeFile('composer.lock', 'new');
+  await exit(100);
+  assert.equal(await volume.getStatus('/project/composer.lock'), undefined);
+});
+
+test('a script that fails after the installation leaves the new manifest', async () => {
+  const { writeFile, exit, readManifest } = await launchComposer('composer require a/b');
+  await writeFile('composer.json', 'changed');
+  await writeFile('vendor/composer/installed.json', 'changed');
+  await exit(1);
+  assert.equal(await readManifest(), 'changed');
+});
+
+test('a kill keeps what the user has saved during the run', async () => {
+  const { writeFile, kill, readManifest } = await launchComposer('composer require a/b');
+  await writeFile('composer.json', 'changed');
+  await writeFile('composer.json', 'saved', 'editor');
+  await kill();
+  assert.equal(await readManifest(), 'saved');
+});
+
+test('offline, a failed update is a network error', async () => {
+  const { exit } = await launchComposer('composer update', { isOnline: false });
+  await assert.rejects(exit(100), { message: 'No network connection' });
+});
+
+test('offline, a failed script is not a network error', async () => {
+  const { exit } = await launchComposer('composer run test', { isOnline: false });
+  await assert.doesNotReject(exit(1));
+});
