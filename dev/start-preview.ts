@@ -1,8 +1,9 @@
-// `npm run dev`: builds the assets, then starts the Node host, Metro and the build of the other runtimes.
+// `npm run dev`: builds the assets, then starts the Node host, the Git server, Metro and the build of the other runtimes.
 import path from 'node:path';
 import { buildAssets } from '../scripts/assets/build-assets';
 import { getPackagePath, REPOSITORY_DIRECTORY } from '../scripts/assets/locations';
 import { runExpo } from '../scripts/run-expo';
+import { serveSampleRepository } from './git/sample-repository';
 import { startPreviewHost } from './host/preview-host';
 import { createNodeDevice } from './node/node-device';
 import { createRuntimeHandler, startRuntimeBuild } from './runtimes/runtime-server';
@@ -25,6 +26,7 @@ async function startPreview(): Promise<void> {
     handleRequest: createRuntimeHandler(RUNTIMES_DIRECTORY),
   });
   const stopRuntimeBuild = startRuntimeBuild(RUNTIMES_DIRECTORY);
+  const gitServer = await serveSampleRepository(path.join(dataDirectory, 'git-server'));
   console.log(`The preview is at http://localhost:${PREVIEW_PORT} and keeps its data in ${dataDirectory}`);
   try {
     await runExpo(__dirname, ['start', '--localhost', '--port', String(PREVIEW_PORT)], {
@@ -32,6 +34,7 @@ async function startPreview(): Promise<void> {
     });
   } finally {
     stopRuntimeBuild();
+    gitServer?.close();
     host.close();
   }
 }

@@ -51,6 +51,7 @@ const ASSET_BUILDERS: Record<AssetName, () => AssetContent | Promise<AssetConten
   'engine.html': () => readSource('webview/engine/page/engine.html'),
   'engine-page.js': () => bundlePageScript('webview/engine/page/main.ts'),
   'intl.so': () => buildRuntimeFile(BUNDLED_RUNTIME_VERSION, 'intl.so'),
+  'git-worker.js': () => bundlePageScript('webview/engine/git/worker.ts', NODE_POLYFILLS),
   'licenses.json': () => JSON.stringify(collectPackageLicenses()),
   'php-loader.js': () => buildRuntimeFile(BUNDLED_RUNTIME_VERSION, 'php-loader.js'),
   'server-worker.js': () => bundlePageScript('webview/engine/server/worker.ts'),

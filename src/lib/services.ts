@@ -8,6 +8,7 @@ import { PromptService } from './feedback/prompt-service';
 import { ToastService } from './feedback/toast-service';
 import { FileService } from './files/file-service';
 import { Gateway } from './gateway/gateway';
+import { GitHost } from './git/git-host';
 import type { Device } from './platform/platform';
 import { ProjectImporter } from './projects/project-importer';
 import { ProjectService } from './projects/project-service';
@@ -73,12 +74,16 @@ export async function startServices(device: Device): Promise<Services> {
   const sessions = new SessionService(database, device.createUuid, toasts.showError);
   const credentials = new CredentialService(device, database, createKeyProgram(engine), prompts);
   await credentials.loadCredentials();
+  const gitHost = new GitHost({ network: device.network, database, engine, credentials, prompts });
+  engine.registerProgramHost('git', (process) => gitHost.createAppFunctions(process));
+  await gitHost.author.loadAuthor();
   const dependencies = {
     credentials,
     device,
     database,
     files,
     gateway,
+    gitHost,
     engine,
     runtimes,
     servers,

@@ -13,6 +13,7 @@ import editorHtml from '../../generated/editor.html.bin';
 import engineScript from '../../generated/engine-page.js.bin';
 import engineHtml from '../../generated/engine.html.bin';
 import intlExtension from '../../generated/intl.so.bin';
+import gitWorker from '../../generated/git-worker.js.bin';
 import licenses from '../../generated/licenses.json.bin';
 import phpLoader from '../../generated/php-loader.js.bin';
 import phpWorker from '../../generated/php-worker.js.bin';
@@ -44,6 +45,7 @@ const ASSET_IDS: Record<AssetName, number> = {
   'engine.html': engineHtml,
   'engine-page.js': engineScript,
   'intl.so': intlExtension,
+  'git-worker.js': gitWorker,
   'licenses.json': licenses,
   'php-loader.js': phpLoader,
   'php-worker.js': phpWorker,

@@ -13,6 +13,7 @@ export const ASSET_MEDIA_TYPES = {
   'engine.html': 'text/html; charset=utf-8',
   'engine-page.js': 'text/javascript; charset=utf-8',
   'intl.so': 'application/wasm',
+  'git-worker.js': 'text/javascript; charset=utf-8',
   'licenses.json': 'application/json',
   'php-loader.js': 'text/javascript; charset=utf-8',
   'php-worker.js': 'text/javascript; charset=utf-8',

@@ -3,6 +3,7 @@ import type { Program } from './engine';
 /** The programs that a user can name on a command line. The shell spawns these, and completes their names. */
 export const PROGRAM_BY_COMMAND_NAME: ReadonlyMap<string, Program> = new Map<string, Program>([
   ['composer', 'php'],
+  ['git', 'git'],
   ['php', 'php'],
 ]);
 

@@ -1,3 +1,4 @@
+import type { GitEditorCommand } from './editor-git';
 import type { ControlMessage } from './editor-controls';
 import type { FindCommand, FindMessage } from './editor-find';
 import type { ProblemsCommand } from './editor-problems';
@@ -6,6 +7,7 @@ import type { ProblemsCommand } from './editor-problems';
 export interface EditorFeatures {
   controls: { command: never; message: ControlMessage };
   find: { command: FindCommand; message: FindMessage };
+  git: { command: GitEditorCommand; message: never };
   problems: { command: ProblemsCommand; message: never };
 }
 

@@ -13,7 +13,8 @@ export const STDOUT_HANDLE = 1;
 export const STDERR_HANDLE = 2;
 
 /** Each program has its own worker script. */
-export type Program = 'archive' | 'php' | 'search' | 'shell' | 'ssh-client' | 'server' | 'postgres-driver';
+export type Program =
+  'archive' | 'git' | 'php' | 'search' | 'shell' | 'ssh-client' | 'server' | 'postgres-driver';
 
 export interface TerminalSize {
   columnCount: number;

@@ -1,6 +1,7 @@
 import type { FeatureCommand, FeatureMessage, FeatureName } from '../../src/protocol/editor-features';
 import { createControlsFeature } from './controls/controls-feature';
 import { createFindFeature } from './find/find-feature';
+import { createGitFeature } from './git/git-feature';
 import type { FeatureContext, PageFeature } from './page-feature';
 import { createProblemsFeature } from './problems/problems-feature';
 
@@ -12,5 +13,6 @@ type FeatureFactories = {
 export const FEATURE_FACTORIES: FeatureFactories = {
   controls: createControlsFeature,
   find: createFindFeature,
+  git: createGitFeature,
   problems: createProblemsFeature,
 };

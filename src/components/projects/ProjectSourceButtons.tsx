@@ -15,6 +15,12 @@ export function ProjectSourceButtons({ hasPrimaryButton }: { hasPrimaryButton?: 
         onPress={() => router.navigate('/new-project')}
         style={styles.button}
       />
+      <Button
+        label="Clone"
+        icon="git-branch"
+        onPress={() => router.navigate('/clone')}
+        style={styles.button}
+      />
       <ImportButton source="folder" label="Import folder" icon="folder-plus" style={styles.button} />
       <ImportButton source="zip" label="Import ZIP" icon="archive" style={styles.button} />
     </View>

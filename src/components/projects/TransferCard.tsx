@@ -8,7 +8,7 @@ import { Text } from '../ui/Text';
 
 interface TransferCardProps {
   title: string;
-  progress?: TransferProgress;
+  progress?: Partial<TransferProgress>;
   isCancelling?: boolean;
   onCancel: () => void;
 }

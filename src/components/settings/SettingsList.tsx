@@ -3,6 +3,7 @@ import { usePlatform } from '../app/app-context';
 import { DetailLinkRow } from '../app/DetailLinkRow';
 import { CredentialsSettingsRow } from '../credentials/CredentialsSettingsRow';
 import { RuntimesSettingsRow } from '../runtimes/RuntimesSettingsRow';
+import { AuthorSettingsRow } from '../git/AuthorSettingsRow';
 import { Card } from '../ui/Card';
 import { Header } from '../ui/Header';
 import { ListRow } from '../ui/ListRow';
@@ -37,6 +38,7 @@ export function SettingsList(): ReactElement {
           <Card>
             <RuntimesSettingsRow />
             <CredentialsSettingsRow />
+            <AuthorSettingsRow />
             <DetailLinkRow
               href="/settings/storage"
               icon="hard-drive"

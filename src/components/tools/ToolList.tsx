@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { DetailLinkRow } from '../app/DetailLinkRow';
 import { ComposerToolRow } from '../composer/ComposerToolRow';
 import { DatabasesToolRow } from '../databases/DatabasesToolRow';
+import { GitToolRow } from '../git/GitToolRow';
 import { ProblemsToolRow } from '../problems/ProblemsToolRow';
 import { QualityToolRow } from '../quality/QualityToolRow';
 import { ServerToolCard } from '../server/ServerToolCard';
@@ -20,6 +21,7 @@ export function ToolList(): ReactElement {
       <ScrollBody>
         <ServerToolCard />
         <Card>
+          <GitToolRow />
           <ProblemsToolRow />
           <ComposerToolRow />
           <QualityToolRow />

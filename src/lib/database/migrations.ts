@@ -202,4 +202,13 @@ export const MIGRATIONS: readonly string[] = [
     UNIQUE (projectId, line)
   );
   `,
+
+  // 9: the name and email in the user's commits.
+  `
+  CREATE TABLE gitAuthor (
+    id INTEGER PRIMARY KEY CHECK (id = 1),
+    name TEXT NOT NULL,
+    email TEXT NOT NULL
+  );
+  `,
 ];

@@ -1,6 +1,8 @@
-import { toVolumePath } from '../../protocol/paths';
 import type { PromptService } from '../feedback/prompt-service';
 import type { FileService } from '../files/file-service';
+import type { GitHost } from '../git/git-host';
+import { describeLocalWork } from '../git/local-work';
+import { hasGitDirectory } from '../git/project-repository';
 import type { SessionService } from '../sessions/session-service';
 import { formatCount } from '../text/format';
 import type { WorkspaceService } from '../workspace/workspace-service';
@@ -8,6 +10,7 @@ import type { Project } from './project';
 
 interface PromptDependencies {
   files: FileService;
+  gitHost: GitHost;
   prompts: PromptService;
   sessions: SessionService;
   workspaces: WorkspaceService;
@@ -39,10 +42,10 @@ export async function askAboutDeletion(
   });
 }
 
-async function describeStoredWork({ files }: PromptDependencies, project: Project): Promise<string> {
+async function describeStoredWork({ files, gitHost }: PromptDependencies, project: Project): Promise<string> {
   if (project.isDemo) return 'Your changes to it will be lost. “Restore demo” brings back the original.';
   const volume = await files.openVolume(project.rootPath);
-  return (await volume.getStatus(toVolumePath('.git')))
-    ? 'Whatever you have not pushed exists only on this device, and will be lost for good.'
+  return (await hasGitDirectory(volume))
+    ? describeLocalWork(gitHost, project)
     : 'Your work in it exists only on this device, and will be lost for good.';
 }

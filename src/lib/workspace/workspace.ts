@@ -16,6 +16,8 @@ import { FileTree } from '../files/file-tree';
 import { TreeOperations } from '../files/tree-operations';
 import type { Volume } from '../files/volume';
 import type { Gateway } from '../gateway/gateway';
+import type { GitHost } from '../git/git-host';
+import { createProjectGit, type ProjectGit } from '../git/project-git';
 import type { Device } from '../platform/platform';
 import { ProblemList } from '../problems/problem-list';
 import { showProblemMarks } from '../problems/problem-marks';
@@ -38,6 +40,7 @@ export interface WorkspaceDependencies {
   gateway: Pick<Gateway, 'getPageUrl'>;
   engine: SpawnFactory;
   credentials: CredentialService;
+  gitHost: GitHost;
   runtimes: RuntimeService;
   servers: ServerService;
   sessions: SessionService;
@@ -56,6 +59,7 @@ export interface Workspace {
   search: ProjectSearch;
   editor: EditorService;
   editorActions: EditorActions;
+  git: ProjectGit;
   problems: ProblemList;
   composer: ComposerService;
   quality: QualityService;
@@ -82,6 +86,7 @@ export async function openWorkspace(
   const editor = new EditorService(volume, device.createUuid, () => gateway.getPageUrl('editor.html'));
   const search = new ProjectSearch({ volume, editor, spawn });
   const editorActions = new EditorActions({ ...dependencies, editor, problems, spawn, terminal });
+  const git = createProjectGit({ ...dependencies, project, volume, editor, editorActions });
   const server = new ProjectServer({ ...dependencies, project, volume, problems, terminal });
   const databases = new DatabaseService(project, dependencies);
   await databases.connections.loadConnections();
@@ -109,6 +114,7 @@ export async function openWorkspace(
     composer.manifest.watchVolume(toasts.showError),
     toolDetector.watchVolume(toasts.showError),
     editor.watchVolume(),
+    git.watchProject(),
     showProblemMarks(problems, editor),
     fileTree.watchVolume(toasts.showError),
   ];
@@ -125,6 +131,7 @@ export async function openWorkspace(
     search,
     editor,
     editorActions,
+    git,
     problems,
     composer,
     quality,

@@ -1,0 +1,1 @@
+export { CommitScreen as default } from '../../../../src/components/git/CommitScreen';

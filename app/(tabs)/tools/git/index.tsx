@@ -1,0 +1,1 @@
+export { GitScreen as default } from '../../../../src/components/git/GitScreen';

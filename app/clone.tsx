@@ -1,0 +1,1 @@
+export { CloneScreen as default } from '../src/components/git/CloneScreen';

@@ -1,0 +1,1 @@
+export { FullWidthDiffScreen as default } from '../src/components/git/DiffScreen';

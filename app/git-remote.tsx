@@ -1,0 +1,1 @@
+export { RemoteFormScreen as default } from '../src/components/git/RemoteFormScreen';

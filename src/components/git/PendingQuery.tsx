@@ -1,0 +1,19 @@
+import type { ReactElement } from 'react';
+import { describeGitError } from '../../lib/git/git-wording';
+import { EmptyState } from '../ui/EmptyState';
+import { SkeletonRows } from '../ui/SkeletonRows';
+import type { AsyncValue } from '../ui/use-async-value';
+
+/** The loading and error states of `useGitQuery`. */
+export function PendingQuery({ result }: { result: AsyncValue<unknown> }): ReactElement {
+  if (result.status !== 'failed') return <SkeletonRows accessibilityLabel="Reading the repository" />;
+  return (
+    <EmptyState
+      icon="alert-triangle"
+      color="error"
+      title="Could not read the repository"
+      message={describeGitError(result.error)}
+      action={{ label: 'Try again', icon: 'refresh-cw', onPress: result.retry }}
+    />
+  );
+}
