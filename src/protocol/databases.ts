@@ -51,5 +51,9 @@ export interface QueryResult {
   affectedRowCount: number;
 }
 
+export type ConnectionState = 'idle' | 'inTransaction' | 'disconnected';
+
 /** The answer to a `ConnectRequest` holds an empty result. */
-export type DriverResponse = { result: QueryResult } | { errorMessage: string; isConnected: boolean };
+export type DriverResponse = ({ result: QueryResult } | { errorMessage: string }) & {
+  state: ConnectionState;
+};

@@ -72,6 +72,16 @@ export function testDatabaseDriver(driver, openDatabase) {
     assert.deepEqual(await selectTexts('SELECT count(*) FROM items'), [['3']]);
   });
 
+  test('knows when a transaction is open', async () => {
+    const { runScript, connection } = await openDatabase();
+    const states = [];
+    for (const sql of ['SELECT 1', 'BEGIN', 'SELECT missing_column', 'ROLLBACK']) {
+      await Promise.allSettled([runScript(sql)]);
+      states.push(connection.store.getState().isInTransaction);
+    }
+    assert.deepEqual(states, [false, true, true, false]);
+  });
+
   test('lists tables and views', async () => {
     const { runScript, connection } = await openItems();
     await runScript('CREATE VIEW item_names AS SELECT name FROM items');

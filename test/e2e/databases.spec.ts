@@ -1,15 +1,15 @@
 import { readFileSync } from 'node:fs';
 import { expect, test } from '../support/app-fixture';
-import { openDatabases, runSql } from '../support/database-screens';
+import { runSql } from '../support/database-screens';
 import { buildSqliteFile } from '../support/sqlite-file';
 
-test('edits a SQLite file in the browser and the console, and exports the result', async ({ app, page }) => {
+test('opens a SQLite file from the file tree, edits it, and exports a result', async ({ app, page }) => {
   await app.seedProject('shop', {
     'shop.sqlite': buildSqliteFile(`CREATE TABLE products (id INTEGER PRIMARY KEY, name TEXT);
       INSERT INTO products (name) VALUES ('Tea'), ('Mug')`),
   });
-  await openDatabases(app);
-  await app.tapButton(/^shop\.sqlite, /);
+  await app.tapButton('Show files');
+  await app.tapButton('shop.sqlite');
   await app.tapButton('products, table');
   await app.tapButton('name: Tea');
   await app.tapButton('Edit row');

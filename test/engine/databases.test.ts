@@ -1,16 +1,20 @@
 import assert from 'node:assert/strict';
-import { existsSync, readFileSync } from 'node:fs';
+import { existsSync } from 'node:fs';
 import path from 'node:path';
 import { describe, test } from 'node:test';
+import { DEFAULT_CONNECTION_VALUES } from '../../src/lib/databases/connection-form';
+import { ConnectionStore } from '../../src/lib/databases/connection-store';
 import { QueryStoppedError } from '../../src/lib/databases/errors';
 import { testDatabaseDriver } from '../contracts/database-driver-contract';
 import { setUpDatabases } from '../support/database-fixture';
+import { buildSqliteFile } from '../support/sqlite-file';
+import { waitUntil } from '../support/wait-until';
 
 const VALUES = { driver: 'sqlite', database: 'test.sqlite' };
 const COUNTER = 'WITH RECURSIVE counter (n) AS (SELECT 1 UNION ALL SELECT n + 1 FROM counter)';
 
 describe('SQLite', () => {
-  const { openDatabase, createProject, gatewayCalls } = setUpDatabases();
+  const { openDatabase, createProject, gatewayCalls, getApp } = setUpDatabases();
 
   testDatabaseDriver('sqlite', () => openDatabase(VALUES));
 
@@ -78,18 +82,25 @@ describe('SQLite', () => {
   });
 
   test('reads only a small part of a large file for its first page', async () => {
-    const project = createProject();
-    await project.runPhp(`(new PDO('sqlite:test.sqlite'))->exec('CREATE TABLE events (id INTEGER PRIMARY KEY, body);
-      INSERT INTO events ${COUNTER} SELECT n, zeroblob(400) FROM counter LIMIT 10000');`);
-    // A copy in another project is in no file cache.
-    const { openTable } = await openDatabase(
-      VALUES,
-      createProject({ 'test.sqlite': readFileSync(path.join(project.directory, 'test.sqlite')) }),
-    );
-    gatewayCalls.length = 0;
+    const content = buildSqliteFile(`CREATE TABLE events (id INTEGER PRIMARY KEY, body);
+      INSERT INTO events ${COUNTER} SELECT n, zeroblob(400) FROM counter LIMIT 10000`);
+    const { openTable } = await openDatabase(VALUES, createProject({ 'test.sqlite': content }));
 
     assert.equal((await openTable('events')).getPage().rows.length, 100);
     const fileReads = gatewayCalls.filter(({ request }) => request.method.startsWith('read'));
     assert.ok(fileReads.reduce((sum, call) => sum + call.responseByteCount, 0) < 1024 * 1024);
+  });
+
+  test('deleting a project erases the passwords of its connections', async () => {
+    const { projects, database, device } = getApp().services;
+    const project = await projects.installDemo();
+    const connections = new ConnectionStore(project.id, database, device);
+    await connections.saveConnection({ ...DEFAULT_CONNECTION_VALUES, ...VALUES, password: 'secret' });
+    const readPassword = () =>
+      device.secrets.getSecret(connections.store.getState().connections[0].passwordRef);
+    assert.equal(await readPassword(), 'secret');
+
+    await projects.deleteProject(project);
+    await waitUntil(async () => (await readPassword()) === undefined);
   });
 });

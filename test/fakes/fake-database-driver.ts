@@ -6,6 +6,7 @@ import { createFakeSpawn } from './fake-spawn';
 
 export const EMPTY_RESPONSE = {
   result: { columnNames: [], rows: [], isTruncated: false, affectedRowCount: 0 },
+  state: 'idle',
 };
 
 /** Driver processes that answer with what `getResponse` returns, and stay silent when it returns nothing. */

@@ -29,8 +29,8 @@ export function setUpDatabases() {
     /** Returns the result of the last statement. */
     const runScript = async (script: string) => {
       let result;
-      for (const statement of splitStatements(script, connection.driverName))
-        result = await connection.runStatement(statement);
+      for (const { sql } of splitStatements(script, connection.driverName))
+        result = await connection.runQuery({ sql });
       return result;
     };
     const openTable = async (label: string) => {

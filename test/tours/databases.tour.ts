@@ -71,6 +71,15 @@ test('table browser @both', async ({ app, page, inspectScreen }) => {
   await app.getTab('Structure').tap();
   await expect(app.getText('orders_by_email')).toBeVisible();
   await inspectScreen('databases-structure');
+
+  await app.tapButton('Back');
+  await app.tapButton('large_orders, view');
+  await app
+    .getButton(/^receipt: /)
+    .first()
+    .tap();
+  await expect(app.getText(/^This row has no primary key/)).toBeInViewport();
+  await inspectScreen('databases-read-only-blob');
 });
 
 test('SQL console @both', async ({ app, inspectScreen }) => {

@@ -30,6 +30,7 @@ export function CellField(props: CellFieldProps): ReactElement {
   const { column, storedCell, value, onChange } = props;
   const styles = useStyles();
   const storedText = isEditable(storedCell) ? (storedCell?.text ?? '') : '';
+  const hasDefault = storedCell === undefined && (column.isPrimaryKey || column.defaultValue !== '');
   const isNull = value.source === 'null';
   return (
     <View style={styles.row}>
@@ -41,9 +42,7 @@ export function CellField(props: CellFieldProps): ReactElement {
           multiline={storedText.includes('\n') || storedText.length > MAX_SINGLE_LINE_LENGTH}
           placeholder={getPlaceholder(props)}
           value={isNull ? '' : value.text}
-          onChangeText={(text) =>
-            onChange({ source: text === '' && storedCell === undefined ? 'default' : 'text', text })
-          }
+          onChangeText={(text) => onChange({ source: text === '' && hasDefault ? 'default' : 'text', text })}
         />
       </View>
       {column.isNullable && (

@@ -25,6 +25,7 @@ const MAX_HIGHLIGHTED_LENGTH = 8000;
 
 interface CellSheetProps {
   selection: CellSelection;
+  /** Empty for a table's row that cannot be changed. Absent for a query's result. */
   rowActions?: ButtonProps[];
   onClose: () => void;
 }
@@ -50,6 +51,11 @@ export function CellSheet({
       <BottomSheetScrollView contentContainerStyle={CONTENT_COLUMN_STYLE}>
         {rowActions && (
           <View style={styles.actions}>
+            {rowActions.length === 0 && (
+              <Text variant="secondary" color="textSecondary" style={styles.action}>
+                This row has no primary key, so you can change it only with SQL.
+              </Text>
+            )}
             {rowActions.map((action) => (
               <Button key={action.label} {...action} style={styles.action} />
             ))}

@@ -17,7 +17,7 @@ import { Section } from '../ui/Section';
 import { SkeletonRows } from '../ui/SkeletonRows';
 import { Text } from '../ui/Text';
 import { ConnectionRow } from './ConnectionRow';
-import { useShowDatabase } from './use-show-database';
+import { showDatabase } from './show-database';
 
 const ADD_CONNECTION_ACTION = {
   label: 'Add connection',
@@ -53,7 +53,7 @@ export function DatabasesScreen(): ReactElement {
 function DatabaseList({ files }: { files: SqliteFile[] }): ReactElement {
   const { databases } = useToolWorkspace();
   const { connections } = useStore(databases.connections.store);
-  const showDatabase = useShowDatabase();
+  const { toasts } = useServices();
 
   if (files.length === 0 && connections.length === 0) {
     return (
@@ -78,7 +78,7 @@ function DatabaseList({ files }: { files: SqliteFile[] }): ReactElement {
                 detail={[getParentPath(path), formatByteCount(size)].filter(Boolean).join(' · ')}
                 leading={<IconTile icon="database" color="info" />}
                 hasChevron
-                onPress={() => showDatabase(databases.openFile(path))}
+                onPress={() => void databases.openFile(path).then(showDatabase, toasts.showError)}
               />
             ))}
           </Card>

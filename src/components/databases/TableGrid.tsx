@@ -29,9 +29,9 @@ export function TableGrid({ browser, page }: { browser: TableBrowser; page: Tabl
     });
     if (answer) await browser.deleteRow(key);
   };
-  const getRowActions = (rowIndex: number): ButtonProps[] | undefined => {
+  const getRowActions = (rowIndex: number): ButtonProps[] => {
     const key = browser.findRowKey(page.rows[rowIndex] ?? []);
-    if (!key) return undefined;
+    if (!key) return [];
     return [
       { label: 'Edit row', icon: 'edit-2', onPress: () => editRow(rowIndex) },
       {

@@ -1,6 +1,7 @@
 import { Redirect, router } from 'expo-router';
 import { type ReactElement, useState } from 'react';
 import { useStore } from 'zustand';
+import type { TableBrowser } from '../../lib/databases/table-browser';
 import { DetailHeader } from '../app/DetailHeader';
 import { useToolWorkspace } from '../tools/use-tool-workspace';
 import { Divider } from '../ui/Divider';
@@ -28,24 +29,7 @@ export function TableScreen(): ReactElement {
         isNested
         title={label}
         subtitle={`${isView ? 'View' : 'Table'} in ${database.name}`}
-        actions={
-          segment === 'rows' && (
-            <>
-              <IconButton
-                icon="refresh-cw"
-                accessibilityLabel="Reload rows"
-                onPress={() => void browser.reloadPage()}
-              />
-              {!isView && (
-                <IconButton
-                  icon="plus"
-                  accessibilityLabel="Insert row"
-                  onPress={() => router.push('/database-row')}
-                />
-              )}
-            </>
-          )
-        }
+        actions={segment === 'rows' && <RowButtons browser={browser} />}
       />
       <Segments accessibilityLabel="Table" options={SEGMENTS} value={segment} onChange={setSegment} />
       <Divider />
@@ -54,6 +38,27 @@ export function TableScreen(): ReactElement {
         <TableRows browser={browser} connection={connection} />
       ) : (
         <TableStructure browser={browser} />
+      )}
+    </>
+  );
+}
+
+function RowButtons({ browser }: { browser: TableBrowser }): ReactElement {
+  const { page } = useStore(browser.store);
+  return (
+    <>
+      <IconButton
+        icon="refresh-cw"
+        accessibilityLabel="Reload rows"
+        onPress={() => void browser.reloadPage()}
+      />
+      {!browser.table.isView && (
+        <IconButton
+          icon="plus"
+          accessibilityLabel="Insert row"
+          isDisabled={!page}
+          onPress={() => router.push('/database-row')}
+        />
       )}
     </>
   );

@@ -6,8 +6,6 @@ import { DIALECTS } from './dialects/dialects';
 import { Driver, type DriverDependencies } from './driver';
 import { QueryError } from './errors';
 import type { QueryRunner } from './schema';
-import { isInTransactionAfter } from './sql/statement-effects';
-import type { Statement } from './sql/statements';
 
 /**
  * Runs queries on one driver, so that they share a transaction. When the connection is lost, a query fails before
@@ -33,16 +31,8 @@ export class DatabaseConnection implements QueryRunner {
       return await this.driver.runQuery(query);
     } finally {
       if (this.driver.isClosed) this.disconnect();
+      else this.store.setState({ isInTransaction: this.driver.isInTransaction });
     }
-  }
-
-  /** For the user's own SQL, which may begin or end a transaction. */
-  async runStatement(statement: Statement): Promise<QueryResult> {
-    const result = await this.runQuery({ sql: statement.sql });
-    this.store.setState(({ isInTransaction }) => ({
-      isInTransaction: isInTransactionAfter(statement, isInTransaction),
-    }));
-    return result;
   }
 
   /** Disconnects, and ends the running statement on the server too. */

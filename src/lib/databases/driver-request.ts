@@ -8,13 +8,19 @@ import { DatabaseConnectionError, QueryError } from './errors';
 export async function sendDriverRequest(
   process: SpawnedProcess,
   request: ConnectRequest | Query,
-): Promise<QueryResult> {
+): Promise<DriverResponse> {
   await process.writeStdin(encodeText(`${JSON.stringify(request)}\n`));
-  const response = JSON.parse(await readLine(process)) as DriverResponse;
-  if ('result' in response) return response.result;
-  throw response.isConnected
-    ? new QueryError(response.errorMessage)
-    : new DatabaseConnectionError(response.errorMessage);
+  return JSON.parse(await readLine(process)) as DriverResponse;
+}
+
+export function unwrapResult(response: DriverResponse): QueryResult {
+  if (response.state === 'disconnected') {
+    throw new DatabaseConnectionError(
+      'errorMessage' in response ? response.errorMessage : 'The connection was lost.',
+    );
+  }
+  if ('errorMessage' in response) throw new QueryError(response.errorMessage);
+  return response.result;
 }
 
 /** Leaving a `for await` loop early would close the output, so this steps the iterator itself. */

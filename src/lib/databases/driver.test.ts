@@ -42,7 +42,7 @@ for (const [error, expectedMessage] of [
 }
 
 test('a refused login closes the tunnel', async () => {
-  const fake = createFakeDatabaseDriver(() => ({ errorMessage: 'Access denied', isConnected: false }));
+  const fake = createFakeDatabaseDriver(() => ({ errorMessage: 'Access denied', state: 'disconnected' }));
   const { openTunnel, tunnels } = createFakeTunnel(async () => ({}));
   await assert.rejects(new Driver(TUNNEL_VALUES, { ...fake, openTunnel }).runQuery(QUERY), /Access denied/);
   assert.equal(tunnels[0].isClosed, true);

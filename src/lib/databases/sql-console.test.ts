@@ -10,8 +10,9 @@ import { OpenDatabase } from './open-database';
 import { QueryHistory } from './query-history';
 
 const RESPONSES = {
-  'SELECT invalid': { errorMessage: 'no such column', isConnected: true },
-  'SELECT disconnected': { errorMessage: 'server has gone away', isConnected: false },
+  BEGIN: { ...EMPTY_RESPONSE, state: 'inTransaction' },
+  'SELECT invalid': { errorMessage: 'no such column', state: 'idle' },
+  'SELECT disconnected': { errorMessage: 'server has gone away', state: 'disconnected' },
   'SELECT endless': undefined,
 };
 

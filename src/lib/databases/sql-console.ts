@@ -86,7 +86,7 @@ export class SqlConsole {
       const startedAtMs = Date.now();
       try {
         if (this.isStopRequested) throw new QueryStoppedError();
-        const result = await this.connection.runStatement(statement);
+        const result = await this.connection.runQuery({ sql: statement.sql });
         const outcome = { statementNumber, statement, result, durationMs: Date.now() - startedAtMs };
         outcomes = [...outcomes, outcome].slice(-MAX_OUTCOME_COUNT);
       } catch (error) {

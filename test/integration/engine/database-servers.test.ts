@@ -192,6 +192,26 @@ describe('database servers', () => {
     assert.deepEqual(await selectTexts(script), [['3']]);
   });
 
+  test('notices that MySQL has committed implicitly', async () => {
+    const { runScript, connection } = await openDatabase(getServerValues('mysql'));
+    await runScript('BEGIN; DROP TABLE IF EXISTS payments');
+    assert.equal(connection.store.getState().isInTransaction, false);
+  });
+
+  test('reports a COMMIT that PostgreSQL has turned into a rollback', async () => {
+    const { runScript } = await openDatabase(getServerValues('pgsql'));
+    await assert.rejects(runScript('BEGIN; SELECT 1 / 0'), /division by zero/);
+    await assert.rejects(runScript('COMMIT'), /Nothing was committed/);
+  });
+
+  test('PostgreSQL reports why the server ended the connection', async () => {
+    const { runScript } = await openDatabase(getServerValues('pgsql'));
+    await assert.rejects(runScript('SELECT pg_terminate_backend(pg_backend_pid())'), {
+      name: 'DatabaseConnectionError',
+      message: /administrator command/,
+    });
+  });
+
   test('PostgreSQL browses a table of another schema', async () => {
     const { runScript, openTable } = await openDatabase(getServerValues('pgsql'));
     await runScript(

@@ -1,6 +1,8 @@
-import type { Connection, FieldDef, Submittable } from '@neondatabase/serverless';
+import type { Connection, DatabaseError, FieldDef, Submittable } from '@neondatabase/serverless';
 import {
   type Cell,
+  type ConnectionState,
+  type DriverResponse,
   type Query,
   type QueryResult,
   RESULT_LIMITS,
@@ -10,6 +12,7 @@ import {
 const BYTEA_TYPE_ID = 17;
 /** int8, int2, int4, oid, float4, float8 and numeric. */
 const NUMBER_TYPE_IDS = [20, 21, 23, 26, 700, 701, 1700];
+const IDLE_STATUS = 'I';
 const BYTEA_PREFIX = '\\x';
 
 const { maxRowCount, maxResultBytes, maxValueBytes } = RESULT_LIMITS;
@@ -26,14 +29,22 @@ export class PostgresQuery implements Submittable {
   private readonly result = createEmptyResult();
   private typeIds: number[] = [];
   private resultByteCount = 0;
+  private errorMessage: string | undefined;
 
   constructor(
     private readonly query: Query,
-    private readonly resolve: (result: QueryResult) => void,
-    readonly handleError: (error: Error) => void,
+    private readonly resolve: (response: DriverResponse) => void,
   ) {}
 
   submit(connection: Connection): void {
+    // After an error, the client calls no further method of this query.
+    const reportEnd = (): void => this.sendResponse('disconnected');
+    connection.once('end', reportEnd);
+    connection.once('readyForQuery', ({ status }: { status: string }) => {
+      connection.removeListener('end', reportEnd);
+      this.sendResponse(status === IDLE_STATUS ? 'idle' : 'inTransaction');
+    });
+
     const { sql, parameters = [] } = this.query;
     connection.parse({ name: '', text: sql, types: [] }, true);
     connection.bind({ values: parameters.map(encodeParameter) }, true);
@@ -65,6 +76,9 @@ export class PostgresQuery implements Submittable {
   /** `text` is a command tag such as "UPDATE 3". */
   handleCommandComplete({ text }: { text: string }): void {
     this.result.affectedRowCount = Number(/\d*$/.exec(text)?.[0]);
+    if (text === 'ROLLBACK' && /^(commit|end)/i.test(this.query.sql)) {
+      this.errorMessage = 'Nothing was committed, because a statement of this transaction had failed.';
+    }
   }
 
   /** The server ignores a Sync during COPY FROM STDIN, so it needs another. */
@@ -80,12 +94,18 @@ export class PostgresQuery implements Submittable {
     this.handleDataRow({ fields: [new TextDecoder().decode(chunk).replace(/\n$/, '')] });
   }
 
-  handleEmptyQuery(): void {
-    this.result.affectedRowCount = 0;
+  handleError({ message, detail, hint }: DatabaseError): void {
+    this.errorMessage = [message, detail, hint].filter(Boolean).join('\n');
   }
 
-  handleReadyForQuery(): void {
-    this.resolve(this.result);
+  // The client requires these two methods.
+  handleEmptyQuery(): void {}
+  handleReadyForQuery(): void {}
+
+  private sendResponse(state: ConnectionState): void {
+    if (state === 'disconnected') this.errorMessage ??= 'Connection terminated unexpectedly';
+    const { errorMessage, result } = this;
+    this.resolve(errorMessage === undefined ? { result, state } : { errorMessage, state });
   }
 }
 

@@ -1,46 +1,39 @@
 // The `postgres-driver` program. PHP, which runs the other drivers, has no PostgreSQL extension.
-import { type Client, DatabaseError } from '@neondatabase/serverless';
-import type { ConnectRequest, DriverResponse, Query, QueryResult } from '../../../src/protocol/databases';
+import type { Client } from '@neondatabase/serverless';
+import type { ConnectRequest, DriverResponse, Query } from '../../../src/protocol/databases';
 import { STDIN_HANDLE, STDOUT_HANDLE } from '../../../src/protocol/engine';
 import { AsyncStreams } from '../process/async-streams';
 import { serveProgram } from '../process/serve-program';
 import { connectPostgres } from './postgres-client';
 import { createEmptyResult, PostgresQuery } from './postgres-query';
 
-/** The SQLSTATE codes with which the server ends a connection. */
-const DISCONNECTION_CODE = /^(08(?!P01)|57P|25P03)/;
-
 class PostgresDriver {
   private client: Client | undefined;
-  /** Why the connection ended between two queries. */
-  private idleError: Error | undefined;
+  private disconnectionMessage = 'Received a query before the connect request';
 
   constructor(private readonly streams: AsyncStreams) {}
 
-  async answerRequest(request: ConnectRequest | Query): Promise<DriverResponse> {
-    try {
-      return { result: 'sql' in request ? await this.runQuery(request) : await this.connect(request) };
-    } catch (error) {
-      if (!(error instanceof Error)) throw error;
-      if (!(error instanceof DatabaseError)) return { errorMessage: error.message, isConnected: false };
-      return {
-        errorMessage: [error.message, error.detail, error.hint].filter(Boolean).join('\n'),
-        isConnected: !DISCONNECTION_CODE.test(error.code ?? ''),
-      };
-    }
+  connect(request: ConnectRequest): Promise<DriverResponse> {
+    return connectPostgres(this.streams, request).then(
+      (client) => this.adoptClient(client),
+      ({ message }: Error) => ({ errorMessage: message, state: 'disconnected' }),
+    );
   }
 
-  private async connect(request: ConnectRequest): Promise<QueryResult> {
-    this.client = await connectPostgres(this.streams, request);
-    this.client.on('error', (error: Error) => (this.idleError ??= error));
-    return createEmptyResult();
+  async runQuery(query: Query): Promise<DriverResponse> {
+    const { client } = this;
+    if (!client) return { errorMessage: this.disconnectionMessage, state: 'disconnected' };
+    return new Promise((resolve) => client.query(new PostgresQuery(query, resolve)));
   }
 
-  private runQuery(query: Query): Promise<QueryResult> {
-    const { client, idleError } = this;
-    if (idleError) throw idleError;
-    if (!client) throw new Error('Received a query before the connect request');
-    return new Promise((resolve, reject) => client.query(new PostgresQuery(query, resolve, reject)));
+  private adoptClient(client: Client): DriverResponse {
+    this.client = client;
+    client.on('error', ({ message }: Error) => {
+      // The first error holds the server's reason.
+      if (this.client) this.disconnectionMessage = message;
+      this.client = undefined;
+    });
+    return { result: createEmptyResult(), state: 'idle' };
   }
 }
 
@@ -60,7 +53,7 @@ serveProgram(async () => async (context) => {
   const streams = new AsyncStreams(context.streams);
   const driver = new PostgresDriver(streams);
   for (let request = await readRequest(streams); request; request = await readRequest(streams)) {
-    const response = await driver.answerRequest(request);
+    const response = 'sql' in request ? await driver.runQuery(request) : await driver.connect(request);
     await streams.writeBytes(STDOUT_HANDLE, new TextEncoder().encode(`${JSON.stringify(response)}\n`));
   }
   return 0;

@@ -28,14 +28,6 @@ export function isDestructive({ tokens }: Statement): boolean {
     .some((token) => DESTRUCTIVE_TOKENS.includes(token));
 }
 
-/** Returns whether a transaction is open after `statement` has succeeded. */
-export function isInTransactionAfter({ tokens }: Statement, wasInTransaction: boolean): boolean {
-  const text = tokens.join(' ');
-  if (/^(BEGIN|START TRANSACTION|SAVEPOINT)\b/.test(text)) return true;
-  const endsTransaction = /^(COMMIT|END|ROLLBACK|ABORT)\b/.test(text) && !/ (TO|AND CHAIN)\b/.test(text);
-  return wasInTransaction && !endsTransaction;
-}
-
 export function changesRows({ tokens: [keyword = ''] }: Statement): boolean {
   return ['INSERT', 'UPDATE', 'DELETE', 'REPLACE', 'MERGE', 'WITH'].includes(keyword);
 }

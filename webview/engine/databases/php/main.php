@@ -13,10 +13,10 @@ try {
         'pgsql' => new PostgresTlsRelay($request),
     };
 } catch (Throwable $error) {
-    sendError($error, isConnected: false);
+    sendResponse(['errorMessage' => getErrorMessage($error), 'state' => 'disconnected']);
     exit(1);
 }
-sendResult(EMPTY_RESULT);
+sendResponse(['result' => EMPTY_RESULT, 'state' => 'idle']);
 
 if ($connection instanceof PostgresTlsRelay) {
     $connection->relayData();
@@ -24,8 +24,10 @@ if ($connection instanceof PostgresTlsRelay) {
 }
 while ($query = readRequest()) {
     try {
-        sendResult($connection->runQuery($query->sql, $query->parameters ?? []));
+        $result = $connection->runQuery($query->sql, $query->parameters ?? []);
+        sendResponse(['result' => $result, 'state' => $connection->getStateAfter($query->sql)]);
     } catch (Throwable $error) {
-        sendError($error, $connection->isConnectedAfter($error));
+        $state = $connection->getStateAfter($query->sql, $error);
+        sendResponse(['errorMessage' => getErrorMessage($error), 'state' => $state]);
     }
 }

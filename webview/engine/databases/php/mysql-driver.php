@@ -16,6 +16,7 @@ final class MysqlDriver implements Driver
     ];
 
     private mysqli $connection;
+    private string $state = 'idle';
 
     public function __construct(private object $request)
     {
@@ -54,7 +55,33 @@ final class MysqlDriver implements Driver
         return $result;
     }
 
-    public function isConnectedAfter(Throwable $error): bool
+    public function getStateAfter(string $sql, ?Throwable $error = null): string
+    {
+        if ($error && !self::isServerError($error)) {
+            return 'disconnected';
+        }
+        // Outside a transaction, the probe would replace the warnings of the user's statement.
+        if ($this->state === 'inTransaction' || preg_match('/^(BEGIN|START|SET|CALL)\b/i', $sql)) {
+            $this->state = $this->probeState();
+        }
+
+        return $this->state;
+    }
+
+    /** mysqli hides the server's status flags. A savepoint outlives its statement only inside a transaction. */
+    private function probeState(): string
+    {
+        try {
+            $this->connection->query('SAVEPOINT howdah_probe');
+            $this->connection->query('RELEASE SAVEPOINT howdah_probe');
+
+            return 'inTransaction';
+        } catch (Throwable $error) {
+            return self::isServerError($error) ? 'idle' : 'disconnected';
+        }
+    }
+
+    private static function isServerError(Throwable $error): bool
     {
         return $error instanceof mysqli_sql_exception
             && ($error->getCode() < self::FIRST_CLIENT_ERROR_CODE || $error->getCode() > self::LAST_CLIENT_ERROR_CODE);

@@ -9,7 +9,8 @@ interface Driver
     /** Returns a QueryResult. */
     public function runQuery(string $sql, array $parameters): array;
 
-    public function isConnectedAfter(Throwable $error): bool;
+    /** Returns the ConnectionState that $sql, which may have failed, has left. */
+    public function getStateAfter(string $sql, ?Throwable $error = null): string;
 }
 
 /** Returns null at the end of the input. */
@@ -20,19 +21,20 @@ function readRequest(): ?object
     return $line === false ? null : json_decode($line, flags: JSON_THROW_ON_ERROR);
 }
 
-function sendResult(array $result): void
+function sendResponse(array $response): void
 {
-    fwrite(STDOUT, json_encode(['result' => $result], JSON_FLAGS) . "\n");
+    fwrite(STDOUT, json_encode($response, JSON_FLAGS) . "\n");
 }
 
-function sendError(Throwable $error, bool $isConnected): void
+function getErrorMessage(Throwable $error): string
 {
     // The outer errors of a failed TLS handshake are generic.
     while ($error->getPrevious()) {
         $error = $error->getPrevious();
     }
-    $errorMessage = preg_replace('/^[\w:]+\(\): /', '', $error->getMessage());
-    fwrite(STDOUT, json_encode(['errorMessage' => $errorMessage, 'isConnected' => $isConnected], JSON_FLAGS) . "\n");
+
+    // PDO puts error codes before the database's text, and a warning starts with the name of a function.
+    return $error->errorInfo[2] ?? preg_replace('/^[\w:]+\(\): /', '', $error->getMessage());
 }
 
 function decodeParameter(?object $cell): int|string|null

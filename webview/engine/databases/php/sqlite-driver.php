@@ -44,9 +44,16 @@ final class SqliteDriver implements Driver
         );
     }
 
-    public function isConnectedAfter(Throwable $error): bool
+    /** PDO in PHP 8.3 knows only of the transactions that it began itself. BEGIN fails inside any. */
+    public function getStateAfter(string $sql, ?Throwable $error = null): string
     {
-        return true;
+        try {
+            $this->connection->exec('BEGIN; COMMIT');
+
+            return 'idle';
+        } catch (PDOException) {
+            return 'inTransaction';
+        }
     }
 
     /** In SQLite each value has its own type, which the metadata gives for the current row. */
