@@ -1,4 +1,4 @@
-import { type ReactElement, useEffect, useState } from 'react';
+import { type ReactElement, type Ref, useEffect, useState } from 'react';
 import { AccessibilityInfo, TextInput, type TextInputProps, View } from 'react-native';
 import { FONTS, MIN_TOUCH_SIZE, RADIUS } from '../../theme';
 import { MONO_FONT, Text } from './Text';
@@ -14,6 +14,7 @@ export const VERBATIM_INPUT_PROPS = {
 } satisfies TextInputProps;
 
 interface FieldProps extends Omit<TextInputProps, 'style' | 'onFocus' | 'onBlur'> {
+  ref?: Ref<TextInput>;
   label: string;
   errorMessage?: string;
   /** For code, paths, URLs and secrets. */

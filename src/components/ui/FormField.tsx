@@ -7,18 +7,22 @@ interface FormFieldProps<Values extends FieldValues> extends ComponentProps<type
   name: FieldPathByValue<Values, string>;
 }
 
-/** A `Field` that shows one value of a form, and its error. */
+/** A `Field` that shows one value of a form, and its error. The first invalid one gets the focus. */
 export function FormField<Values extends FieldValues>({
   control,
   name,
   ...fieldProps
 }: FormFieldProps<Values>): ReactElement {
-  const { field, fieldState } = useController({ control, name });
+  const {
+    field: { ref, value, onChange },
+    fieldState,
+  } = useController({ control, name });
   return (
     <Field
       {...fieldProps}
-      value={field.value}
-      onChangeText={field.onChange}
+      ref={ref}
+      value={value}
+      onChangeText={onChange}
       errorMessage={fieldState.error?.message}
     />
   );

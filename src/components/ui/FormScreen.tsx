@@ -1,6 +1,11 @@
-import type { ReactElement, ReactNode } from 'react';
+import { type ReactElement, type ReactNode, useEffect } from 'react';
 import { View } from 'react-native';
-import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
+import {
+  KeyboardAwareScrollView,
+  KeyboardController,
+  KeyboardStickyView,
+  useKeyboardState,
+} from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Button, type ButtonProps } from './Button';
 import { Header } from './Header';
@@ -27,6 +32,14 @@ export function FormScreen(props: FormScreenProps): ReactElement {
   const { title, submitButton, secondaryButton, notice, onClose, children } = props;
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+
+  // A small screen has no room for the keyboard, the notice and the focused field at once.
+  const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
+  const hasNotice = Boolean(notice);
+  useEffect(() => {
+    if (hasNotice) void KeyboardController.dismiss();
+  }, [hasNotice]);
+
   return (
     <Screen isModal>
       <Header
@@ -38,7 +51,7 @@ export function FormScreen(props: FormScreenProps): ReactElement {
       </KeyboardAwareScrollView>
       <KeyboardStickyView offset={{ opened: insets.bottom }} style={styles.footer}>
         <View style={CONTENT_COLUMN_STYLE}>
-          {notice}
+          {!isKeyboardVisible && notice}
           <View style={styles.buttons}>
             {secondaryButton && <Button {...secondaryButton} style={styles.button} />}
             <Button {...submitButton} variant="primary" style={styles.button} />
@@ -52,5 +65,5 @@ export function FormScreen(props: FormScreenProps): ReactElement {
 const useStyles = createStylesHook(({ colors }) => ({
   footer: { marginTop: 'auto', backgroundColor: colors.background },
   buttons: { flexDirection: 'row', gap: 8 },
-  button: { flex: 1, minHeight: 48 },
+  button: { flexGrow: 1, flexShrink: 1, minHeight: 48 },
 }));
