@@ -82,6 +82,8 @@ export type Operation<Data = Base64> =
   | { type: 'kill'; handle: Handle; exitCode: number }
   /** `keptRanges` are the owner's ranges of the lock's path that stay locked. The lock need not be held. */
   | { type: 'releaseLock'; lock: LockId; keptRanges: LockedRange[] }
+  /** The files that the program has read: `firstPath`, then `paths`. */
+  | { type: 'storeReadHistory'; firstPath: string; paths: string[] }
   /** JSON data for the caller of `spawn`. */
   | { type: 'message'; message: unknown }
   | { type: 'exit'; exitCode: number }

@@ -30,6 +30,8 @@ export interface FileChange {
   path: string;
   /** Absent when nothing exists at `path` any more. */
   status?: FileStatus;
+  /** The time of the directory that holds `path`, which changes with its entries. */
+  parentModifiedAtMs?: number;
   /** Whether `path` was removed or renamed, so that it no longer names the same file. */
   isRelinked: boolean;
   changedRanges: ByteRange[] | 'all';

@@ -19,12 +19,14 @@ export type HandleEvent = { handle: Handle } & (
 export interface GatewayCalls {
   /** Only passes the barrier and fetches changes. */
   synchronize: { parameters: object; result: object };
-  lookUp: { parameters: { path: string }; result: { listing: DirectoryListing } };
+  /** Answers with what the parent directory of each path holds, where that directory exists. */
+  lookUp: { parameters: { paths: string[] }; result: { listings: DirectoryListing[] } };
   list: { parameters: { path: string; isRecursive: boolean }; result: { listings: DirectoryListing[] } };
   /** Answers with one blob for each of `readPaths`. Only `path` is required to be readable. */
   readFiles: { parameters: { path: string; prefetchPaths: string[] }; result: { readPaths: string[] } };
   /** Answers with one blob. */
   readRange: { parameters: { path: string; offset: number; length: number }; result: object };
+  getReadHistory: { parameters: { firstPath: string }; result: { paths: string[] } };
   acquireLock: { parameters: LockRequest; result: LockResponse };
   /** Events are numbered from 1, and are sent again until `receivedEventCount` covers them. */
   poll: {

@@ -1,5 +1,5 @@
 import { type ChildRequest, type Handle, type Operation, STDERR_HANDLE } from '../../protocol/engine';
-import { type Base64, FileError } from '../../protocol/files';
+import type { Base64 } from '../../protocol/files';
 import type { GatewayRequest } from '../../protocol/gateway';
 import type { ConditionVariable } from '../async/condition-variable';
 import { createDeferred } from '../async/deferred';
@@ -9,15 +9,14 @@ import { describeError } from '../errors/describe-error';
 import { toError } from '../errors/to-error';
 import { applyWrite } from '../files/apply-write';
 import type { Volume } from '../files/volume';
-import { encodeResponseFrame } from '../gateway/response-frame';
-import type { Sockets } from '../platform/sockets';
+import { answerRequest } from './answer-request';
 import type { Endpoint } from './endpoint';
 import { ProcessCrashError } from './errors';
-import { answerFileCall } from './file-calls';
 import { createFileEndpoint } from './file-endpoint';
 import { HandleTable } from './handle-table';
 import { finishLaunch, type Launch } from './launch-hook';
 import { Pipe } from './pipe';
+import type { ProcessNetwork } from './process-network';
 import { createSocketEndpoint } from './socket-endpoint';
 import { EXIT_CODES, type ProcessResult, type SpawnOptions, type SpawnTarget } from './spawn';
 
@@ -33,7 +32,7 @@ export interface ProcessRequest extends Pick<SpawnOptions, 'onMessage' | 'connec
 /** What the engine shares with each of its processes. */
 export interface Kernel {
   stateChanges: ConditionVariable;
-  sockets: Sockets;
+  network: ProcessNetwork;
   createProcess(request: ProcessRequest): EngineProcess;
 }
 
@@ -103,38 +102,12 @@ export class EngineProcess {
       () => !this.isAlive || this.appliedOperationCount >= request.operationCount,
     );
     if (!this.isAlive) throw new Error(`Process ${this.id} has ended`);
-    const volume = await this.volume;
-
-    if (request.method === 'poll') {
-      // Changes are collected last, so that an event never overtakes the writes that preceded it.
-      const events = await this.handles.pollEvents(request.parameters);
-      const changeSet = await volume.getChangesSince(request.changeSequence, this.id);
-      const outcome = { result: { events: events.map(({ event }) => event) } };
-      return encodeResponseFrame(
-        { ...changeSet, outcome },
-        events.flatMap(({ data }) => data ?? []),
-      );
-    }
-
-    if (request.method === 'acquireLock') {
-      // The worker sends nothing while it waits, so a later operation means that it has stopped waiting.
-      const isAbandoned = (): boolean =>
-        !this.isAlive || this.receivedOperationCount > request.operationCount;
-      const result = await volume.locks.acquireLock(this.id, request.parameters, isAbandoned);
-      // Changes are collected last, so that they include the writes of the previous holder.
-      const changeSet = await volume.getChangesSince(request.changeSequence, this.id);
-      return encodeResponseFrame({ ...changeSet, outcome: { result } }, []);
-    }
-
-    // Changes are collected first, so that what is read is at least as new as they are.
-    const changeSet = await volume.getChangesSince(request.changeSequence, this.id);
-    try {
-      const { result, blobs } = await answerFileCall(volume, request);
-      return encodeResponseFrame({ ...changeSet, outcome: { result } }, blobs);
-    } catch (error) {
-      if (!(error instanceof FileError)) throw error;
-      return encodeResponseFrame({ ...changeSet, outcome: { errorCode: error.code, path: error.path } }, []);
-    }
+    // The worker sends nothing while it waits, so a later operation means that it has stopped waiting.
+    return answerRequest(
+      this,
+      request,
+      () => !this.isAlive || this.receivedOperationCount > request.operationCount,
+    );
   }
 
   private async applyOperation(operation: Operation): Promise<void> {
@@ -162,7 +135,7 @@ export class EngineProcess {
         const { host, port, timeoutMs } = operation;
         const connection =
           this.request.connectSocket?.(host, port, timeoutMs) ??
-          kernel.sockets.connect(host, port, timeoutMs);
+          kernel.network.connectSocket(this, host, port, timeoutMs);
         return handles.openHandle(operation.handle, createSocketEndpoint(connection, kernel.stateChanges));
       }
       case 'spawn':
@@ -171,9 +144,16 @@ export class EngineProcess {
         return this.children.get(operation.handle)?.stop({ exitCode: operation.exitCode });
       case 'releaseLock':
         return (await this.volume).locks.releaseLock(this.id, operation.lock, operation.keptRanges);
+      case 'storeReadHistory':
+        // The history only saves time, so a failure to store it does not fail the process.
+        return void Promise.allSettled([
+          (await this.volume).readHistory.storePaths(operation.firstPath, operation.paths),
+        ]);
       case 'message':
+        await (await this.volume).storeDeferredMetadata();
         return this.request.onMessage?.(operation.message);
       case 'exit':
+        await (await this.volume).storeDeferredMetadata();
         return this.finish({ exitCode: operation.exitCode, hasExitedItself: true });
       case 'crash': {
         const error = new ProcessCrashError(operation.cause, operation.detail);

@@ -13,6 +13,7 @@ import { EngineProcess, type ProcessRequest } from './engine-process';
 import { EngineTerminatedError, EngineUnavailableError, ProcessLimitError } from './errors';
 import { answerCalls, type ProgramHost } from './program-host';
 import { applyLaunchHooks, type LaunchHook } from './launch-hook';
+import { ProcessNetwork } from './process-network';
 import { findProgram } from './programs';
 import { EXIT_CODES, type Spawn, type SpawnFactory, type SpawnTarget } from './spawn';
 import { createStandardStreams } from './standard-streams';
@@ -35,6 +36,7 @@ const DEFAULT_ENVIRONMENT = {
 export class Engine implements SpawnFactory {
   readonly store = createStore<EngineState>(() => ({ status: 'starting' }));
   readonly page: PageConnection<EngineMessage, EngineCommand>;
+  readonly network: ProcessNetwork;
   private readonly processes = new Map<number, EngineProcess>();
   /** Also holds the processes that still wait for a worker. */
   private readonly unendedProcesses = new Set<EngineProcess>();
@@ -48,10 +50,11 @@ export class Engine implements SpawnFactory {
   constructor(
     private readonly gateway: Gateway,
     private readonly files: FileService,
-    private readonly sockets: Sockets,
+    sockets: Sockets,
     private readonly getPhpConfiguration: (project: SpawnTarget) => PhpConfiguration,
     private readonly findAppProgram: (command: string[]) => AppProgram | undefined,
   ) {
+    this.network = new ProcessNetwork(sockets);
     this.page = new PageConnection(() => gateway.getPageUrl('engine.html'), {
       onMessage: (message) => this.handleMessage(message),
       onTerminate: () => this.handleTermination(),
@@ -108,7 +111,7 @@ export class Engine implements SpawnFactory {
     const launch = volume.then((openVolume) => applyLaunchHooks(this.launchHooks, request, openVolume));
     const process = new EngineProcess(this.lastProcessId, request, volume, launch, {
       stateChanges: this.stateChanges,
-      sockets: this.sockets,
+      network: this.network,
       createProcess: (childRequest): EngineProcess => this.createProcess(childRequest),
     });
     this.unendedProcesses.add(process);

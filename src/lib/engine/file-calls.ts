@@ -21,7 +21,9 @@ export async function answerFileCall(volume: Volume, { method, parameters }: Fil
     case 'synchronize':
       return { result: {}, blobs: [] };
     case 'lookUp':
-      return { result: { listing: await lookUpPath(volume, parameters.path) }, blobs: [] };
+      return { result: { listings: await lookUpPaths(volume, parameters.paths) }, blobs: [] };
+    case 'getReadHistory':
+      return { result: { paths: await volume.readHistory.getPaths(parameters.firstPath) }, blobs: [] };
     case 'list': {
       const { path, isRecursive } = parameters;
       const listings = isRecursive ? await listSubtree(volume, path) : [await volume.listDirectory(path)];
@@ -37,6 +39,18 @@ export async function answerFileCall(volume: Volume, { method, parameters }: Fil
       };
     }
   }
+}
+
+async function lookUpPaths(volume: Volume, paths: string[]): Promise<DirectoryListing[]> {
+  const listings: DirectoryListing[] = [];
+  const listedPaths = new Set<string>();
+  for (const path of paths) {
+    if (listedPaths.has(getParentPath(path))) continue;
+    const listing = await lookUpPath(volume, path).catch(ignoreFileError);
+    if (listing) listings.push(listing);
+    if (listing?.isComplete) listedPaths.add(listing.path);
+  }
+  return listings;
 }
 
 async function lookUpPath(volume: Volume, path: string): Promise<DirectoryListing> {

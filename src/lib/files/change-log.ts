@@ -4,7 +4,7 @@ import { isWithin } from '../../protocol/paths';
 /** A process id, or the name of a part of the app. */
 export type WriterId = number | string;
 
-export type PathChange = Omit<FileChange, 'status'>;
+export type PathChange = Omit<FileChange, 'status' | 'parentModifiedAtMs'>;
 
 export interface ChangeRecord extends PathChange {
   writerId: WriterId;

@@ -38,9 +38,9 @@ export class FileService {
     this.deletedRootPaths.add(rootPath);
     this.volumes.delete(rootPath);
     await removeIfPresent(this.store, rootPath);
-    await this.database.execute({
-      sql: 'DELETE FROM fileMetadata WHERE rootPath = ?',
-      parameters: [rootPath],
-    });
+    await this.database.execute(
+      { sql: 'DELETE FROM fileMetadata WHERE rootPath = ?', parameters: [rootPath] },
+      { sql: 'DELETE FROM readHistory WHERE rootPath = ?', parameters: [rootPath] },
+    );
   }
 }

@@ -9,6 +9,8 @@ export type MetadataUpdate = [path: string, metadata: FileMetadata | null][];
 
 /** The symlinks, modes and explicit modification times of one volume, which the `FileStore` cannot hold. */
 export class MetadataTable {
+  private deferredUpdate: MetadataUpdate = [];
+
   private constructor(
     private readonly database: AppDatabase,
     private readonly rootPath: string,
@@ -53,16 +55,26 @@ export class MetadataTable {
     ];
   }
 
-  /** A write keeps a file's mode and discards its explicit modification time. */
+  /** A write, or a change to a directory's entries, keeps the mode and discards the explicit modification time. */
   planWrite(path: string): MetadataUpdate {
     const { mode, modifiedAtMs } = this.getMetadata(path) ?? {};
     if (modifiedAtMs === undefined) return [];
     return [[path, mode === undefined ? null : { mode }]];
   }
 
+  /** Takes effect at once, and is stored with the next `applyUpdate` or `storeDeferredMetadata`. */
+  deferMetadata(path: string, metadata: FileMetadata): void {
+    this.metadataByPath.set(path, metadata);
+    this.deferredUpdate.push([path, metadata]);
+  }
+
+  storeDeferredMetadata(): Promise<void> {
+    return this.applyUpdate(this.deferredUpdate);
+  }
+
   async applyUpdate(update: MetadataUpdate): Promise<void> {
     if (update.length === 0) return;
-    const finalMetadata = new Map(update);
+    const finalMetadata = new Map([...this.deferredUpdate, ...update]);
     const rows = [...finalMetadata].flatMap(([path, metadata]) =>
       metadata ? [{ rootPath: this.rootPath, path, ...metadata }] : [],
     );
@@ -73,6 +85,7 @@ export class MetadataTable {
       },
       createInsertStatement('fileMetadata', ['rootPath', 'path', 'mode', 'modifiedAtMs', 'linkTarget'], rows),
     );
+    this.deferredUpdate = [];
     for (const [path, metadata] of finalMetadata) {
       if (metadata) this.metadataByPath.set(path, metadata);
       else this.metadataByPath.delete(path);

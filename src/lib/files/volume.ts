@@ -8,19 +8,23 @@ import {
   type FileStatus,
 } from '../../protocol/files';
 import type { ChangeSet } from '../../protocol/gateway';
-import { isVolumePath, VOLUME_DIRECTORIES } from '../../protocol/paths';
+import { getParentPath, isVolumePath, VOLUME_DIRECTORIES } from '../../protocol/paths';
 import { TaskQueue } from '../async/task-queue';
+import { createThrottle } from '../async/throttle';
 import type { AppDatabase } from '../database/app-database';
 import type { FileStore } from '../platform/file-store';
 import { ChangeLog, type ChangeRecord, type WriterId } from './change-log';
 import { LockTable } from './lock-table';
 import { MetadataTable } from './metadata-table';
 import { MoveJournal } from './move-journal';
+import { ReadHistory } from './read-history';
 import { StatusCache } from './status-cache';
 import { VolumeWriter } from './volume-writer';
 
 /** Receives the records of one operation. */
 export type ChangeListener = (records: ChangeRecord[]) => void;
+
+const METADATA_DELAY_MS = 1000;
 
 /**
  * One project's files, with its temporary and home directories. The editor and every process read and write
@@ -34,12 +38,18 @@ export class Volume {
   private readonly listeners = new Set<ChangeListener>();
   private readonly cache: StatusCache;
   private readonly writer: VolumeWriter;
+  /** After a failure the metadata stays deferred, so the end of its process tries again and reports the error. */
+  private readonly metadataThrottle = createThrottle(
+    () => void Promise.allSettled([this.storeDeferredMetadata()]),
+    METADATA_DELAY_MS,
+  );
 
   private constructor(
     private readonly store: FileStore,
-    private readonly rootPath: string,
-    metadata: MetadataTable,
+    readonly rootPath: string,
+    private readonly metadata: MetadataTable,
     private readonly journal: MoveJournal,
+    readonly readHistory: ReadHistory,
   ) {
     this.cache = new StatusCache(store, metadata, rootPath);
     this.writer = new VolumeWriter(store, rootPath, this.cache, metadata, journal);
@@ -51,7 +61,7 @@ export class Volume {
     const metadata = await MetadataTable.load(database, rootPath);
     const journal = new MoveJournal(store, metadata, `${rootPath}/staging`);
     await journal.recover();
-    return new Volume(store, rootPath, metadata, journal);
+    return new Volume(store, rootPath, metadata, journal, new ReadHistory(database, rootPath));
   }
 
   get version(): VolumeVersion {
@@ -96,11 +106,20 @@ export class Volume {
       try {
         const changes = await this.writer.applyOperation(operation, writerId);
         this.publishRecords(changes.map((change) => ({ ...change, writerId })));
+        if (operation.type !== 'setMetadata') return;
+        // A process that unpacks an archive sets the mode and time of thousands of files.
+        if (typeof writerId === 'number') this.metadataThrottle.schedule();
+        else await this.metadata.storeDeferredMetadata();
       } catch (error) {
         if (!(error instanceof FileError)) this.invalidatePaths(paths);
         throw error;
       }
     });
+  }
+
+  /** The modes and times that processes set are otherwise stored within `METADATA_DELAY_MS`. */
+  storeDeferredMetadata(): Promise<void> {
+    return this.queue.enqueue(() => this.metadata.storeDeferredMetadata());
   }
 
   /** Removes the chunks of a replacement that `writerId` will not finish. */
@@ -116,8 +135,11 @@ export class Volume {
       if (pathChanges === 'unknown') return { changeSequence, changes: 'unknown' };
 
       const changes: FileChange[] = [];
-      for (const change of pathChanges)
-        changes.push({ ...change, status: await this.cache.getStatus(change.path) });
+      for (const change of pathChanges) {
+        const status = await this.cache.getStatus(change.path);
+        const parentStatus = await this.cache.getStatus(getParentPath(change.path));
+        changes.push({ ...change, status, parentModifiedAtMs: parentStatus?.modifiedAtMs });
+      }
       return { changeSequence, changes };
     });
   }

@@ -7,6 +7,7 @@ import {
   getBlocks,
   getEntryPath,
   getKnownChildren,
+  isChildUnknown,
   ROOT_NAME,
   setChild,
   walkEntries,
@@ -46,6 +47,19 @@ export class EntryTree {
     );
   }
 
+  /** Returns `path` and those of its ancestors that may exist but are not cached, outermost first. */
+  listUnknownLevels(path: string): string[] {
+    const names = splitPath(path);
+    let directory: Entry | null | undefined = this.root;
+    for (const [depth, name] of names.entries()) {
+      if (directory?.status.type !== 'directory') break;
+      if (isChildUnknown(directory, name))
+        return names.map((_, index) => `/${names.slice(0, index + 1).join('/')}`).slice(depth);
+      directory = directory.children?.get(name);
+    }
+    return [];
+  }
+
   /** Keeps the entries that are known already: the change log, not a listing, is what updates them. */
   applyListing({ path, entries, isComplete }: DirectoryListing): void {
     const directory = this.findEntry(path);
@@ -56,9 +70,10 @@ export class EntryTree {
     directory.isListed ||= isComplete;
   }
 
-  applyChange({ path, status, isRelinked, changedRanges }: FileChange): void {
+  applyChange({ path, status, parentModifiedAtMs, isRelinked, changedRanges }: FileChange): void {
     const directory = this.findEntry(getParentPath(path));
     if (!directory) return;
+    if (parentModifiedAtMs !== undefined) directory.status.modifiedAtMs = parentModifiedAtMs;
     const name = getBaseName(path);
     const entry = directory.children?.get(name);
 

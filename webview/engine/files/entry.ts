@@ -41,6 +41,10 @@ export function getKnownChildren(directory: Entry): Entry[] {
   return [...(directory.children?.values() ?? [])].filter((child) => child !== null);
 }
 
+export function isChildUnknown(directory: Entry, name: string): boolean {
+  return !directory.isListed && !directory.children?.has(name);
+}
+
 /** Puts `entry` into `directory` under `name`, or records that the name does not exist. */
 export function setChild(directory: Entry, name: string, entry: Entry | null): void {
   directory.children ??= new Map();

@@ -5,9 +5,9 @@ import {
   type FileStatus,
   SYMLINK_MODE,
 } from '../../../src/protocol/files';
-import { isPathSegment, isVolumePath } from '../../../src/protocol/paths';
+import { getBaseName, getParentPath, isPathSegment, isVolumePath } from '../../../src/protocol/paths';
 import type { HostConnection } from '../process/host-connection';
-import { type Entry, getEntryPath, getKnownChildren, setChild } from './entry';
+import { type Entry, getEntryPath, getKnownChildren, isChildUnknown, setChild } from './entry';
 import type { EntryTree } from './entry-tree';
 import { FileContents } from './file-contents';
 
@@ -30,13 +30,15 @@ export class LazyFileSystem {
 
   lookUpChild(directory: Entry, name: string): Entry | undefined {
     this.host.synchronizeIfStale();
-    if (!directory.isListed && !directory.children?.has(name) && isPathSegment(name)) {
-      this.tree.applyListing(
-        this.host.call('lookUp', { path: `${getEntryPath(directory)}/${name}` }).listing,
-      );
-      if (!directory.children?.has(name)) setChild(directory, name, null);
-    }
+    if (isChildUnknown(directory, name) && isPathSegment(name))
+      this.lookUpPaths([`${getEntryPath(directory)}/${name}`]);
     return directory.children?.get(name) ?? undefined;
+  }
+
+  /** Fetches every unknown level of the normalised `paths` in one request. `lookUpChild` takes one for each level. */
+  lookUpAhead(paths: string[]): void {
+    const unknownPaths = new Set(paths.flatMap((path) => this.tree.listUnknownLevels(path)));
+    if (unknownPaths.size > 0) this.lookUpPaths([...unknownPaths]);
   }
 
   listChildren(directory: Entry): Entry[] {
@@ -113,6 +115,15 @@ export class LazyFileSystem {
   removeSubtree(entry: Entry): void {
     this.host.sendOperation({ type: 'remove', path: getEntryPath(entry), isRecursive: true });
     detachEntry(entry);
+  }
+
+  private lookUpPaths(paths: string[]): void {
+    for (const listing of this.host.call('lookUp', { paths }).listings) this.tree.applyListing(listing);
+    for (const path of paths) {
+      const directory = this.tree.findEntry(getParentPath(path));
+      if (directory && isChildUnknown(directory, getBaseName(path)))
+        setChild(directory, getBaseName(path), null);
+    }
   }
 
   private prepareRemoval(entry: Entry): void {

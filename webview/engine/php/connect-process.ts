@@ -1,3 +1,4 @@
+import { ReadPredictor } from '../files/read-predictor';
 import type { ProcessContext } from '../process/serve-program';
 import { createChildImports } from './children/child-imports';
 import { createChildSpawner } from './children/child-spawner';
@@ -13,15 +14,28 @@ import { linkCertificateAuthorities } from './network/certificate-authorities';
 import { createSocketImports } from './network/socket-imports';
 import type { PhpInstance } from './php-instance';
 import { createTimerImports } from './timer-imports';
-import { DEFAULT_UMASK, VolumeBackend } from './volume-backend';
+import { DEFAULT_UMASK, VolumeBackend, type VolumeObserver } from './volume-backend';
 import { createReadlineFunctions } from './zend/readline-extension';
 import { repairStandardFunctions } from './zend/standard-functions';
 
+export interface ConnectedProcess {
+  /** Call when a script has ended. The web SAPI does so itself after each request. */
+  finishRequest: () => void;
+}
+
 /** Gives a prewarmed instance the environment, files, streams, network, children and clock of its process. */
-export function connectProcess(php: PhpInstance, context: ProcessContext): void {
+export function connectProcess(php: PhpInstance, context: ProcessContext): ConnectedProcess {
   const { description, files, host, streams } = context;
   const locks = createProcessLocks(php, context);
-  const volume = new VolumeBackend(php, files, locks.volumeObserver);
+  const readPredictor = new ReadPredictor(host, files);
+  const volumeObserver: VolumeObserver = {
+    ...locks.volumeObserver,
+    onRead: (entry) => {
+      locks.client.releaseExpiredLeases();
+      readPredictor.noteRead(entry);
+    },
+  };
+  const volume = new VolumeBackend(php, files, volumeObserver);
   const descriptors = new DescriptorTable(php, streams);
   const children = new ChildTable(context);
   const spawnChild = createChildSpawner(php, streams, descriptors, volume);
@@ -37,6 +51,11 @@ export function connectProcess(php: PhpInstance, context: ProcessContext): void 
     host.flushOperations();
     return 0;
   };
+  const finishRequest = (): void => {
+    locks.client.releaseAllLeases();
+    readPredictor.storeHistory();
+    volume.umask = DEFAULT_UMASK;
+  };
   php.bindHostImports({
     ...createTimerImports(php, streams, locks.client),
     ...createPollImports(php, descriptors, streams),
@@ -48,11 +67,8 @@ export function connectProcess(php: PhpInstance, context: ProcessContext): void 
     fd_sync: flushFiles,
     js_fd_read: (...values) => php.callLoaderImport('fd_read', ...values),
     js_getpid: () => description.processId,
-    // The web SAPI calls this at the end of each request.
-    js_release_file_locks: () => {
-      locks.client.releaseAllLeases();
-      volume.umask = DEFAULT_UMASK;
-    },
+    js_release_file_locks: finishRequest,
   });
-  mountVolume(php, files, volume, locks.volumeObserver);
+  mountVolume(php, files, volume, volumeObserver);
+  return { finishRequest };
 }

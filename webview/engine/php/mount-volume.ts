@@ -1,6 +1,7 @@
+import { resolvePath } from '../../../src/protocol/paths';
 import { getKnownChildren } from '../files/entry';
 import type { LazyFileSystem } from '../files/lazy-file-system';
-import { OPEN_FLAGS } from './abi';
+import { ERRNO, OPEN_FLAGS } from './abi';
 import type { EmscriptenFs, FsNode, FsStream } from './emscripten';
 import type { PhpInstance } from './php-instance';
 import type { VolumeBackend, VolumeObserver } from './volume-backend';
@@ -26,10 +27,18 @@ export function mountVolume(
     fs.hashAddNode(node);
   }
 
-  const { hashAddNode, mkdir, open } = fs;
+  const { hashAddNode, lookupPath, mkdir, open } = fs;
   // Emscripten never revalidates its name table, so the backend's nodes stay out of it.
   fs.hashAddNode = (node): void => {
     if (!backend.findEntry(node)) hashAddNode(node);
+  };
+  fs.lookupPath = (path, options): ReturnType<typeof lookupPath> => {
+    files.lookUpAhead([resolvePath(fs.cwd(), path)]);
+    const result = lookupPath(path, options);
+    // Emscripten ignores a trailing slash.
+    if (path.endsWith('/') && backend.findEntry(result.node)?.status.type === 'file')
+      throw new fs.ErrnoError(ERRNO.ENOTDIR);
+    return result;
   };
   // Emscripten applies no umask, and skips O_TRUNC for a file that it believes to be new.
   fs.open = (path, flags, mode = DEFAULT_CREATION_MODE): FsStream => {

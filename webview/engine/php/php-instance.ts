@@ -13,6 +13,7 @@ declare const phpLoader: PhpLoader;
 declare function importScripts(url: string): void;
 
 export interface PhpInstance {
+  version: string;
   fs: EmscriptenFs;
   exports: PhpExports;
   heap: Heap;
@@ -66,6 +67,7 @@ export async function createPhpInstance(loadedRuntime: LoadedRuntime): Promise<P
 
   const zend = new ZendApi(exports, heap);
   return {
+    version,
     fs: runtime.FS,
     exports,
     heap,

@@ -12,11 +12,10 @@ import {
 } from './emscripten';
 import type { PhpInstance } from './php-instance';
 
-/** The events on which the process's locks depend. */
 export interface VolumeObserver {
   /** Precedes `mkdir()` and an `open()` with O_EXCL. */
   onExclusiveCreation(): void;
-  onRead(): void;
+  onRead(entry: Entry): void;
   onSharedMapping(entry: Entry, fileOffset: number, address: number, length: number): void;
   onClose(stream: FsStream, entry: Entry): void;
 }
@@ -134,8 +133,9 @@ export class VolumeBackend {
         this.observer.onClose(stream, this.getEntry(stream.node));
       },
       read: ({ node }, heap, offset, length, position) => {
-        this.observer.onRead();
-        return contents.readBytes(this.getEntry(node), position, viewBytes(heap, offset, length));
+        const entry = this.getEntry(node);
+        this.observer.onRead(entry);
+        return contents.readBytes(entry, position, viewBytes(heap, offset, length));
       },
       write: ({ node, flags }, heap, offset, length, position) => {
         const fileOffset = flags & OPEN_FLAGS.O_APPEND ? 'end' : position;

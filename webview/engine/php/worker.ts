@@ -1,4 +1,5 @@
 // The worker that runs one PHP command-line process.
+import { HOME_DIRECTORY, resolvePath } from '../../../src/protocol/paths';
 import { type ProcessContext, serveProgram } from '../process/serve-program';
 import { loadComposerFile } from './composer-file';
 import { connectProcess } from './connect-process';
@@ -6,11 +7,19 @@ import { createPhpInstance, type PhpInstance } from './php-instance';
 import { createSystemFiles, PHP_BINARY_PATH, PHP_INI_PATH } from './system-files';
 
 const EXIT_CODE_MASK = 0xff;
+const MAX_PATH_LENGTH = 255;
+/** ImageMagick looks for its configuration here at every start. */
+const PROBED_PATH = `${HOME_DIRECTORY}/.config/ImageMagick`;
 
 async function runCommandLine(php: PhpInstance, context: ProcessContext): Promise<number> {
   const { command, cwd } = context.description;
   await loadComposerFile(php.fs, command);
-  connectProcess(php, context);
+  const { finishRequest } = connectProcess(php, context);
+  // One request then covers the probe, the working directory and the script.
+  context.files.lookUpAhead([
+    PROBED_PATH,
+    ...command.map((argument) => resolvePath(cwd, argument.slice(0, MAX_PATH_LENGTH))),
+  ]);
   php.fs.chdir(cwd);
   for (const argument of [PHP_BINARY_PATH, '-c', PHP_INI_PATH, ...command.slice(1)]) {
     php.callWithStrings('wasm_add_cli_arg', argument);
@@ -21,6 +30,8 @@ async function runCommandLine(php: PhpInstance, context: ProcessContext): Promis
   } catch (error) {
     if (isExitStatus(error)) return error.status & EXIT_CODE_MASK;
     throw error;
+  } finally {
+    finishRequest();
   }
 }
 

@@ -125,7 +125,8 @@ export class HostConnection {
     if (changes !== 'unknown') return changes.forEach((change) => this.tree.applyChange(change));
 
     for (const path of this.tree.forgetAllButOpenFiles()) {
-      const status = new Map(this.call('lookUp', { path }).listing.entries).get(getBaseName(path));
+      const [listing] = this.call('lookUp', { paths: [path] }).listings;
+      const status = new Map(listing?.entries).get(getBaseName(path));
       this.tree.applyChange({ path, status, isRelinked: false, changedRanges: 'all' });
     }
   }

@@ -121,11 +121,7 @@ export function createChildImports(
     js_popen_get_pid_for_fd: (descriptor) => childByDescriptor.get(descriptor) ?? -1,
     js_popen_clear_pid_for_fd: (descriptor) => void childByDescriptor.delete(descriptor),
 
-    js_process_status: (child, exitCodeAddress) => {
-      const childEnd = children.waitForEnd(child, 0);
-      if (childEnd && childEnd.signal === undefined) heap.writeInt32(exitCodeAddress, childEnd.exitCode);
-      return childEnd ? 1 : 0;
-    },
+    js_process_status: (child) => (children.waitForEnd(child, 0) ? 1 : 0),
     js_waitpid: (child, statusAddress) => {
       const childEnd = children.waitForEnd(child, Infinity);
       if (childEnd) heap.writeInt32(statusAddress, encodeWaitStatus(childEnd));

@@ -12,7 +12,7 @@ export interface ProcessLocks {
   fileLocks: FileLocks;
   rangeLocks: RangeLocks;
   mappings: SharedMappings;
-  volumeObserver: VolumeObserver;
+  volumeObserver: Omit<VolumeObserver, 'onRead'>;
 }
 
 export function createProcessLocks(php: PhpInstance, context: ProcessContext): ProcessLocks {
@@ -23,13 +23,12 @@ export function createProcessLocks(php: PhpInstance, context: ProcessContext): P
   const creationLease = client.createLockId('lease', '/');
   context.streams.onBlock = (): void => client.releaseAllLeases();
 
-  const volumeObserver: VolumeObserver = {
+  const volumeObserver: ProcessLocks['volumeObserver'] = {
     // The grant refreshes the cache that the existence check reads, and the release follows the creation. After a
     // timeout it is safe to go on: the holder's lease has long expired, so it creates nothing without asking again.
     onExclusiveCreation: () => {
       if (!client.holdsLease(creationLease)) client.acquireLease(creationLease);
     },
-    onRead: () => client.releaseExpiredLeases(),
     onSharedMapping: (...values) => mappings.addMapping(...values),
     onClose: (stream, entry) => {
       if (!hasDuplicate(php, stream)) fileLocks.unlockFile(stream);

@@ -8,6 +8,11 @@ interface Composite {
 
 export type ZendValue = null | boolean | number | string | Composite;
 
+export interface PhpError {
+  type: 'warning' | 'TypeError' | 'ValueError';
+  message: string;
+}
+
 /** A number is written as an integer, and bytes as a string. */
 export type WritableValue = null | boolean | number | string | Uint8Array | WritableValue[];
 
@@ -79,6 +84,14 @@ export class ZendApi {
     });
   }
 
+  /** Empties the array in `arrayZval`, and returns the scalars that it held. */
+  takeEntries(arrayZval: number): Map<ZendValue, ZendValue> {
+    const entries = this.readEntries(this.readValue(arrayZval));
+    this.exports.zval_ptr_dtor(arrayZval);
+    this.writeValue(arrayZval, []);
+    return entries;
+  }
+
   /** Returns the process's environment as `putenv()` has left it. */
   readEnvironment(): Record<string, string> {
     return this.withZvals(1, (array) => {
@@ -132,10 +145,13 @@ export class ZendApi {
     });
   }
 
-  raiseWarning(message: string): void {
-    this.heap.withString(message.replaceAll('%', '%%'), (format) =>
-      this.exports.php_error_docref(0, E_WARNING, format, 0),
-    );
+  raiseError({ type, message }: PhpError): void {
+    const { exports } = this;
+    this.heap.withString(message.replaceAll('%', '%%'), (format) => {
+      if (type === 'TypeError') exports.zend_type_error(format, 0);
+      else if (type === 'ValueError') exports.zend_value_error(format, 0);
+      else exports.php_error_docref(0, E_WARNING, format, 0);
+    });
   }
 
   private readArgument(specifier: string, slot: number): ZendValue {
