@@ -3,6 +3,7 @@ import { createKeyProgram } from './credentials/key-program';
 import { createComposerLaunchHook } from './composer/composer-launch-hook';
 import { AppDatabase } from './database/app-database';
 import { eraseDeletedPasswords } from './databases/connection-store';
+import { DebugService } from './debug/debug-service';
 import { Engine } from './engine/engine';
 import { PromptService } from './feedback/prompt-service';
 import { ToastService } from './feedback/toast-service';
@@ -52,10 +53,13 @@ export async function startServices(device: Device): Promise<Services> {
     (target) => projects.getPhpConfiguration(target),
     (command) => servers.findAppProgram(command),
   );
+  const debuggers = new DebugService(device.createUuid, toasts.showError);
+  debuggers.attachToEngine(engine);
   const servers: ServerService = new ServerService(
     device.sockets,
     engine,
     (target) => projects.getPhpConfiguration(target).version,
+    (rootPath) => debuggers.takeRequestIniLines(rootPath),
   );
   engine.registerLaunchHook(createComposerLaunchHook(device));
   engine.registerLaunchHook(runToolInSingleProcess);
@@ -81,6 +85,7 @@ export async function startServices(device: Device): Promise<Services> {
     credentials,
     device,
     database,
+    debuggers,
     files,
     gateway,
     gitHost,

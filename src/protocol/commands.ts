@@ -15,3 +15,14 @@ export const COMPOSER_PATH = `${SYSTEM_DIRECTORY}/composer`;
 export function removeSystemDirectory(commandPath: string): string {
   return commandPath.replace(/^(\/usr(\/local)?)?\/bin\//, '');
 }
+
+/** What follows one of these is not a script that PHP runs. */
+const PHP_OPTIONS_WITH_VALUE = ['-c', '-d', '-l', '-r'];
+
+/** Returns the index of the script among the arguments of `php`, or -1. */
+export function findScriptIndex(phpArguments: string[]): number {
+  return phpArguments.findIndex(
+    (argument, index) =>
+      !argument.startsWith('-') && !PHP_OPTIONS_WITH_VALUE.includes(phpArguments[index - 1] ?? ''),
+  );
+}

@@ -1,5 +1,6 @@
 import type { FeatureCommand, FeatureMessage, FeatureName } from '../../src/protocol/editor-features';
 import { createControlsFeature } from './controls/controls-feature';
+import { createDebugFeature } from './debug/debug-feature';
 import { createFindFeature } from './find/find-feature';
 import { createGitFeature } from './git/git-feature';
 import type { FeatureContext, PageFeature } from './page-feature';
@@ -12,6 +13,7 @@ type FeatureFactories = {
 /** The module of each feature in `EditorFeatures`. Their extensions apply in this order. */
 export const FEATURE_FACTORIES: FeatureFactories = {
   controls: createControlsFeature,
+  debug: createDebugFeature,
   find: createFindFeature,
   git: createGitFeature,
   problems: createProblemsFeature,

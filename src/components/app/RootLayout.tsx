@@ -1,6 +1,7 @@
 import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
 import { DarkTheme, DefaultTheme, Stack, ThemeProvider as NavigationThemeProvider } from 'expo-router';
 import type { ReactElement } from 'react';
+import { DebugOverlay } from '../debug/DebugOverlay';
 import { useKeepAwake } from '../sessions/use-keep-awake';
 import { useSessionAnnouncements } from '../sessions/use-session-announcements';
 import { useTheme } from '../ui/theme-context';
@@ -24,6 +25,7 @@ export function RootLayout(): ReactElement {
           screenOptions={{ headerShown: false, animation: 'slide_from_bottom', gestureEnabled: false }}
         />
       </BottomSheetModalProvider>
+      <DebugOverlay />
       <FeedbackOverlay />
     </NavigationThemeProvider>
   );

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { DetailLinkRow } from '../app/DetailLinkRow';
 import { ComposerToolRow } from '../composer/ComposerToolRow';
 import { DatabasesToolRow } from '../databases/DatabasesToolRow';
+import { DebugToolRow } from '../debug/DebugToolRow';
 import { GitToolRow } from '../git/GitToolRow';
 import { ProblemsToolRow } from '../problems/ProblemsToolRow';
 import { QualityToolRow } from '../quality/QualityToolRow';
@@ -25,6 +26,7 @@ export function ToolList(): ReactElement {
           <ProblemsToolRow />
           <ComposerToolRow />
           <QualityToolRow />
+          <DebugToolRow />
           <DatabasesToolRow />
           <DetailLinkRow
             href="/tools/php"

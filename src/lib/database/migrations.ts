@@ -211,4 +211,29 @@ export const MIGRATIONS: readonly string[] = [
     email TEXT NOT NULL
   );
   `,
+
+  // 10: the files that each program last read, and the debugger's settings. `paths` and `watches` are JSON.
+  `
+  CREATE TABLE readHistory (
+    rootPath TEXT NOT NULL,
+    firstPath TEXT NOT NULL,
+    paths TEXT NOT NULL,
+    PRIMARY KEY (rootPath, firstPath)
+  );
+
+  CREATE TABLE breakpoints (
+    id TEXT PRIMARY KEY,
+    projectId TEXT NOT NULL REFERENCES projects ON DELETE CASCADE,
+    path TEXT NOT NULL,
+    line INTEGER NOT NULL,
+    isEnabled INTEGER NOT NULL,
+    condition TEXT NOT NULL
+  );
+
+  CREATE TABLE debugSettings (
+    projectId TEXT PRIMARY KEY REFERENCES projects ON DELETE CASCADE,
+    breaksOnExceptions INTEGER NOT NULL,
+    watches TEXT NOT NULL
+  );
+  `,
 ];

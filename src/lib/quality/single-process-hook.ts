@@ -1,4 +1,5 @@
 // The parallel modes of the tools need listening sockets or fork(), and the engine has neither.
+import { findScriptIndex } from '../../protocol/commands';
 import { getBaseName, isVolumePath, resolvePath, TEMPORARY_DIRECTORY } from '../../protocol/paths';
 import { encodeText } from '../encoding/base64';
 import type { Launch, LaunchHook } from '../engine/launch-hook';
@@ -17,8 +18,6 @@ interface ToolLaunch extends Pick<Launch, 'cwd' | 'env'> {
 
 type ToolAdapter = (launch: ToolLaunch, volume: Volume) => Partial<ToolLaunch> | Promise<Partial<ToolLaunch>>;
 
-/** What follows one of these is not a script that PHP runs. */
-const PHP_OPTIONS_WITH_VALUE = ['-c', '-d', '-l', '-r'];
 /** PHPStan needs 440 MiB for a small project. The user's own options come later, and so take precedence. */
 const ANALYSER_PHP_OPTIONS = ['-d', 'memory_limit=1G'];
 /** PHPStan 2.1 otherwise analyses in fibers, which most WebViews cannot run. Rector has PHPStan inside it. */
@@ -45,10 +44,7 @@ const ADAPTERS = new Map<string, ToolAdapter>([
 /** Makes a quality tool run in one process, without a change to its config. */
 export const runToolInSingleProcess: LaunchHook = async (launch, volume) => {
   const [php = '', ...phpArguments] = launch.command;
-  const scriptIndex = phpArguments.findIndex(
-    (argument, index) =>
-      !argument.startsWith('-') && !PHP_OPTIONS_WITH_VALUE.includes(phpArguments[index - 1] ?? ''),
-  );
+  const scriptIndex = findScriptIndex(phpArguments);
   const script = phpArguments[scriptIndex] ?? '';
   const adaptLaunch = ADAPTERS.get(getBaseName(script).replace(/\.phar$/, ''));
   if (!adaptLaunch || getBaseName(php) !== 'php') return launch;

@@ -11,6 +11,7 @@ import type { Volume } from '../files/volume';
 import { PortInUseError, type Sockets } from '../platform/sockets';
 import { InvalidServerAddressError, ServerRunningError } from './errors';
 import { findFreePort } from './find-free-port';
+import type { WorkerDependencies } from './php-worker';
 import { ServerActivity } from './server-activity';
 import { MAX_PORT, MIN_PORT, parseServerCommand, type ServerArguments } from './server-command';
 import type { Site } from './server-variables';
@@ -35,6 +36,7 @@ export class ServerService {
     private readonly sockets: Sockets,
     private readonly engine: SpawnFactory,
     private readonly getRuntimeVersion: (project: SpawnTarget) => string,
+    private readonly takeDebugIniLines: (rootPath: string) => string[] | undefined,
   ) {}
 
   readonly findAppProgram = (command: string[]): AppProgram | undefined => {
@@ -63,14 +65,23 @@ export class ServerService {
     this.portByRootPath.set(project.rootPath, site.port);
 
     const spawn = this.engine.createSpawn(project);
+    const createSpawner =
+      (extraIniLines: string[]): WorkerDependencies['spawnWorker'] =>
+      (onMessage) =>
+        spawn([SERVER_WORKER_COMMAND, ...serverArguments.iniLines, ...extraIniLines], cwd, env, {
+          onMessage,
+        });
     const activity = new ServerActivity((data) =>
       process.receiveOperations([{ type: 'write', handle: STDERR_HANDLE, data }]),
     );
     const server = new WebServer(site, activity, {
       sockets: this.sockets,
       volume,
-      spawnWorker: (onMessage) =>
-        spawn([SERVER_WORKER_COMMAND, ...serverArguments.iniLines], cwd, env, { onMessage }),
+      spawnWorker: createSpawner([]),
+      takeDebugSpawner: () => {
+        const debugIniLines = this.takeDebugIniLines(project.rootPath);
+        return debugIniLines && createSpawner(debugIniLines);
+      },
     });
     try {
       await this.serveUntilStopped({ rootPath: project.rootPath, server, process });

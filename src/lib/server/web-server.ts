@@ -6,7 +6,7 @@ import type { Volume } from '../files/volume';
 import type { ParsedRequest } from '../http/request-parser';
 import { LOOPBACK_ADDRESS, type Sockets, type TcpListener, type TcpSocket } from '../platform/sockets';
 import { RequestTimeoutError } from './errors';
-import { PhpWorker, type WorkerDependencies } from './php-worker';
+import { PhpWorker, type WorkerDependencies, type WorkerRequest } from './php-worker';
 import type { ResponseWriter } from './response-writer';
 import { routeRequest, type RoutingContext } from './route-request';
 import { serveConnection } from './serve-connection';
@@ -17,6 +17,8 @@ import { WorkerPool } from './worker-pool';
 export interface WebServerDependencies extends Pick<WorkerDependencies, 'spawnWorker'> {
   sockets: Sockets;
   volume: Volume;
+  /** Returns undefined unless the next request is to be debugged. */
+  takeDebugSpawner: () => WorkerDependencies['spawnWorker'] | undefined;
 }
 
 const SILENCE_TIMEOUT_MS = 60_000;
@@ -48,7 +50,7 @@ export class WebServer {
     this.routingContext = {
       site,
       volume,
-      runPhp: (request, response) => this.pool.serveRequest(request, response),
+      runPhp: (request, response) => this.runPhp(request, response),
     };
     this.unwatchVolume = volume.subscribe((records) =>
       records.forEach((record) => this.handleChange(record)),
@@ -97,6 +99,18 @@ export class WebServer {
       statusCode,
       durationMs: Date.now() - startedAtMs,
     });
+  }
+
+  private runPhp(request: WorkerRequest, response: ResponseWriter): Promise<void> {
+    // A WebView asks for the icon unprompted, which must not use up "Debug next run".
+    const spawnWorker = request.target === '/favicon.ico' ? undefined : this.dependencies.takeDebugSpawner();
+    if (!spawnWorker) return this.pool.serveRequest(request, response);
+    const worker = new PhpWorker({
+      spawnWorker,
+      onLog: this.activity.createLogReceiver(),
+      silenceTimeoutMs: Infinity,
+    });
+    return this.pool.serveOnDedicatedWorker(worker, request, response);
   }
 
   private handleChange({ path, isRelinked }: ChangeRecord): void {

@@ -40,6 +40,20 @@ export class WorkerPool {
     }
   }
 
+  /** `worker` ends with the request, or when the pool stops. */
+  async serveOnDedicatedWorker(
+    worker: PhpWorker,
+    request: WorkerRequest,
+    response: ResponseWriter,
+  ): Promise<void> {
+    this.workers.add(worker);
+    try {
+      await worker.serveRequest(request, response);
+    } finally {
+      this.removeWorker(worker);
+    }
+  }
+
   noteRelinkedPath(path: string): void {
     for (const worker of this.workers) worker.noteRelinkedPath(path);
   }

@@ -1,4 +1,4 @@
-import type { ProcessResult } from '../engine/spawn';
+import { EXIT_CODES, type ProcessResult } from '../engine/spawn';
 
 export const MAX_ACTIVE_SESSION_COUNT = 3;
 
@@ -34,7 +34,8 @@ export function isActive({ state }: Pick<RunSession, 'state'>): boolean {
 
 export function getFinalState({ exitCode }: ProcessResult, wasStopRequested: boolean): SessionState {
   if (exitCode === 0) return 'exited';
-  return wasStopRequested ? 'stopped' : 'failed';
+  // The debugger's Stop kills the process without knowing its session.
+  return wasStopRequested || exitCode === EXIT_CODES.killed ? 'stopped' : 'failed';
 }
 
 export function describeSessionState({ state, exitCode }: Pick<RunSession, 'state' | 'exitCode'>): string {

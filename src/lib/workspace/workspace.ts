@@ -4,6 +4,9 @@ import { ManifestWatcher } from '../composer/manifest-watcher';
 import type { CredentialService } from '../credentials/credential-service';
 import type { AppDatabase } from '../database/app-database';
 import { DatabaseService } from '../databases/database-service';
+import { connectDebugger } from '../debug/connect-debugger';
+import type { DebugService } from '../debug/debug-service';
+import type { ProjectDebugger } from '../debug/project-debugger';
 import { EditorActions } from '../editor/editor-actions';
 import { startAutosave } from '../editor/editor-autosave';
 import { EditorService } from '../editor/editor-service';
@@ -36,6 +39,7 @@ import { CommandRunner } from './command-runner';
 export interface WorkspaceDependencies {
   device: Device;
   database: AppDatabase;
+  debuggers: DebugService;
   files: FileService;
   gateway: Pick<Gateway, 'getPageUrl'>;
   engine: SpawnFactory;
@@ -64,6 +68,7 @@ export interface Workspace {
   composer: ComposerService;
   quality: QualityService;
   databases: DatabaseService;
+  debug: ProjectDebugger;
   server: ProjectServer;
   terminal: TerminalService;
   /** Writes what would otherwise wait for a timer. */
@@ -87,6 +92,7 @@ export async function openWorkspace(
   const search = new ProjectSearch({ volume, editor, spawn });
   const editorActions = new EditorActions({ ...dependencies, editor, problems, spawn, terminal });
   const git = createProjectGit({ ...dependencies, project, volume, editor, editorActions });
+  const debug = dependencies.debuggers.getDebugger(project.rootPath);
   const server = new ProjectServer({ ...dependencies, project, volume, problems, terminal });
   const databases = new DatabaseService(project, dependencies);
   await databases.connections.loadConnections();
@@ -106,6 +112,7 @@ export async function openWorkspace(
 
   const autosave = startAutosave(editor, database, project.id, toasts.showError);
   const subscriptions = [
+    await connectDebugger(debug, { projectId: project.id, database, editor, reportError: toasts.showError }),
     server.watchServers(),
     databases.disconnect,
     autosave.stop,
@@ -136,6 +143,7 @@ export async function openWorkspace(
     composer,
     quality,
     databases,
+    debug,
     server,
     terminal,
     flushState: autosave.flush,

@@ -1,6 +1,8 @@
 // The controls that other features add to the Editor.
 import type { ComponentType } from 'react';
 import type { Workspace } from '../../../lib/workspace/workspace';
+import { BREAKPOINT_MENU_ACTION } from '../../debug/breakpoint-menu-action';
+import { DebugFileButton } from '../../debug/DebugFileButton';
 import type { IconName } from '../../ui/Icon';
 import type { SlotProps } from './slot-props';
 
@@ -14,7 +16,7 @@ export interface EditorMenuAction {
 }
 
 /** The "Code" section of the overflow menu. */
-export const MENU_ACTIONS: EditorMenuAction[] = [];
+export const MENU_ACTIONS: EditorMenuAction[] = [BREAKPOINT_MENU_ACTION];
 
 /** Icon buttons beside the overflow menu's. They take width from the tabs, so each renders null unless it applies. */
-export const TAB_BAR_BUTTONS: ComponentType<SlotProps>[] = [];
+export const TAB_BAR_BUTTONS: ComponentType<SlotProps>[] = [DebugFileButton];

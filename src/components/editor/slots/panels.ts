@@ -2,6 +2,8 @@
 import type { ComponentType } from 'react';
 import type { DimensionValue } from 'react-native';
 import type { BottomPanelId, SidePanelId } from '../../../lib/editor/editor-panels';
+import { PhoneDebugPanel } from '../../debug/PhoneDebugPanel';
+import { TabletDebugPanel } from '../../debug/TabletDebugPanel';
 import { ProblemsPanel } from '../../problems/ProblemsPanel';
 import { PreviewPanel } from '../../server/PreviewPanel';
 import { TerminalPanel } from '../../terminal/TerminalPanel';
@@ -23,10 +25,11 @@ export const SIDE_PANELS: (Panel<SidePanelId> & { icon: IconName; width: Dimensi
 export const BOTTOM_PANELS: Panel<BottomPanelId>[] = [
   { id: 'terminal', title: 'Terminal', Content: TerminalPanel },
   { id: 'problems', title: 'Problems', Content: ProblemsPanel },
+  { id: 'debug', title: 'Debug', Content: TabletDebugPanel },
 ];
 
 /** On a phone, under the code. Each sets its own height, and renders null while it has nothing to show. */
-export const PHONE_PANELS: ComponentType<SlotProps>[] = [];
+export const PHONE_PANELS: ComponentType<SlotProps>[] = [PhoneDebugPanel];
 
 /** Mounted with the screen at every width, for a feature's sheets and dialogs. */
 export const OVERLAYS: ComponentType<SlotProps>[] = [];
