@@ -43,7 +43,7 @@ export function createFaultyProject(packageNames: string[], directory = createTe
 }
 
 /** Returns `directory`. Only the first call after `npm ci` needs the network. */
-function copyCachedProject(
+export function copyCachedProject(
   cacheName: string,
   directory: string,
   installProject: (directory: string) => void,
