@@ -62,6 +62,7 @@ const ASSET_BUILDERS: Record<AssetName, () => AssetContent | Promise<AssetConten
     bundlePageScript('webview/engine/shell/buffered/main.ts', {
       alias: { 'node:zlib': './webview/engine/shell/buffered/missing-zlib.ts' },
     }),
+  'unzip-worker.js': () => bundlePageScript('webview/engine/unzip/worker.ts'),
   'shell-worker.js': () => bundlePageScript('webview/engine/shell/worker.ts'),
   'templates.json': () => JSON.stringify(buildTemplateArchive()),
   'xdebug.so': () => buildRuntimeFile(BUNDLED_RUNTIME_VERSION, 'xdebug.so'),

@@ -27,6 +27,7 @@ import sshClientWorker from '../../generated/ssh-client-worker.js.bin';
 import templates from '../../generated/templates.json.bin';
 import xdebugExtension from '../../generated/xdebug.so.bin';
 import type { Assets } from '../lib/platform/platform';
+import unzipWorker from '../../generated/unzip-worker.js.bin';
 import type { AssetName } from '../protocol/assets';
 import type { Base64 } from '../protocol/files';
 import { getExtraRuntimeAssetId } from './extra-runtimes';
@@ -53,6 +54,7 @@ const ASSET_IDS: Record<AssetName, number> = {
   'search-worker.js': searchWorker,
   'server-worker.js': serverWorker,
   'shell-utilities.js': shellUtilities,
+  'unzip-worker.js': unzipWorker,
   'shell-worker.js': shellWorker,
   'templates.json': templates,
   'xdebug.so': xdebugExtension,

@@ -20,6 +20,7 @@ export const ASSET_MEDIA_TYPES = {
   'php.wasm': 'application/wasm',
   'search-worker.js': 'text/javascript; charset=utf-8',
   'shell-utilities.js': 'text/javascript; charset=utf-8',
+  'unzip-worker.js': 'text/javascript; charset=utf-8',
   'shell-worker.js': 'text/javascript; charset=utf-8',
   'templates.json': 'application/json',
   'xdebug.so': 'application/wasm',

@@ -5,6 +5,7 @@ export const PROGRAM_BY_COMMAND_NAME: ReadonlyMap<string, Program> = new Map<str
   ['composer', 'php'],
   ['git', 'git'],
   ['php', 'php'],
+  ['unzip', 'unzip'],
 ]);
 
 /** Where every command appears to be installed. */

@@ -14,7 +14,7 @@ export const STDERR_HANDLE = 2;
 
 /** Each program has its own worker script. */
 export type Program =
-  'archive' | 'git' | 'php' | 'search' | 'shell' | 'ssh-client' | 'server' | 'postgres-driver';
+  'archive' | 'git' | 'php' | 'search' | 'shell' | 'unzip' | 'ssh-client' | 'server' | 'postgres-driver';
 
 export interface TerminalSize {
   columnCount: number;
@@ -47,6 +47,8 @@ export interface InheritedHandle {
 export interface ProcessDescription {
   processId: number;
   program: Program;
+  /** Whether another process has started it. */
+  isChild: boolean;
   command: string[];
   cwd: string;
   env: Record<string, string>;

@@ -19,6 +19,9 @@ const DOWNLOADING_COMMANDS = [
   'create-project',
 ];
 
+/** Each of Composer's usual ten jobs is a shell and its child, which would use most of the engine's processes. */
+const DEFAULT_ENVIRONMENT = { COMPOSER_MAX_PARALLEL_PROCESSES: '3' };
+
 /** Runs `composer` as the PHP script that it is, and rolls back a change of packages that does not finish. */
 export function createComposerLaunchHook({
   assets,
@@ -30,7 +33,7 @@ export function createComposerLaunchHook({
     if (scriptIndex < 0) return launch;
     if (!(await readComposerVersion(assets))) throw new ComposerMissingError();
 
-    const composerLaunch = { ...launch, command };
+    const composerLaunch = { ...launch, command, env: { ...DEFAULT_ENVIRONMENT, ...launch.env } };
     return isDownloadingCommand(command.slice(scriptIndex + 1))
       ? addRollback(composerLaunch, volume, network)
       : composerLaunch;

@@ -143,6 +143,7 @@ export class Engine implements SpawnFactory {
       description: {
         processId: process.id,
         program,
+        isChild: process.request.parent !== undefined,
         command,
         cwd,
         env,

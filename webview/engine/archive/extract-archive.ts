@@ -1,7 +1,7 @@
 import { concatBytes } from '@noble/hashes/utils.js';
 import { type Entry, type FileEntry, ZipReader } from '@zip.js/zip.js/lib/zip-core-native.js';
 import { ArchiveError, MAX_ARCHIVE_BYTES, MAX_ARCHIVE_ENTRY_COUNT } from '../../../src/protocol/archive';
-import { getParentPath, toVolumePath } from '../../../src/protocol/paths';
+import { getParentPath, PROJECT_DIRECTORY, resolvePath } from '../../../src/protocol/paths';
 import type { HostConnection } from '../process/host-connection';
 import { readEntryContent } from './entry-content';
 import { planExtraction, type PlannedEntry } from './extraction-plan';
@@ -18,17 +18,27 @@ export async function extractArchive(
   host: HostConnection,
   progress: ProgressReporter,
 ): Promise<void> {
-  const plan = await readPlan(reader);
+  const plan = await readPlan(reader, planExtraction);
   progress.startCounting(plan.flatMap(({ entry }) => (entry.directory ? [] : [entry.uncompressedSize])));
+  await writeEntries(plan, PROJECT_DIRECTORY, reader, host, progress);
+}
 
+/** No path of `plan` may exist in `directory`. The writes bypass the worker's cache, which must not be shared. */
+export async function writeEntries(
+  plan: PlannedEntry[],
+  directory: string,
+  reader: RangeReader,
+  host: HostConnection,
+  progress?: ProgressReporter,
+): Promise<void> {
   const directoryPaths = new Set(
     plan.map(({ path, entry }) => (entry.directory ? path : getParentPath(path))),
   );
   for (const path of directoryPaths)
-    host.bufferOperation({ type: 'createDirectory', path: toVolumePath(path) });
+    host.bufferOperation({ type: 'createDirectory', path: resolvePath(directory, path) });
 
   for (const { path: projectPath, mode, entry } of plan) {
-    const path = toVolumePath(projectPath);
+    const path = resolvePath(directory, projectPath);
     if (!entry.directory) {
       if (entry.symlink) {
         host.bufferOperation({
@@ -41,21 +51,24 @@ export async function extractArchive(
       } else {
         await readEntryContent(reader, entry, (data) => {
           host.bufferOperation({ type: 'append', path, data });
-          progress.countBytes(data.length);
+          progress?.countBytes(data.length);
         });
       }
-      progress.countFile();
+      progress?.countFile();
     }
     if (mode !== undefined) host.bufferOperation({ type: 'setMetadata', path, mode });
   }
 }
 
-async function readPlan(reader: RangeReader): Promise<PlannedEntry[]> {
+export async function readPlan(
+  reader: RangeReader,
+  createPlan: typeof planExtraction,
+): Promise<PlannedEntry[]> {
   if (reader.size > MAX_ARCHIVE_BYTES) throw new ArchiveError('tooLarge');
-  // `planExtraction` validates the names, after it has normalised them.
+  // `createPlan` validates the names, after it has normalised them.
   const zipReader = new ZipReader(reader, { filenameValidation: 'tolerant' });
   const entries = await readEntries(zipReader);
-  const plan = planExtraction(entries, new TextDecoder().decode(zipReader.comment) === EXPORT_COMMENT);
+  const plan = createPlan(entries, new TextDecoder().decode(zipReader.comment) === EXPORT_COMMENT);
   // In this order the reader's window only moves forward.
   return plan.sort((first, second) => first.entry.offset - second.entry.offset);
 }

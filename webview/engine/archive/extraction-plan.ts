@@ -18,11 +18,16 @@ const ABSOLUTE_PATH_PATTERN = /^([a-z]:)?\//i;
 /** What macOS adds beside the compressed directory. */
 const FINDER_METADATA_PATHS = ['__MACOSX', '.DS_Store'];
 
+/** Plans the import of a project. */
+export function planExtraction(entries: Entry[], isVerbatim: boolean): PlannedEntry[] {
+  return removeWrapperDirectory(planEntries(entries, isVerbatim));
+}
+
 /**
  * Decides where each entry goes, and throws `ArchiveError` for whatever is known to be wrong before a file is written.
  * With `isVerbatim`, for the app's own exports, names and modes are not normalised.
  */
-export function planExtraction(entries: Entry[], isVerbatim: boolean): PlannedEntry[] {
+export function planEntries(entries: Entry[], isVerbatim: boolean): PlannedEntry[] {
   entries.forEach(assertReadable);
   const unpackedBytes = entries.reduce((sum, entry) => sum + entry.uncompressedSize, 0);
   if (unpackedBytes > MAX_UNPACKED_BYTES) throw new ArchiveError('unpackedTooLarge');
@@ -35,7 +40,7 @@ export function planExtraction(entries: Entry[], isVerbatim: boolean): PlannedEn
     entriesByPath.set(path, { path, mode: getMode(entry, isVerbatim), entry });
   }
   assertNoConflict(entriesByPath);
-  return removeWrapperDirectory([...entriesByPath.values()]);
+  return [...entriesByPath.values()];
 }
 
 function assertReadable({ filename, encrypted, compressionMethod, symlink, uncompressedSize }: Entry): void {
