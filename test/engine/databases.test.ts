@@ -100,7 +100,7 @@ describe('SQLite', () => {
       device.secrets.getSecret(connections.store.getState().connections[0].passwordRef);
     assert.equal(await readPassword(), 'secret');
 
-    await projects.deleteProject(project);
+    await projects.removeProject(project);
     await waitUntil(async () => (await readPassword()) === undefined);
   });
 });

@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { IMPORTED_KEY_SCHEMA, MAX_PRIVATE_KEY_LENGTH } from '../../lib/credentials/credential-forms';
 import { describeError } from '../../lib/errors/describe-error';
-import { pickTextFile } from '../../lib/platform/pick-text-file';
+import { pickTextFile } from '../../lib/files/pick-text-file';
 import { isKeyImportError } from '../../protocol/ssh';
 import { useServices } from '../app/app-context';
 import { useFormExit } from '../app/use-form-exit';

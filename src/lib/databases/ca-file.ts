@@ -1,5 +1,4 @@
-import { pickTextFile } from '../platform/pick-text-file';
-import type { Device } from '../platform/platform';
+import { type PickingDevice, pickTextFile } from '../files/pick-text-file';
 import { NoCertificateError } from './errors';
 
 const MAX_FILE_BYTES = 512 * 1024;
@@ -9,7 +8,7 @@ export function extractCertificates(pemText: string): string[] {
 }
 
 /** Returns only the certificates, so that a private key in the same file never reaches the app's database. */
-export async function pickCaFile(device: Pick<Device, 'files' | 'pickers'>): Promise<string | undefined> {
+export async function pickCaFile(device: PickingDevice): Promise<string | undefined> {
   const text = await pickTextFile(device, MAX_FILE_BYTES);
   if (text === undefined) return undefined;
   const certificates = extractCertificates(text);

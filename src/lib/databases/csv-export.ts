@@ -2,10 +2,9 @@ import type { Cell, QueryResult } from '../../protocol/databases';
 import { encodeText } from '../encoding/base64';
 import type { PromptService } from '../feedback/prompt-service';
 import type { Device } from '../platform/platform';
+import { createTransferDirectory } from '../projects/transfer-files';
 import { createTextValue } from './dialects/dialect';
 
-/** Each export replaces the last, because the receiving app may read the file after the share sheet has closed. */
-const EXPORT_PATH = 'query-result.csv';
 const FORMULA_START = /^[=+\-@\t\r]/;
 const NUMBER = /^[+-]?(\d+\.?\d*|\.\d+)(e[+-]?\d+)?$/i;
 
@@ -27,7 +26,7 @@ function formatField(cell: Cell): string {
 /** Opens the share sheet. Asks first when the file would hold only a part of the result. */
 export async function exportCsv(
   result: QueryResult,
-  device: Pick<Device, 'files' | 'shareFile'>,
+  device: Pick<Device, 'files' | 'createUuid' | 'shareFile'>,
   prompts: PromptService,
 ): Promise<void> {
   const hasShortenedValue = result.rows.some((row) => row.some((cell) => cell?.fullByteCount !== undefined));
@@ -40,6 +39,7 @@ export async function exportCsv(
     });
     if (!answer) return;
   }
-  await device.files.writeFile(EXPORT_PATH, encodeText(formatCsv(result)));
-  await device.shareFile(EXPORT_PATH);
+  const outputPath = `${await createTransferDirectory(device)}/query-result.csv`;
+  await device.files.writeFile(outputPath, encodeText(formatCsv(result)));
+  await device.shareFile(outputPath);
 }
