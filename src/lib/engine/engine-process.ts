@@ -151,7 +151,8 @@ export class EngineProcess {
         ]);
       case 'message':
         await (await this.volume).storeDeferredMetadata();
-        return this.request.onMessage?.(operation.message);
+        // The receiver may wait for the network or the user, which must not hold back later operations or a kill.
+        return void this.request.onMessage?.(operation.message);
       case 'exit':
         await (await this.volume).storeDeferredMetadata();
         return this.finish({ exitCode: operation.exitCode, hasExitedItself: true });
