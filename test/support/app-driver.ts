@@ -1,8 +1,9 @@
-import { readFileSync } from 'node:fs';
+import { existsSync, readFileSync } from 'node:fs';
 import path from 'node:path';
 import { expect, type Page } from '@playwright/test';
 import type { ExportedPreview } from '../../dev/host/exported-preview';
 import { type FileMap, writeFiles } from './temporary-files';
+import { waitUntil } from './wait-until';
 
 /** Operates the app in the browser preview as a user would: by touch, through roles and labels. */
 export class AppDriver {
@@ -100,14 +101,18 @@ export class AppDriver {
   }
 
   async readProjectFile(projectName: string, filePath: string) {
-    return readFileSync(path.join(await this.getProjectDirectory(projectName), filePath), 'utf8');
+    const directory = await this.getProjectDirectory(projectName);
+    // A file that is being replaced does not exist until its recorded move completes.
+    await waitUntil(() => !existsSync(path.join(directory, '../staging/intent.json')));
+    return readFileSync(path.join(directory, filePath), 'utf8');
   }
 
   /** Returns the file tree, after opening its drawer where it has one. */
   async showFiles() {
-    await expect(this.getButton(/^(Show|Hide) files$/)).toBeVisible();
+    const tree = this.page.getByRole('navigation', { name: 'Files' });
+    await expect(this.getButton('Show files').or(tree).first()).toBeVisible();
     if (await this.getButton('Show files').isVisible()) await this.tapButton('Show files');
-    return this.page.getByRole('navigation', { name: 'Files' });
+    return tree;
   }
 
   /** Expands the directories of `filePath` in the tree, and taps the file. */
