@@ -91,6 +91,7 @@ test('the cookies of one project do not reach the next', async ({ app }) => {
 
   await app.openTab('Projects');
   await app.tapButton(/^other, /);
+  await expect(app.getTab('Editor')).toHaveAttribute('aria-selected', 'true');
   await startServerByTouch(app);
   await app.tapButton('Open preview');
 
