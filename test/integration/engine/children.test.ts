@@ -95,7 +95,7 @@ test('proc_terminate ends a child, whose status names the signal', async () => {
   assert.equal(output, '[true,15,false,-1]');
 });
 
-for (const item of ["['pty']", "['socket']", "['file', 'missing.txt', 'r']", "['redirect', 9]", '5']) {
+for (const item of ["['pty']", "['socket']", "['file', 'missing.txt', 'r']", "['redirect', 9]"]) {
   test(`proc_open refuses the descriptor ${item} without crashing`, async () => {
     const output = await getOutput(
       `var_dump(@proc_open(['php', '-v'], [${item}, ${item}, ${item}], $pipes));`,
@@ -104,6 +104,12 @@ for (const item of ["['pty']", "['socket']", "['file', 'missing.txt', 'r']", "['
     assert.equal(output, 'bool(false)\n');
   });
 }
+
+test('proc_open throws for a malformed descriptor', async () => {
+  const output = await getOutput(`proc_open('true', [5], $pipes);`);
+
+  assert.match(output, /Uncaught ValueError: .* must only contain arrays and streams/);
+});
 
 test('a child inherits the terminal through /dev/tty', async () => {
   const output = await getOutput(
