@@ -1,0 +1,1 @@
+export { RenameScreen as default } from '../src/components/language/RenameScreen';

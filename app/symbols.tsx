@@ -1,0 +1,1 @@
+export { SymbolSearchScreen as default } from '../src/components/language/SymbolSearchScreen';

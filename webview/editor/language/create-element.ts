@@ -1,0 +1,10 @@
+/** A string among `children` becomes a text node, so PHPDoc is never parsed as HTML. */
+export function createElement(
+  tagName: 'button' | 'div' | 'span',
+  className: string,
+  ...children: (Node | string)[]
+): HTMLElement {
+  const element = Object.assign(document.createElement(tagName), { className });
+  element.append(...children);
+  return element;
+}

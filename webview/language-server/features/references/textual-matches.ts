@@ -1,0 +1,39 @@
+import { isPhpPath, type UnprovenReason } from '../../../../src/protocol/language';
+import type { SymbolGroup } from '../../declarations/declaration';
+import type { SourceFile } from '../../declarations/source-file';
+import { isTemplatePath } from '../../index/project-paths';
+import { getCalledFunctionName } from '../../syntax/expressions';
+import { getTextAfter, getTextBefore } from '../../syntax/identifiers';
+import { STRING_TEXT_TYPES } from '../../syntax/node-types';
+import type { SyntaxNode, TextSpan } from '../../syntax/syntax-node';
+
+const CALL_TYPES = new Set(['function_call_expression']);
+
+/** For each group, what makes a word in free text look like code. The word itself is replaced with `\0`. */
+const CODE_PATTERNS: Record<SymbolGroup, RegExp> = {
+  class: /['"]\0['"]|(\\|new )\0(?!\\+\w)|\0(::|@|\.php)/,
+  function: /['"\\]\0['"]|(?<![>:.])\0\(/,
+  constant: /['"\\]\0['"]|\{\{[^}]*\0/,
+  method: /['"]\0['"]|(->|::|\w@)\0|\0\(|\{[{%][^}]*\.\0|: +\0\r?\n|, *\0\]/,
+  property: /['"]\0['"]|(->|::\$|\\0+|\\x00)\0|\{[{%][^}]*\.\0/,
+  classConstant: /['"]\0['"]|::\0/,
+  variable: /\$\0|\{[{%][^}]*(?<![.|])\0/,
+};
+
+/** Whether `word`, which is in text that is not parsed as PHP, may name a symbol of `group`. */
+export function looksLikeCode(text: string, word: TextSpan, group: SymbolGroup): boolean {
+  return CODE_PATTERNS[group].test(`${getTextBefore(text, word.start)}\0${getTextAfter(text, word.end)}`);
+}
+
+/** Returns the kind of unparsed text that holds `node`, or undefined when `node` is code or plain HTML. */
+export function getUnparsedTextKind({ path }: SourceFile, node: SyntaxNode): UnprovenReason | undefined {
+  if (STRING_TEXT_TYPES.has(node.type)) return isCompactArgument(node) ? 'compact' : 'string';
+  if (node.type !== 'text') return undefined;
+  if (isTemplatePath(path)) return 'template';
+  return isPhpPath(path) ? undefined : 'configuration';
+}
+
+export function isCompactArgument(node: SyntaxNode): boolean {
+  const call = node.findAncestor(CALL_TYPES);
+  return call !== undefined && getCalledFunctionName(call) === 'compact';
+}

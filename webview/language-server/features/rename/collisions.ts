@@ -1,0 +1,114 @@
+import { getNameKey } from '../../declarations/declaration';
+import { findImport, getNamespace, joinName } from '../../declarations/name-scope';
+import type { FileAnalysis } from '../../inference/file-analysis';
+import { findVariableOwner } from '../../syntax/expressions';
+import { findWords } from '../../syntax/identifiers';
+import { CLOSURE_TYPES } from '../../syntax/node-types';
+import { containsOffset } from '../../syntax/syntax-node';
+import { isMember } from '../../types/declared-types';
+import type { Match } from '../references/file-matches';
+import { getQualifiedDisplayName, getSymbolId, type PhpSymbol } from '../references/php-symbol';
+import { findMembersInHierarchy } from '../references/related-symbols';
+import type { SearchTarget } from '../references/search-target';
+
+// Each function returns the name of what `newName` would collide with, or undefined.
+
+export function findDeclarationCollision(
+  analysis: FileAnalysis,
+  target: SearchTarget,
+  newName: string,
+): string | undefined {
+  const { group, symbol, symbols, ids } = target;
+  const rivals: (PhpSymbol | undefined)[] = symbols
+    .filter(isMember)
+    .flatMap((member) => findMembersInHierarchy(analysis.hierarchy, member, newName));
+  if (group === 'class' || group === 'function' || group === 'constant') {
+    const qualifiedName = joinName(getNamespace(symbol.name), newName);
+    // A namespaced function or constant would hide the global one from its whole namespace.
+    rivals.push(
+      analysis.symbols.findDeclaration(group, group === 'class' ? [qualifiedName] : [qualifiedName, newName]),
+    );
+  }
+  const rival = rivals.find((other) => other && !ids.has(getSymbolId(other)));
+  return rival && getQualifiedDisplayName(rival);
+}
+
+/** Checks what `newName` already means at the `matches` of one file. */
+export function findUseCollision(
+  analysis: FileAnalysis,
+  target: SearchTarget,
+  matches: Match[],
+  newName: string,
+): string | undefined {
+  const { group, name } = target;
+  if (getNameKey(group, name) === getNameKey(group, newName)) return undefined;
+  if (group !== 'class' && group !== 'function' && group !== 'constant') {
+    return (
+      findVariableCollision(analysis, matches, newName) ?? findUndeclaredProperty(analysis, target, newName)
+    );
+  }
+  return matches
+    .filter(({ start }) => isBoundByImport(analysis, start))
+    .map(({ start }) => analysis.getNameScope(start))
+    .map(
+      (scope) =>
+        (findImport(scope, group, newName) ?? analysis.symbols.resolveName(scope, group, newName))?.name,
+    )
+    .find(Boolean);
+}
+
+/** Whether the name at `offset` is unqualified, or is the import that binds such names. */
+function isBoundByImport({ file }: FileAnalysis, offset: number): boolean {
+  const node = file.root.getNodeAt(offset);
+  return node.parent?.type === 'namespace_use_clause'
+    ? !node.parent.getField('alias')
+    : file.text[offset - 1] !== '\\';
+}
+
+function findVariableCollision(
+  { file }: FileAnalysis,
+  matches: Match[],
+  newName: string,
+): string | undefined {
+  const variableName = `$${newName}`;
+  const rivals = findWords(file.text, [newName])
+    .map(({ start }) => file.root.getNodeAt(start))
+    .filter(
+      ({ text, parent }) =>
+        text === variableName && !parent?.type.match(/^(property_element|scoped_property)/),
+    );
+  const isColliding = matches
+    .map(({ start }) => file.root.getNodeAt(start))
+    .filter(({ type }) => type === 'variable_name')
+    .some((node) => {
+      const owner = findVariableOwner(node, node.text);
+      return rivals.some((rival) => {
+        const rivalOwner = findVariableOwner(rival, variableName);
+        // The renamed parameter of an arrow function would also capture a variable from outside it.
+        const capturesRival =
+          owner &&
+          CLOSURE_TYPES.has(owner.type) &&
+          containsOffset(owner, rival.start) &&
+          (rivalOwner?.start ?? 0) < owner.start;
+        const isCapturedByRival =
+          rivalOwner && containsOffset(rivalOwner, node.start) && rivalOwner.start > (owner?.start ?? 0);
+        return rivalOwner === owner || capturesRival || isCapturedByRival;
+      });
+    });
+  return isColliding ? variableName : undefined;
+}
+
+/** A class can also create a property by assigning it. */
+function findUndeclaredProperty(
+  { file }: FileAnalysis,
+  { symbols }: SearchTarget,
+  newName: string,
+): string | undefined {
+  const owners = symbols
+    .filter(isMember)
+    .filter(({ kind, owner }) => kind === 'property' && owner.path === file.path);
+  const isAssigned = findWords(file.text, [newName])
+    .filter(({ start }) => owners.some(({ owner }) => containsOffset(owner, start)))
+    .some(({ start }) => file.root.getNodeAt(start).parent?.text === `$this->${newName}`);
+  return isAssigned ? `$this->${newName}` : undefined;
+}

@@ -1,0 +1,219 @@
+import {
+  findParameter,
+  getCalledFunctionName,
+  getOperator,
+  isCaptured,
+  listArguments,
+} from '../syntax/expressions';
+import { CLASS_BODY_TYPES, FUNCTION_TYPES, LOOP_TYPES } from '../syntax/node-types';
+import type { SyntaxNode } from '../syntax/syntax-node';
+import { createUnion, listAlternatives, NEVER, type PhpType, UNKNOWN } from '../types/php-type';
+import { findAnnotatedType, findBoundType, findTypeAfterElementWrite, inferParameterType } from './bindings';
+import type { FileAnalysis } from './file-analysis';
+import { applyAssertTags, negateSplit, splitByTest, type TypeSplit } from './narrowing';
+import { isTerminating } from './termination';
+
+/**
+ * Follows the type of one expression, the subject, from the start of its function to a use. Each method takes the
+ * subject's type before a node and returns it for a later point.
+ */
+export class ExpressionFlow {
+  /** `subject` is source text. `declaredType` is what a subject other than a variable has when nothing narrows it. */
+  constructor(
+    private readonly analysis: FileAnalysis,
+    private readonly subject: string,
+    private readonly declaredType?: PhpType,
+  ) {}
+
+  getTypeAt(use: SyntaxNode): PhpType {
+    const type = this.getTypeBefore(use);
+    return type === NEVER ? UNKNOWN : type;
+  }
+
+  private getTypeBefore(node: SyntaxNode): PhpType {
+    const { parent } = node;
+    if (!parent) return this.declaredType ?? NEVER;
+    const annotatedType = findAnnotatedType(this.analysis, node, this.subject);
+    // Above `$a = $a->next()`, a `@var` describes only the new value.
+    if (annotatedType && node.children[0]?.getField('left')?.text !== this.subject) return annotatedType;
+    if (FUNCTION_TYPES.has(parent.type)) return this.getTypeOnEntry(parent);
+    return this.enterChild(parent, node, this.getTypeBefore(parent));
+  }
+
+  private getTypeOnEntry(functionNode: SyntaxNode): PhpType {
+    const { analysis, subject } = this;
+    const parameter = findParameter(functionNode, subject);
+    if (parameter) return inferParameterType(analysis, functionNode, parameter);
+    if (isCaptured(functionNode, subject)) return this.getTypeBefore(functionNode);
+    if (functionNode.type === 'property_hook' && subject === '$value') {
+      return analysis.resolveTypeAt(functionNode, functionNode.parent?.parent?.getField('type')?.text);
+    }
+    return this.declaredType ?? NEVER;
+  }
+
+  /** Returns the type at the start of `child`. */
+  private enterChild(parent: SyntaxNode, child: SyntaxNode, typeBefore: PhpType): PhpType {
+    let type = typeBefore;
+    const isBody = child.field === 'body';
+    const isForeach = parent.type === 'foreach_statement';
+    const isRepeated = LOOP_TYPES.has(parent.type) && (isBody || !isForeach);
+    if (isRepeated && this.analysis.firstIteration)
+      type = this.addWrites(parent, type, this.analysis.firstIteration);
+    if (isBody && (isForeach || parent.type === 'catch_clause'))
+      return this.applyWrite(parent, type, this.analysis);
+
+    for (const sibling of parent.children) {
+      if (sibling === child) break;
+      if (sibling.field === 'condition' && !isMultiwayBranch(parent)) {
+        type = this.splitByCondition(sibling, type)[child.field === 'alternative' ? 'whenFalse' : 'whenTrue'];
+      } else if (sibling.type === 'else_if_clause') {
+        type = this.splitByCondition(sibling.getField('condition'), type).whenFalse;
+      } else if (
+        sibling.type === 'match_condition_list' ||
+        (sibling.field === 'value' && parent.type === 'case_statement')
+      ) {
+        const typeBeforeArm = type;
+        type = createUnion(
+          listArmConditions(sibling).map((test) => this.splitByCondition(test, typeBeforeArm).whenTrue),
+        );
+      } else if (['switch_block', 'match_block'].includes(parent.type)) {
+        if (!isTerminating(this.analysis, sibling)) type = this.addWrites(sibling, type, this.analysis);
+      } else {
+        type =
+          parent.type === 'try_statement'
+            ? this.addWrites(sibling, type, this.analysis)
+            : this.applyNode(sibling, type);
+      }
+    }
+    return type;
+  }
+
+  /** Returns the type after `node` has run to its end. */
+  private applyNode(node: SyntaxNode, typeBefore: PhpType): PhpType {
+    const { analysis, subject } = this;
+    const type = findAnnotatedType(analysis, node, subject) ?? typeBefore;
+    if (!this.canAffectSubject(node)) return type;
+
+    if (node.type === 'if_statement') return this.applyIfStatement(node, type);
+    if (LOOP_TYPES.has(node.type) || isMultiwayBranch(node) || node.type === 'conditional_expression') {
+      return this.addWrites(node, type, analysis);
+    }
+    if (node.type === 'try_statement') {
+      const blocks = node.children.filter((block) => block.type !== 'finally_clause');
+      return createUnion(blocks.map((block) => this.applyBranch(block, type)));
+    }
+    if (getCalledFunctionName(node) === 'assert') {
+      return this.splitByCondition(listArguments(node)[0]?.value, type).whenTrue;
+    }
+    const typeAfterChildren = node.children.reduce((current, child) => this.applyNode(child, current), type);
+    return applyAssertTags(
+      analysis,
+      node,
+      'assert',
+      subject,
+      this.applyWrite(node, typeAfterChildren, analysis),
+    );
+  }
+
+  private applyIfStatement(node: SyntaxNode, typeBefore: PhpType): PhpType {
+    const branchTypes: PhpType[] = [];
+    let remainingType = typeBefore;
+    for (const branch of [node, ...node.children.filter(({ field }) => field === 'alternative')]) {
+      const { whenTrue, whenFalse } = this.splitByCondition(branch.getField('condition'), remainingType);
+      branchTypes.push(this.applyBranch(branch.getField('body'), whenTrue));
+      remainingType = branch.type === 'else_clause' ? NEVER : whenFalse;
+    }
+    return this.mergeBranches([remainingType, ...branchTypes]);
+  }
+
+  private applyBranch(body: SyntaxNode | undefined, type: PhpType): PhpType {
+    if (!body) return type;
+    return isTerminating(this.analysis, body) ? NEVER : this.applyNode(body, type);
+  }
+
+  /** Drops each class whose supertype is also present, which undoes the narrowing of a finished branch. */
+  private mergeBranches(types: PhpType[]): PhpType {
+    const { hierarchy } = this.analysis;
+    const alternatives = listAlternatives(createUnion(types));
+    const isCovered = (type: PhpType): boolean =>
+      type.kind === 'intersection'
+        ? type.members.some((member) => alternatives.includes(member))
+        : alternatives.some(
+            (other) =>
+              type.kind === 'object' &&
+              other.kind === 'object' &&
+              other.className !== type.className &&
+              hierarchy.isSubtype(type.className, other.className),
+          );
+    return createUnion(alternatives.filter((type) => !isCovered(type)));
+  }
+
+  private splitByCondition(condition: SyntaxNode | undefined, type: PhpType): TypeSplit {
+    if (!condition || !this.canAffectSubject(condition)) return { whenTrue: type, whenFalse: type };
+    const operator = getOperator(condition);
+    if (condition.type === 'parenthesized_expression')
+      return this.splitByCondition(condition.children[0], type);
+    if (operator === '!') return negateSplit(this.splitByCondition(condition.getField('argument'), type));
+
+    if (operator === '&&' || operator === 'and') {
+      const left = this.splitByCondition(condition.getField('left'), type);
+      const right = this.splitByCondition(condition.getField('right'), left.whenTrue);
+      return { whenTrue: right.whenTrue, whenFalse: this.mergeBranches([left.whenFalse, right.whenFalse]) };
+    }
+    if (operator === '||' || operator === 'or') {
+      const left = this.splitByCondition(condition.getField('left'), type);
+      const right = this.splitByCondition(condition.getField('right'), left.whenFalse);
+      return { whenTrue: this.mergeBranches([left.whenTrue, right.whenTrue]), whenFalse: right.whenFalse };
+    }
+    return splitByTest(this.analysis, condition, this.subject, this.applyNode(condition, type));
+  }
+
+  /** Widens `type` by everything that is written to the subject anywhere in `node`, as typed by `analysis`. */
+  private addWrites(node: SyntaxNode, type: PhpType, analysis: FileAnalysis): PhpType {
+    if (!this.canAffectSubject(node)) return type;
+    const typeAfterChildren = node.children.reduce(
+      (current, child) => this.addWrites(child, current, analysis),
+      type,
+    );
+    const writtenType = this.applyWrite(node, typeAfterChildren, analysis);
+    if (writtenType === typeAfterChildren) return writtenType;
+    // Writing an element already keeps the array's earlier elements.
+    const isElementWrite =
+      node.children[0]?.type === 'subscript_expression' && node.children[0].text !== this.subject;
+    return isElementWrite ? writtenType : createUnion([typeAfterChildren, writtenType]);
+  }
+
+  private applyWrite(node: SyntaxNode, type: PhpType, analysis: FileAnalysis): PhpType {
+    const { subject, declaredType } = this;
+    const boundType = findBoundType(analysis, node, subject);
+    if (!declaredType) return boundType ?? findTypeAfterElementWrite(analysis, node, subject, type) ?? type;
+    if (!boundType) return type;
+    // `[]`, `null` or an unknown value tells less than the declaration does.
+    const isInformative = listAlternatives(boundType).every(
+      ({ kind }) => kind === 'object' || kind === 'intersection',
+    );
+    return isInformative || declaredType === UNKNOWN ? boundType : declaredType;
+  }
+
+  private canAffectSubject(node: SyntaxNode): boolean {
+    return (
+      !FUNCTION_TYPES.has(node.type) && !CLASS_BODY_TYPES.has(node.type) && node.text.includes(this.subject)
+    );
+  }
+}
+
+function isMultiwayBranch({ type }: SyntaxNode): boolean {
+  return type === 'switch_statement' || type === 'match_expression';
+}
+
+/** Returns the tests that lead into an arm of `match`, or into a `case` together with the empty cases above it. */
+function listArmConditions(condition: SyntaxNode): SyntaxNode[] {
+  if (condition.type === 'match_condition_list') return condition.children;
+  let tests: SyntaxNode[] = [];
+  for (const { children } of condition.parent?.parent?.children ?? []) {
+    tests.push(...children.slice(0, 1));
+    if (children[0] === condition) break;
+    if (children.length > 1) tests = [];
+  }
+  return tests;
+}

@@ -1,0 +1,141 @@
+import { type ClassDeclaration, listSupertypeNames } from '../declarations/declaration';
+import { findTags, getDocComment, parseDocComment } from '../phpdoc/doc-comment';
+import { createObject, getTypeKey, type ObjectType, type PhpType } from './php-type';
+import { substituteType, type TemplateBindings } from './substitution';
+import type { SymbolTable } from './symbol-table';
+import { createClassScope, listTemplateParameters, resolveType } from './type-scope';
+
+/** A class, trait or interface that contributes members to a type. */
+export interface Ancestor {
+  owner: ClassDeclaration;
+  /** The class that uses `owner` when that is a trait, and otherwise `owner`. */
+  selfClass: ClassDeclaration;
+  bindings: TemplateBindings;
+  /** What `static` means in the members of `owner`. */
+  receiver: ObjectType;
+  /** Reached through `@mixin`, and so no real supertype. */
+  isMixin: boolean;
+}
+
+/** Eloquent forwards unknown calls to a query builder, and declares that nowhere. */
+const IMPLICIT_MIXINS = new Map([
+  ['Illuminate\\Database\\Eloquent\\Model', ['\\Illuminate\\Database\\Eloquent\\Builder<static>']],
+]);
+
+const SUPERTYPE_TAGS = [
+  'extends',
+  'implements',
+  'use',
+  'template-extends',
+  'template-implements',
+  'template-use',
+];
+const MAX_ANCESTOR_COUNT = 500;
+
+export class ClassHierarchy {
+  private readonly ancestorsByType = new Map<string, Ancestor[]>();
+
+  constructor(readonly symbols: SymbolTable) {}
+
+  /** Returns the class of `type` and its supertypes, in the order in which PHP looks for a member, then its mixins. */
+  listAncestors(type: ObjectType): Ancestor[] {
+    const key = getTypeKey(type);
+    const ancestors = this.ancestorsByType.get(key) ?? this.collectAncestors(type);
+    this.ancestorsByType.set(key, ancestors);
+    return ancestors;
+  }
+
+  /** Returns the type arguments that `type` passes to its supertype `className`, or undefined when it has no such one. */
+  findTypeArguments(type: ObjectType, className: string): PhpType[] | undefined {
+    const ancestor = this.listAncestors(type).find(
+      ({ owner, isMixin }) => !isMixin && isSameName(owner.name, className),
+    );
+    return ancestor && [...ancestor.bindings.values()];
+  }
+
+  /** A class is a subtype of itself. */
+  isSubtype(className: string, supertypeName: string): boolean {
+    return (
+      isSameName(className, supertypeName) ||
+      Boolean(this.findTypeArguments(createObject(className), supertypeName))
+    );
+  }
+
+  /** Returns `declaration` and every class that inherits from it. */
+  listSubtypes(declaration: ClassDeclaration): ClassDeclaration[] {
+    const subtypes = new Map([[declaration.name, declaration]]);
+    for (const name of subtypes.keys()) {
+      for (const subtype of this.symbols.index.findDirectSubtypes(name)) subtypes.set(subtype.name, subtype);
+    }
+    return [...subtypes.values()];
+  }
+
+  /** Returns the type of `$this` in `declaration`, in which its templates stand for themselves. */
+  getOwnType(declaration: ClassDeclaration): ObjectType {
+    const templates = listTemplateParameters(createClassScope(this.symbols, declaration), declaration);
+    return createObject(
+      declaration.name,
+      templates.map(({ type }) => type),
+    );
+  }
+
+  private collectAncestors(rootType: ObjectType): Ancestor[] {
+    const ancestors: Ancestor[] = [];
+    const visitType = (type: ObjectType, receiver: ObjectType, user?: ClassDeclaration): void => {
+      const owner = this.symbols.findClass(type.className);
+      // Visiting each class once also ends an inheritance cycle.
+      if (
+        !owner ||
+        ancestors.length >= MAX_ANCESTOR_COUNT ||
+        ancestors.some((other) => other.owner === owner)
+      )
+        return;
+      const selfClass = owner.kind === 'trait' && user ? user : owner;
+      const bindings = this.bindTemplates(owner, type.typeArguments);
+      const ancestor = { owner, selfClass, bindings, receiver, isMixin: receiver !== rootType };
+      ancestors.push(ancestor);
+
+      const documentedTypes = this.resolveObjectTypes(ancestor, listTagTypes(owner, SUPERTYPE_TAGS));
+      for (const name of listSupertypeNames(owner)) {
+        const documentedType = documentedTypes.find(({ className }) => isSameName(className, name));
+        visitType(documentedType ?? createObject(name), receiver, selfClass);
+      }
+    };
+
+    visitType(rootType, rootType);
+    for (const ancestor of ancestors) {
+      const mixinTexts = IMPLICIT_MIXINS.get(ancestor.owner.name) ?? listTagTypes(ancestor.owner, ['mixin']);
+      for (const mixinType of this.resolveObjectTypes(ancestor, mixinTexts)) visitType(mixinType, mixinType);
+    }
+    return ancestors;
+  }
+
+  private bindTemplates(owner: ClassDeclaration, typeArguments: PhpType[]): TemplateBindings {
+    const templates = listTemplateParameters(createClassScope(this.symbols, owner), owner);
+    // `Collection<User>` and `Iterator<User>` leave out the key.
+    const omitsKey =
+      typeArguments.length === 1 && templates.length > 1 && /key/i.test(templates[0]?.type.name ?? '');
+    const alignedArguments = omitsKey ? [undefined, ...typeArguments] : typeArguments;
+    return new Map(
+      templates.map(({ type, defaultType }, index) => [type.id, alignedArguments[index] ?? defaultType]),
+    );
+  }
+
+  private resolveObjectTypes({ owner, bindings, receiver }: Ancestor, typeTexts: string[]): ObjectType[] {
+    return typeTexts
+      .map((text) =>
+        substituteType(resolveType(createClassScope(this.symbols, owner), text), bindings, receiver),
+      )
+      .map((type) => (type.kind === 'template' ? type.bound : type))
+      .filter((type) => type.kind === 'object');
+  }
+}
+
+export function isSameName(firstName: string, secondName: string): boolean {
+  return firstName.length === secondName.length && firstName.toLowerCase() === secondName.toLowerCase();
+}
+
+function listTagTypes(declaration: ClassDeclaration, tagNames: string[]): string[] {
+  const docs = [getDocComment(declaration), parseDocComment(declaration.traitDoc ?? '')];
+  return docs.flatMap((doc) => findTags(doc, ...tagNames)).map(({ type }) => type);
+}
