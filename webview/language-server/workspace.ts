@@ -66,18 +66,13 @@ export class Workspace {
   }
 
   async indexImportsFirst(path: string): Promise<void> {
-    const { blocks } = this.parseDeclarations(path, await this.readText(path));
+    const blocks = this.indexDocument(path)?.blocks ?? [];
     await this.indexer.indexNamesFirst(blocks.flatMap(({ scope }) => scope.imports));
   }
 
   /** Brings the index up to date with the open documents. */
   indexDocuments(): void {
-    for (const path of this.changedDocumentPaths) {
-      const text = isPhpPath(path) && this.documentTexts.has(path) ? this.findText(path) : undefined;
-      const file = text === undefined ? undefined : this.parseDeclarations(path, text);
-      this.index.setOverlayEntry(path, file && createIndexEntry(file, ''));
-    }
-    this.changedDocumentPaths.clear();
+    for (const path of this.changedDocumentPaths) this.indexDocument(path);
   }
 
   /** Returns the paths of the tracked files, also of those that exist only as open documents. */
@@ -134,6 +129,14 @@ export class Workspace {
     return (
       missingPaths.size > 0 || missingNames.some(({ group, name }) => this.index.findDeclaration(group, name))
     );
+  }
+
+  private indexDocument(path: string): SourceFile | undefined {
+    const text = isPhpPath(path) && this.documentTexts.has(path) ? this.findText(path) : undefined;
+    const file = text === undefined ? undefined : this.parseDeclarations(path, text);
+    this.index.setOverlayEntry(path, file && createIndexEntry(file, ''));
+    this.changedDocumentPaths.delete(path);
+    return file;
   }
 
   private findText(path: string): string | undefined {
