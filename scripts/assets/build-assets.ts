@@ -3,6 +3,7 @@ import { existsSync, mkdirSync, readFileSync } from 'node:fs';
 import path from 'node:path';
 import { rootCertificates } from 'node:tls';
 import { type AssetName, BUNDLED_RUNTIME_VERSION } from '../../src/protocol/assets';
+import { readParserGrammar, readParserRuntime } from './built-ins/load-parser';
 import { buildDatabaseDriver } from './database-driver';
 import { buildDemoArchive, buildTemplateArchive } from './demo-archive';
 import { buildExtraRuntimes, EXTRA_VERSIONS } from './extra-runtimes';
@@ -52,9 +53,16 @@ const ASSET_BUILDERS: Record<AssetName, () => AssetContent | Promise<AssetConten
   'engine-page.js': () => bundlePageScript('webview/engine/page/main.ts'),
   'intl.so': () => buildRuntimeFile(BUNDLED_RUNTIME_VERSION, 'intl.so'),
   'git-worker.js': () => bundlePageScript('webview/engine/git/worker.ts', NODE_POLYFILLS),
+  // web-tree-sitter imports the external modules only when it runs in Node.
+  'language-worker.js': () =>
+    bundlePageScript('webview/language-server/worker.ts', {
+      external: ['fs/promises', 'module'],
+      define: { 'import.meta.url': 'location.href' },
+    }),
   'licenses.json': () => JSON.stringify(collectPackageLicenses()),
   'php-loader.js': () => buildRuntimeFile(BUNDLED_RUNTIME_VERSION, 'php-loader.js'),
   'server-worker.js': () => bundlePageScript('webview/engine/server/worker.ts'),
+  'php-symbols.gz': () => buildRuntimeFile(BUNDLED_RUNTIME_VERSION, 'php-symbols.gz'),
   'php-worker.js': () => bundlePageScript('webview/engine/php/worker.ts'),
   'php.wasm': () => buildRuntimeFile(BUNDLED_RUNTIME_VERSION, 'php.wasm'),
   'search-worker.js': () => bundlePageScript('webview/engine/search/worker.ts'),
@@ -65,6 +73,8 @@ const ASSET_BUILDERS: Record<AssetName, () => AssetContent | Promise<AssetConten
   'unzip-worker.js': () => bundlePageScript('webview/engine/unzip/worker.ts'),
   'shell-worker.js': () => bundlePageScript('webview/engine/shell/worker.ts'),
   'templates.json': () => JSON.stringify(buildTemplateArchive()),
+  'tree-sitter.wasm': readParserRuntime,
+  'tree-sitter-php.wasm': readParserGrammar,
   'xdebug.so': () => buildRuntimeFile(BUNDLED_RUNTIME_VERSION, 'xdebug.so'),
   'ssh-client-worker.js': () => bundlePageScript('webview/engine/ssh/worker.ts', NODE_POLYFILLS),
   'postgres-driver-worker.js': () => bundlePageScript('webview/engine/databases/worker.ts'),

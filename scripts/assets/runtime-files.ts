@@ -1,5 +1,6 @@
 import { readFileSync } from 'node:fs';
 import { ICU_DATA_FILE_NAME, type RuntimeFileName } from '../../src/protocol/runtimes';
+import { buildBuiltInSymbols } from './built-ins/built-in-symbols';
 import { fetchIcuData } from './icu-data';
 import { getPackagePath } from './locations';
 import { WEB_VIEW_TARGETS } from './page-bundles';
@@ -11,6 +12,7 @@ type FileBuilder = (version: string) => FileContent | Promise<FileContent>;
 const FILE_BUILDERS: Record<string, FileBuilder> = {
   'intl.so': (version) => readExtension(version, 'intl'),
   'php-loader.js': (version) => buildPhpLoader(version, WEB_VIEW_TARGETS),
+  'php-symbols.gz': buildBuiltInSymbols,
   'php.wasm': buildPhpBinary,
   'xdebug.so': (version) => readExtension(version, 'xdebug'),
   [ICU_DATA_FILE_NAME]: fetchIcuData,

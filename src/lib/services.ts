@@ -5,6 +5,7 @@ import { AppDatabase } from './database/app-database';
 import { eraseDeletedPasswords } from './databases/connection-store';
 import { DebugService } from './debug/debug-service';
 import { Engine } from './engine/engine';
+import type { SpawnTarget } from './engine/spawn';
 import { PromptService } from './feedback/prompt-service';
 import { ToastService } from './feedback/toast-service';
 import { FileService } from './files/file-service';
@@ -55,11 +56,9 @@ export async function startServices(device: Device): Promise<Services> {
   );
   const debuggers = new DebugService(device.createUuid, toasts.showError);
   debuggers.attachToEngine(engine);
-  const servers: ServerService = new ServerService(
-    device.sockets,
-    engine,
-    (target) => projects.getPhpConfiguration(target).version,
-    (rootPath) => debuggers.takeRequestIniLines(rootPath),
+  const getPhpVersion = (target: SpawnTarget): string => projects.getPhpConfiguration(target).version;
+  const servers: ServerService = new ServerService(device.sockets, engine, getPhpVersion, (rootPath) =>
+    debuggers.takeRequestIniLines(rootPath),
   );
   engine.registerLaunchHook(createComposerLaunchHook(device));
   engine.registerLaunchHook(runToolInSingleProcess);
@@ -82,6 +81,7 @@ export async function startServices(device: Device): Promise<Services> {
   engine.registerProgramHost('git', (process) => gitHost.createAppFunctions(process));
   await gitHost.author.loadAuthor();
   const dependencies = {
+    getPhpVersion,
     credentials,
     device,
     database,

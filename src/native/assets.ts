@@ -14,8 +14,10 @@ import engineScript from '../../generated/engine-page.js.bin';
 import engineHtml from '../../generated/engine.html.bin';
 import intlExtension from '../../generated/intl.so.bin';
 import gitWorker from '../../generated/git-worker.js.bin';
+import languageWorker from '../../generated/language-worker.js.bin';
 import licenses from '../../generated/licenses.json.bin';
 import phpLoader from '../../generated/php-loader.js.bin';
+import phpSymbols from '../../generated/php-symbols.gz.bin';
 import phpWorker from '../../generated/php-worker.js.bin';
 import phpBinary from '../../generated/php.wasm.bin';
 import postgresDriverWorker from '../../generated/postgres-driver-worker.js.bin';
@@ -28,6 +30,8 @@ import templates from '../../generated/templates.json.bin';
 import xdebugExtension from '../../generated/xdebug.so.bin';
 import type { Assets } from '../lib/platform/platform';
 import unzipWorker from '../../generated/unzip-worker.js.bin';
+import parserGrammar from '../../generated/tree-sitter-php.wasm.bin';
+import parserRuntime from '../../generated/tree-sitter.wasm.bin';
 import type { AssetName } from '../protocol/assets';
 import type { Base64 } from '../protocol/files';
 import { getExtraRuntimeAssetId } from './extra-runtimes';
@@ -47,8 +51,10 @@ const ASSET_IDS: Record<AssetName, number> = {
   'engine-page.js': engineScript,
   'intl.so': intlExtension,
   'git-worker.js': gitWorker,
+  'language-worker.js': languageWorker,
   'licenses.json': licenses,
   'php-loader.js': phpLoader,
+  'php-symbols.gz': phpSymbols,
   'php-worker.js': phpWorker,
   'php.wasm': phpBinary,
   'search-worker.js': searchWorker,
@@ -57,6 +63,8 @@ const ASSET_IDS: Record<AssetName, number> = {
   'unzip-worker.js': unzipWorker,
   'shell-worker.js': shellWorker,
   'templates.json': templates,
+  'tree-sitter.wasm': parserRuntime,
+  'tree-sitter-php.wasm': parserGrammar,
   'xdebug.so': xdebugExtension,
   'ssh-client-worker.js': sshClientWorker,
   'postgres-driver-worker.js': postgresDriverWorker,

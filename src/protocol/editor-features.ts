@@ -10,6 +10,8 @@ export interface EditorFeatures {
   debug: { command: DebugCommand; message: DebugMessage };
   find: { command: FindCommand; message: FindMessage };
   git: { command: GitEditorCommand; message: never };
+  /** Carries the calls of editor-language.ts. */
+  language: { command: unknown; message: unknown };
   problems: { command: ProblemsCommand; message: never };
 }
 

@@ -7,6 +7,7 @@ export const RUNTIME_VERSIONS: readonly string[] = ['8.5', '8.4', '8.3', '8.2', 
 export const RUNTIME_FILE_NAMES = [
   'intl.so',
   'php-loader.js',
+  'php-symbols.gz',
   'php.wasm',
   'xdebug.so',
 ] as const satisfies AssetName[];

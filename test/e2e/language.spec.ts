@@ -1,10 +1,22 @@
 import { expect, test } from '../support/app-fixture';
-import { expectCaret, getCompletion, openSymbolSheet, previewRename, SHOP_FILES, typeAtEnd } from '../support/language-driver';
+import {
+  expectCaret,
+  getCompletion,
+  openSymbolSheet,
+  previewRename,
+  SHOP_FILES,
+  typeAtEnd,
+} from '../support/language-driver';
 
-test('acceptance 11: tapping the second class in the Outline moves the caret to it @tablet', async ({ app }) => {
+test('acceptance 11: tapping the second class in the Outline moves the caret to it @tablet', async ({
+  app,
+}) => {
   await app.seedProject('shapes', { 'index.php': '<?php\n\nclass Circle {}\n\nclass Square {}\n' });
 
-  await app.page.getByRole('complementary', { name: 'Outline' }).getByRole('button', { name: 'Square, class' }).tap();
+  await app.page
+    .getByRole('complementary', { name: 'Outline' })
+    .getByRole('button', { name: 'Square, class' })
+    .tap();
 
   await expect(app.getText(/^Ln 5, Col 7 /)).toBeVisible();
   await expect(app.getButton('Square, class, at the caret')).toBeVisible();

@@ -60,7 +60,9 @@ export async function typeAtEnd(app: AppDriver, text: string) {
 }
 
 export function getCompletion(app: AppDriver, name: RegExp) {
-  return app.editorFrame.locator('.cm-tooltip:not(.cm-tooltip-autocomplete-disabled)').getByRole('option', { name });
+  return app.editorFrame
+    .locator('.cm-tooltip:not(.cm-tooltip-autocomplete-disabled)')
+    .getByRole('option', { name });
 }
 
 export async function expectCaret(app: AppDriver, path: string, line: number) {

@@ -1,4 +1,10 @@
-import { getCompletion, openSymbolSheet, previewRename, SHOP_FILES, typeAtEnd } from '../support/language-driver';
+import {
+  getCompletion,
+  openSymbolSheet,
+  previewRename,
+  SHOP_FILES,
+  typeAtEnd,
+} from '../support/language-driver';
 import { expect, test } from '../support/tour-fixture';
 
 test('symbols and rename', async ({ app, inspectScreen }) => {

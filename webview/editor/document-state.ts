@@ -1,9 +1,4 @@
-import {
-  acceptCompletion,
-  autocompletion,
-  closeBrackets,
-  closeBracketsKeymap,
-} from '@codemirror/autocomplete';
+import { acceptCompletion, closeBrackets, closeBracketsKeymap } from '@codemirror/autocomplete';
 import { defaultKeymap, history, historyKeymap, indentLess } from '@codemirror/commands';
 import { bracketMatching, foldGutter, foldKeymap, indentOnInput, indentUnit } from '@codemirror/language';
 import { EditorState, type Extension, Text } from '@codemirror/state';
@@ -20,6 +15,7 @@ import { clsx } from 'clsx';
 import type { DocumentContent, EditorAppearance } from '../../src/protocol/editor';
 import { insertIndent } from './editor-actions';
 import { editorTheme } from './editor-theme';
+import { completionPopup } from './language/completion-popup';
 import { toOffset } from './positions';
 import { wordWrap } from './word-wrap';
 
@@ -32,7 +28,7 @@ const editingExtensions: Extension = [
   indentOnInput(),
   bracketMatching(),
   closeBrackets(),
-  autocompletion(),
+  completionPopup,
   keymap.of([
     ...closeBracketsKeymap,
     ...defaultKeymap,

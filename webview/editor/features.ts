@@ -3,6 +3,7 @@ import { createControlsFeature } from './controls/controls-feature';
 import { createDebugFeature } from './debug/debug-feature';
 import { createFindFeature } from './find/find-feature';
 import { createGitFeature } from './git/git-feature';
+import { createLanguageFeature } from './language/language-feature';
 import type { FeatureContext, PageFeature } from './page-feature';
 import { createProblemsFeature } from './problems/problems-feature';
 
@@ -16,5 +17,6 @@ export const FEATURE_FACTORIES: FeatureFactories = {
   debug: createDebugFeature,
   find: createFindFeature,
   git: createGitFeature,
+  language: createLanguageFeature,
   problems: createProblemsFeature,
 };

@@ -13,6 +13,7 @@ import {
   RuntimeMissingError,
 } from '../engine/errors';
 import { WriteFailedError } from '../files/errors';
+import { describeLanguageError } from '../language/describe-language-error';
 import { LintFailedError } from '../problems/php-lint';
 import { describeArchiveError } from '../projects/describe-archive-error';
 import { describeDownloadError, DownloadError } from '../runtimes/download-error';
@@ -53,6 +54,7 @@ const FEATURE_DESCRIBERS = [
   describeCredentialError,
   describeDatabaseError,
   describeEditorError,
+  describeLanguageError,
   describeServerError,
 ];
 

@@ -5,7 +5,10 @@ import type { WorkspaceEdit } from '../editor/workspace-edit';
 import { RenameSession } from './rename-session';
 
 async function previewRename() {
-  const { request, workspace } = await openProject({ 'a.php': '<?php class A { function run‸() {} }', 'b.php': '<?php $unknown->run();' });
+  const { request, workspace } = await openProject({
+    'a.php': '<?php class A { function run‸() {} }',
+    'b.php': '<?php $unknown->run();',
+  });
   const editedPaths: string[] = [];
   const session = new RenameSession(
     {

@@ -57,6 +57,7 @@ export class WorkspaceService {
     const project = this.projects.store.getState().projects.find(({ id }) => id === workspace?.project.id);
     if (workspace && project && !shallow(project, workspace.project)) {
       this.store.setState({ workspace: { ...workspace, project } });
+      workspace.intelligence.server.sendConfiguration();
     }
   }
 

@@ -21,6 +21,7 @@ import type { Volume } from '../files/volume';
 import type { Gateway } from '../gateway/gateway';
 import type { GitHost } from '../git/git-host';
 import { createProjectGit, type ProjectGit } from '../git/project-git';
+import { CodeIntelligence } from '../language/code-intelligence';
 import type { Device } from '../platform/platform';
 import { ProblemList } from '../problems/problem-list';
 import { showProblemMarks } from '../problems/problem-marks';
@@ -50,6 +51,8 @@ export interface WorkspaceDependencies {
   sessions: SessionService;
   toasts: ToastService;
   prompts: PromptService;
+  /** Returns the version that runs the project now, which is the default one while its own is not installed. */
+  getPhpVersion: (project: Project) => string;
 }
 
 /** The services of the open project. */
@@ -63,6 +66,7 @@ export interface Workspace {
   search: ProjectSearch;
   editor: EditorService;
   editorActions: EditorActions;
+  intelligence: CodeIntelligence;
   git: ProjectGit;
   problems: ProblemList;
   composer: ComposerService;
@@ -89,6 +93,8 @@ export async function openWorkspace(
   const fileTree = new FileTree(volume);
   const problems = new ProblemList(project.id, database, device.createUuid);
   const editor = new EditorService(volume, device.createUuid, () => gateway.getPageUrl('editor.html'));
+  const getPhpVersion = (): string => dependencies.getPhpVersion(project);
+  const intelligence = new CodeIntelligence({ volume, editor, spawn, getPhpVersion });
   const search = new ProjectSearch({ volume, editor, spawn });
   const editorActions = new EditorActions({ ...dependencies, editor, problems, spawn, terminal });
   const git = createProjectGit({ ...dependencies, project, volume, editor, editorActions });
@@ -121,6 +127,7 @@ export async function openWorkspace(
     composer.manifest.watchVolume(toasts.showError),
     toolDetector.watchVolume(toasts.showError),
     editor.watchVolume(),
+    intelligence.watchProject(),
     git.watchProject(),
     showProblemMarks(problems, editor),
     fileTree.watchVolume(toasts.showError),
@@ -138,6 +145,7 @@ export async function openWorkspace(
     search,
     editor,
     editorActions,
+    intelligence,
     git,
     problems,
     composer,

@@ -1,7 +1,14 @@
 import { readdirSync } from 'node:fs';
 import path from 'node:path';
 import { expect, test } from '../../support/app-fixture';
-import { expectCaret, getCompletion, openSymbolSheet, previewRename, SHOP_FILES, typeAtEnd } from '../../support/language-driver';
+import {
+  expectCaret,
+  getCompletion,
+  openSymbolSheet,
+  previewRename,
+  SHOP_FILES,
+  typeAtEnd,
+} from '../../support/language-driver';
 
 test('a class rename moves its file, and Undo restores everything', async ({ app }) => {
   const directory = await app.seedProject('shop', SHOP_FILES);
@@ -13,7 +20,8 @@ test('a class rename moves its file, and Undo restores everything', async ({ app
   await app.tapButton('Undo rename');
 
   await expect(app.getText('Rename undone')).toBeVisible();
-  for (const [filePath, text] of Object.entries(SHOP_FILES)) expect(await app.readProjectFile('shop', filePath)).toBe(text);
+  for (const [filePath, text] of Object.entries(SHOP_FILES))
+    expect(await app.readProjectFile('shop', filePath)).toBe(text);
 });
 
 test('a rename reaches an unsaved buffer that the restarted editor has not shown', async ({ app }) => {
@@ -37,7 +45,10 @@ test('a rename is refused when PHP rejects an affected file', async ({ app }) =>
 });
 
 test('a class that a script has written completes with its import', async ({ app }) => {
-  await app.seedProject('shop', { 'index.php': "<?php\nfile_put_contents('a.php', '<?php namespace Made; class Gizmo {}');\necho 'written';\n" });
+  await app.seedProject('shop', {
+    'index.php':
+      "<?php\nfile_put_contents('a.php', '<?php namespace Made; class Gizmo {}');\necho 'written';\n",
+  });
   await app.tapButton(/^Run/);
   await expect(app.terminalOutput).toContainText('written');
   await app.openTab('Editor');
@@ -52,7 +63,9 @@ test('a class that a script has written completes with its import', async ({ app
 });
 
 test('a hover shows markup in PHPDoc as text @tablet', async ({ app }) => {
-  await app.seedProject('markup', { 'index.php': '<?php\n\n\n\n/** <img src=x onerror="alert(1)"> */\nfunction greet() {}' });
+  await app.seedProject('markup', {
+    'index.php': '<?php\n\n\n\n/** <img src=x onerror="alert(1)"> */\nfunction greet() {}',
+  });
   await app.code.getByText('greet').hover();
   await expect(app.editorFrame.locator('.cm-tooltip-hover')).toContainText('<img src=x onerror="alert(1)">');
 });

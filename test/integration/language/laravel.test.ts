@@ -19,7 +19,11 @@ after(() => client.stop());
 const cases = [
   ['a facade', 'Cache::rememberF', 'rememberForever'],
   ['the result of a facade', 'DB::table("users")->where("id", 1)->orderByD', 'orderByDesc'],
-  ['an element of a collection', 'collect([new User])->filter()->first()->getAuthIdentifierN', 'getAuthIdentifierName'],
+  [
+    'an element of a collection',
+    'collect([new User])->filter()->first()->getAuthIdentifierN',
+    'getAuthIdentifierName',
+  ],
   ['the parameter of a callback', 'User::all()->each(fn ($user) => $user->saveQ', 'saveQuietly'],
   ['a mapped collection', 'User::all()->map(fn () => new DateTime)->last()->getTimez', 'getTimezone'],
   ['the result of a query', 'User::where("id", 1)->firstOrFail()->notifyN', 'notifyNow'],
@@ -38,6 +42,8 @@ test('a built-in function has its description from phpstorm-stubs', async () => 
 
 test('each PHP version has its own built-ins', async () => {
   const hasArrayFirst = async (version: string) =>
-    (await decodeEntries(await buildBuiltInSymbols(version))).some(({ symbols }) => symbols.some(({ name }) => name === 'array_first'));
+    (await decodeEntries(await buildBuiltInSymbols(version))).some(({ symbols }) =>
+      symbols.some(({ name }) => name === 'array_first'),
+    );
   assert.deepEqual([await hasArrayFirst('8.0'), await hasArrayFirst('8.5')], [false, true]);
 });

@@ -3,6 +3,8 @@ import type { ComponentType } from 'react';
 import type { Workspace } from '../../../lib/workspace/workspace';
 import { BREAKPOINT_MENU_ACTION } from '../../debug/breakpoint-menu-action';
 import { DebugFileButton } from '../../debug/DebugFileButton';
+import { HistoryButtons } from '../../language/HistoryButtons';
+import { LANGUAGE_MENU_ACTIONS } from '../../language/language-actions';
 import type { IconName } from '../../ui/Icon';
 import type { SlotProps } from './slot-props';
 
@@ -16,7 +18,7 @@ export interface EditorMenuAction {
 }
 
 /** The "Code" section of the overflow menu. */
-export const MENU_ACTIONS: EditorMenuAction[] = [BREAKPOINT_MENU_ACTION];
+export const MENU_ACTIONS: EditorMenuAction[] = [...LANGUAGE_MENU_ACTIONS, BREAKPOINT_MENU_ACTION];
 
 /** Icon buttons beside the overflow menu's. They take width from the tabs, so each renders null unless it applies. */
-export const TAB_BAR_BUTTONS: ComponentType<SlotProps>[] = [DebugFileButton];
+export const TAB_BAR_BUTTONS: ComponentType<SlotProps>[] = [HistoryButtons, DebugFileButton];

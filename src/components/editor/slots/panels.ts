@@ -4,6 +4,8 @@ import type { DimensionValue } from 'react-native';
 import type { BottomPanelId, SidePanelId } from '../../../lib/editor/editor-panels';
 import { PhoneDebugPanel } from '../../debug/PhoneDebugPanel';
 import { TabletDebugPanel } from '../../debug/TabletDebugPanel';
+import { LanguageOverlays } from '../../language/LanguageOverlays';
+import { OutlineView } from '../../language/OutlineView';
 import { ProblemsPanel } from '../../problems/ProblemsPanel';
 import { PreviewPanel } from '../../server/PreviewPanel';
 import { TerminalPanel } from '../../terminal/TerminalPanel';
@@ -18,6 +20,7 @@ interface Panel<Id> {
 
 /** On a tablet, right of the code, one at a time. Each gets a toolbar button, and a heading with its title. */
 export const SIDE_PANELS: (Panel<SidePanelId> & { icon: IconName; width: DimensionValue })[] = [
+  { id: 'outline', title: 'Outline', icon: 'list', width: 256, Content: OutlineView },
   { id: 'preview', title: 'Preview', icon: 'globe', width: '42%', Content: PreviewPanel },
 ];
 
@@ -32,4 +35,4 @@ export const BOTTOM_PANELS: Panel<BottomPanelId>[] = [
 export const PHONE_PANELS: ComponentType<SlotProps>[] = [PhoneDebugPanel];
 
 /** Mounted with the screen at every width, for a feature's sheets and dialogs. */
-export const OVERLAYS: ComponentType<SlotProps>[] = [];
+export const OVERLAYS: ComponentType<SlotProps>[] = [LanguageOverlays];
