@@ -96,7 +96,11 @@ export class ZendApi {
   readEnvironment(): Record<string, string> {
     return this.withZvals(1, (array) => {
       this.writeValue(array, []);
-      this.exports._php_import_environment_variables(array);
+      const functionIndex = this.heap.readInt32(Number(this.exports.php_import_environment_variables.value));
+      const importVariables = this.exports.__indirect_function_table.get(functionIndex) as (
+        array: number,
+      ) => void;
+      importVariables(array);
       const entries = [...this.readEntries(this.readValue(array))] as [string | number, string][];
       this.exports.zval_ptr_dtor(array);
       return Object.fromEntries(entries);

@@ -2,7 +2,9 @@
 export interface ZendExports {
   basic_functions_module: WebAssembly.Global;
   post_message_to_js_module_entry: WebAssembly.Global;
-  _php_import_environment_variables(array: number): void;
+  /** Holds a function pointer. PHP 8.4 and later do not export the function itself. */
+  php_import_environment_variables: WebAssembly.Global;
+  __indirect_function_table: WebAssembly.Table;
   _zend_new_array(capacity: number): number;
   add_assoc_zval_ex(array: number, key: number, keyLength: number, value: number): void;
   php_error_docref(reference: number, level: number, format: number, values: number): void;
