@@ -1,0 +1,60 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import { createEditedProject } from '../../../test/support/editor-fixture';
+import { describeError } from '../errors/describe-error';
+import { ToastService } from '../feedback/toast-service';
+import { EditorActions } from './editor-actions';
+
+/** `a.txt` has the unsaved text "mine", and the user gives `answer` to each question. */
+async function createActions(answer) {
+  const project = await createEditedProject({ 'a.txt': 'old' });
+  await project.editFile('a.txt', 'mine');
+  const actions = new EditorActions({
+    editor: project.editor,
+    toasts: new ToastService(),
+    prompts: { askUser: async () => answer },
+    device: { playSuccessHaptic: async () => undefined },
+  });
+  return { ...project, actions };
+}
+
+test('Save on closing a tab writes its file', async () => {
+  const { actions, editor, readFile } = await createActions('save');
+  await actions.closeTabs(['a.txt']);
+  assert.deepEqual([readFile('a.txt'), editor.findTab('a.txt')], ['mine', undefined]);
+});
+
+test('Discard on closing a tab leaves its file', async () => {
+  const { actions, editor, readFile } = await createActions('discard');
+  await actions.closeTabs(['a.txt']);
+  assert.deepEqual([readFile('a.txt'), editor.findTab('a.txt')], ['old', undefined]);
+});
+
+test('Cancel on closing a tab keeps its buffer', async () => {
+  const { actions, editor } = await createActions(undefined);
+  await actions.closeTabs(['a.txt']);
+  assert.equal(editor.getBufferText('a.txt'), 'mine');
+});
+
+test('a failed save says why, and the tab stays open and dirty', async () => {
+  const { actions, editor, failWrites } = await createActions('save');
+  failWrites('a.txt');
+  const message = await actions.closeTabs(['a.txt']).catch(describeError);
+  assert.match(message, /^Could not save “a.txt”. This device has no free storage/);
+  assert.deepEqual(editor.getDirtyPaths(), ['a.txt']);
+});
+
+test('a save does not overwrite an outside change without consent', async () => {
+  const { actions, writeExternally, readFile } = await createActions(undefined);
+  await writeExternally('a.txt', 'theirs');
+  assert.equal(await actions.saveFiles(['a.txt']), false);
+  assert.equal(readFile('a.txt'), 'theirs');
+});
+
+test('a file whose encoding lacks a character is converted when the user agrees', async () => {
+  const { actions, editor, editFile, readFile } = await createActions('convert');
+  await editor.revertFile('a.txt', 'ISO-8859-1');
+  await editFile('a.txt', 'é €');
+  await actions.saveFiles(['a.txt']);
+  assert.equal(readFile('a.txt'), 'é €');
+});
