@@ -40,6 +40,18 @@ test('unsaved changes and problems @both', async ({ app, inspectScreen }) => {
   await inspectScreen('editor-problem-marks');
 });
 
+test('a file changed by a script', async ({ app, inspectScreen }) => {
+  const script = '<?php for ($n = 0; ; $n++) { file_put_contents("log.txt", "tick $n"); sleep(1); }';
+  await app.seedProject('katas', { 'index.php': script, 'log.txt': '' });
+  await app.tapButton('Run');
+  await expect(app.terminalOutput).toBeVisible();
+  await app.openTab('Editor');
+  await app.openFile('log.txt');
+  await app.replaceCode('My own note');
+  await expect(app.getButton('Keep mine')).toBeVisible();
+  await inspectScreen('editor-conflict');
+});
+
 test('file drawer', async ({ app, inspectScreen }) => {
   await app.openDemo();
   await app.openFile('src/Cart/Cart.php');
@@ -88,7 +100,6 @@ test('project search @both', async ({ app, inspectScreen }) => {
 
 test('files that are not plain PHP', async ({ app, inspectScreen }) => {
   await app.seedProject('legacy', {
-    'index.php': '<?php file_put_contents("page.twig", "changed");',
     'page.blade.php':
       '{{-- The cart --}}\n@extends(\'layout\')\n<ul class="items">\n  @foreach ($cart->items() as $item)\n    <li>{{ $item->name }}</li>\n  @endforeach\n</ul>',
     'page.twig':

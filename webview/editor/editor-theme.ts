@@ -22,7 +22,8 @@ const highlightStyle = HighlightStyle.define([
   { tag: [tags.comment, tags.meta], color: 'var(--comment)' },
   { tag: [tags.typeName, tags.className, tags.namespace], color: 'var(--type)' },
   { tag: [tags.operator, tags.punctuation], color: 'var(--operator)' },
-  { tag: [tags.variableName, tags.self], color: 'var(--variable)' },
+  // The PHP grammar gives the variable in `$cart->items` the last of these tags.
+  { tag: [tags.variableName, tags.self, tags.special(tags.propertyName)], color: 'var(--variable)' },
   { tag: tags.strong, fontWeight: 'bold' },
   { tag: tags.emphasis, fontStyle: 'italic' },
   { tag: tags.invalid, color: 'var(--error)' },
@@ -45,14 +46,16 @@ const viewTheme = EditorView.theme({
   '.cm-gutters': { border: 'none', backgroundColor: 'var(--background)', color: 'var(--textTertiary)' },
   '.cm-lineNumbers .cm-gutterElement': { minWidth: '36px', padding: '0 0 0 12px' },
   '.cm-foldGutter .cm-gutterElement': { width: '18px', textAlign: 'center' },
-  '.cm-foldMarker': {
+  '.cm-foldGutter .cm-foldMarker': {
+    padding: '0',
     display: 'inline-block',
-    padding: '2px',
+    width: '5px',
+    height: '5px',
     border: 'solid var(--accentText)',
     borderWidth: '0 1.5px 1.5px 0',
-    transform: 'translateY(-2px) rotate(-45deg)',
+    transform: 'translateY(-1px) rotate(-45deg)',
   },
-  '.cm-foldMarker.cm-open': {
+  '.cm-foldGutter .cm-open': {
     borderColor: 'var(--textTertiary)',
     transform: 'translateY(-3px) rotate(45deg)',
   },

@@ -6,6 +6,7 @@ import { DocumentView } from './document-view';
 import { runAction } from './editor-actions';
 import { FEATURE_FACTORIES } from './features';
 import type { PageFeature } from './page-feature';
+import { keepCaretVisible } from './touch/keep-caret-visible';
 import { mountKeyRow } from './touch/key-row';
 
 const sendMessage: (message: EditorMessage) => void = postToApp;
@@ -14,6 +15,7 @@ const documents = new DocumentView(document.body, features, (update) =>
   sendMessage({ type: 'update', update }),
 );
 mountKeyRow(documents.view);
+keepCaretVisible(documents.view);
 
 for (const name of Object.keys(FEATURE_FACTORIES) as FeatureName[]) {
   const sendFeatureMessage = (message: unknown): void => sendMessage({ type: 'feature', name, message });

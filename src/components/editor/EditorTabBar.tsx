@@ -47,6 +47,8 @@ export function EditorTabBar({ workspace }: { workspace: Workspace }): ReactElem
         horizontal
         showsHorizontalScrollIndicator={false}
         keyboardShouldPersistTaps="always"
+        onLayout={scrollToActiveTab}
+        onContentSizeChange={scrollToActiveTab}
       >
         {paths.map((path) => {
           const title = getTabTitle(path, paths);

@@ -79,7 +79,13 @@ export function FilePanel({ workspace, controller }: FilePanelProps): ReactEleme
         </SearchInput>
       </View>
       {isGoingToFile ? (
-        <GoToFileList ref={listRef} workspace={workspace} fileQuery={fileQuery} onOpenFile={openFile} />
+        <GoToFileList
+          key={fileQuery === '' ? 'recent' : 'matches'}
+          ref={listRef}
+          workspace={workspace}
+          fileQuery={fileQuery}
+          onOpenFile={openFile}
+        />
       ) : (
         <FileTreeList workspace={workspace} onOpenFile={openFile} onStartTask={setTask} />
       )}

@@ -1,15 +1,17 @@
-import { type ReactElement, type Ref, useCallback, useImperativeHandle } from 'react';
+import { type ReactElement, type Ref, useCallback, useImperativeHandle, useState } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
+import { describeError } from '../../lib/errors/describe-error';
 import { parseFileQuery } from '../../lib/search/file-query';
 import type { Workspace } from '../../lib/workspace/workspace';
 import type { TextPosition } from '../../protocol/editor';
 import { getBaseName, getParentPath } from '../../protocol/paths';
 import { useServices } from '../app/app-context';
-import { AsyncContent } from '../ui/AsyncContent';
 import { EmptyState } from '../ui/EmptyState';
 import { Icon } from '../ui/Icon';
 import { ListRow } from '../ui/ListRow';
+import { SkeletonRows } from '../ui/SkeletonRows';
 import { Text } from '../ui/Text';
+import { useAsyncValue } from '../ui/use-async-value';
 import { getFileIcon } from './file-icons';
 
 interface GoToFileListProps {
@@ -29,6 +31,10 @@ export function GoToFileList({
   const { toasts } = useServices();
   const { pattern, position } = parseFileQuery(fileQuery);
   const findPaths = useCallback(() => search.findFiles(pattern), [search, pattern]);
+  const result = useAsyncValue(findPaths);
+  // The previous list stays until the next one arrives, so that typing does not make it blink.
+  const [paths, setPaths] = useState<string[]>();
+  if (result.status === 'loaded' && result.value !== paths) setPaths(result.value);
 
   // Return can be pressed before the list has caught up with the text. Whoever presses it goes on typing in the code.
   const openFirstFile = async (): Promise<void> => {
@@ -40,42 +46,45 @@ export function GoToFileList({
     openFirstFile: (): void => void openFirstFile().catch(toasts.showError),
   }));
 
-  const renderPaths = (paths: string[]): ReactElement => {
-    if (paths.length === 0) {
-      return (
-        <EmptyState
-          icon="search"
-          color="textSecondary"
-          title={pattern === '' ? 'No recent files' : 'No file matches'}
-          message="Type a few letters of a path. Add “:12” to go to a line."
-        />
-      );
-    }
+  if (result.status === 'failed') {
     return (
-      <ScrollView keyboardShouldPersistTaps="handled" keyboardDismissMode="on-drag">
-        <Text variant="label" color="textTertiary" role="heading" style={styles.heading}>
-          {pattern === '' ? 'Recent' : 'Best matches'}
-        </Text>
-        {paths.map((path) => {
-          const { icon, color } = getFileIcon(path);
-          return (
-            <ListRow
-              key={path}
-              title={getBaseName(path) + (position ? `:${position.line}` : '')}
-              detail={getParentPath(path)}
-              leading={<Icon name={icon} size={16} color={color} />}
-              onPress={() => onOpenFile(path, position)}
-            />
-          );
-        })}
-      </ScrollView>
+      <EmptyState
+        icon="alert-triangle"
+        color="error"
+        title="The files could not be listed"
+        message={describeError(result.error)}
+      />
     );
-  };
-
+  }
+  if (!paths) return <SkeletonRows accessibilityLabel="Looking for files" />;
+  if (paths.length === 0) {
+    return (
+      <EmptyState
+        icon="search"
+        color="textSecondary"
+        title={pattern === '' ? 'No recent files' : 'No file matches'}
+        message="Type a few letters of a path. Add “:12” to go to a line."
+      />
+    );
+  }
   return (
-    <AsyncContent loadValue={findPaths} errorTitle="The files could not be listed">
-      {renderPaths}
-    </AsyncContent>
+    <ScrollView keyboardShouldPersistTaps="handled" keyboardDismissMode="on-drag">
+      <Text variant="label" color="textTertiary" role="heading" style={styles.heading}>
+        {pattern === '' ? 'Recent' : 'Best matches'}
+      </Text>
+      {paths.map((path) => {
+        const { icon, color } = getFileIcon(path);
+        return (
+          <ListRow
+            key={path}
+            title={getBaseName(path) + (position ? `:${position.line}` : '')}
+            detail={getParentPath(path)}
+            leading={<Icon name={icon} size={16} color={color} />}
+            onPress={() => onOpenFile(path, position)}
+          />
+        );
+      })}
+    </ScrollView>
   );
 }
 

@@ -66,7 +66,7 @@ const useStyles = createStylesHook((theme) => ({
   toggle: {
     flexGrow: 1,
     alignItems: 'center',
-    paddingHorizontal: 10,
+    paddingHorizontal: 8,
     paddingVertical: 7,
     borderWidth: 1,
     borderColor: theme.colors.border,

@@ -1,6 +1,6 @@
 import { Redirect, router } from 'expo-router';
 import { type ReactElement, useEffect, useState } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useStore } from 'zustand';
 import { summarizeMatches } from '../../lib/search/match-counts';
@@ -14,6 +14,9 @@ import { ReplaceButton } from './ReplaceButton';
 import { SearchForm } from './SearchForm';
 import { SearchResultList } from './SearchResultList';
 import { SearchStatus } from './SearchStatus';
+
+/** Enough for a line of 100 characters. */
+const MAX_RESULT_WIDTH = 840;
 
 export function SearchScreen(): ReactElement {
   const workspace = useWorkspace();
@@ -58,15 +61,20 @@ function ProjectSearchView({
             />
           }
         />
-        <SearchForm search={search} isReplacing={isReplacing} />
-        <SearchStatus search={search} />
-        {files.length > 0 && (
-          <SearchResultList search={search} isReplacing={isReplacing} onOpenMatch={openMatch} />
-        )}
-        {files.length > 0 && isReplacing && <ReplaceButton search={search} />}
+        <View style={styles.column}>
+          <SearchForm search={search} isReplacing={isReplacing} />
+          <SearchStatus search={search} />
+          {files.length > 0 && (
+            <SearchResultList search={search} isReplacing={isReplacing} onOpenMatch={openMatch} />
+          )}
+          {files.length > 0 && isReplacing && <ReplaceButton search={search} />}
+        </View>
       </Screen>
     </KeyboardAvoidingView>
   );
 }
 
-const styles = StyleSheet.create({ fill: { flex: 1 } });
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  column: { flex: 1, width: '100%', maxWidth: MAX_RESULT_WIDTH, alignSelf: 'center' },
+});

@@ -25,7 +25,7 @@ export function SearchStatus({ search }: { search: ProjectSearch }): ReactElemen
         <EmptyState
           icon="search"
           title="Search every file"
-          message="Unsaved changes are searched too. vendor/ and whatever .gitignore names are left out."
+          message="Unsaved changes are searched too. Files in vendor/ or in .gitignore are left out."
         />
       );
     case 'searching':

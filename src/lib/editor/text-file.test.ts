@@ -42,6 +42,10 @@ test('deleting a line leaves the later lines their endings', () => {
   assert.equal(editText('a\nb\nc\r\nd\n', 'b\n', ''), 'a\nc\r\nd\n');
 });
 
+test('an empty line added after a lone CR is not lost', () => {
+  assert.equal(editText('a\rb\nc\n', 'b', '\nb'), 'a\r\r\nb\nc\n');
+});
+
 test('every listed encoding writes an edit in that encoding', () => {
   for (const encoding of Object.keys(ENCODINGS)) {
     const bytes = editBytes(iconv.encode('old\r\n', encoding), 'old', 'new', encoding);

@@ -36,11 +36,12 @@ export function decodeTextFile(data: Base64, encoding: Encoding): TextFile {
 
 export function encodeTextFile(file: TextFile): Base64 {
   const { text, encoding, hasByteOrderMark, lineEnding, mixedLineEndings } = file;
-  const lines = text
-    .toJSON()
-    .map((line, index) =>
-      index === text.lines - 1 ? line : line + (mixedLineEndings?.[index] ?? lineEnding),
-    );
+  const getEnding = (index: number): string => mixedLineEndings?.[index] ?? lineEnding;
+  const lines = text.toJSON().map((line, index) => {
+    const endedLine = index === text.lines - 1 ? line : line + getEnding(index);
+    // After a CR, the LF of an empty line would read as the second half of one CRLF.
+    return endedLine === '\n' && index > 0 && getEnding(index - 1) === '\r' ? '\r\n' : endedLine;
+  });
   return encodeContent((hasByteOrderMark ? BYTE_ORDER_MARK : '') + lines.join(''), encoding);
 }
 

@@ -33,6 +33,8 @@ interface SourceFile {
   /** Whether `file` holds unsaved changes, which an edit must not write. */
   isUnsaved: boolean;
   isEncodingKnown: boolean;
+  /** Of the stored file, when it was read. */
+  modifiedAtMs?: number;
 }
 
 type FileRewrite = SourceFile & { newFile: TextFile };
@@ -90,12 +92,12 @@ async function readSourceFile(
   const status = await volume.getStatus(toVolumePath(path));
   if (status && status.size > MAX_EDITABLE_BYTES) throw new EditRefusedError('readOnly', path);
   const data = await volume.readFile(toVolumePath(path), MAX_EDITABLE_BYTES);
+  const source = { path, isUnsaved: false, modifiedAtMs: status?.modifiedAtMs };
   try {
-    return { path, file: decodeTextFile(data, encoding), isUnsaved: false, isEncodingKnown: true };
+    return { ...source, file: decodeTextFile(data, encoding), isEncodingKnown: true };
   } catch (error) {
     if (!(error instanceof UndecodableFileError)) throw error;
-    const file = decodeTextFile(data, BYTE_PRESERVING_ENCODING);
-    return { path, file, isUnsaved: false, isEncodingKnown: false };
+    return { ...source, file: decodeTextFile(data, BYTE_PRESERVING_ENCODING), isEncodingKnown: false };
   }
 }
 
@@ -125,6 +127,10 @@ async function commitRewrites(
 ): Promise<void> {
   const writeOperation = (operation: FileOperation): Promise<void> =>
     applyWrite(volume, operation, WRITER_ID);
+  const hasChanged = async ({ path, file, isUnsaved, modifiedAtMs }: SourceFile): Promise<boolean> =>
+    isUnsaved
+      ? getDocument(editor.findTab(path))?.text !== file.text
+      : (await volume.getStatus(toVolumePath(path)))?.modifiedAtMs !== modifiedAtMs;
   const storeFile = async ({ path, isUnsaved }: SourceFile, file: TextFile): Promise<void> => {
     if (isUnsaved) editor.replaceBufferText(path, file.text);
     else await writeOperation({ type: 'replaceFile', path: toVolumePath(path), data: encodeTextFile(file) });
@@ -138,9 +144,7 @@ async function commitRewrites(
   const rollbackSteps: (() => Promise<void>)[] = [];
   try {
     for (const rewrite of rewrites) {
-      const bufferText = getDocument(editor.findTab(rewrite.path))?.text;
-      if (rewrite.isUnsaved && bufferText !== rewrite.file.text)
-        throw new EditRefusedError('staleText', rewrite.path);
+      if (await hasChanged(rewrite)) throw new EditRefusedError('staleText', rewrite.path);
       await storeFile(rewrite, rewrite.newFile);
       rollbackSteps.push(() => storeFile(rewrite, rewrite.file));
     }

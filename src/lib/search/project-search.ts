@@ -72,7 +72,7 @@ export class ProjectSearch {
 
   /** Returns the paths that best match `pattern`, or the recent files that still exist when it is empty. */
   async findFiles(pattern: string): Promise<string[]> {
-    if (pattern !== '') return this.connection.getProgram().findFiles(pattern);
+    if (pattern !== '') return this.connection.callProgram((program) => program.findFiles(pattern));
     const { editor, volume } = this.dependencies;
     const { recentPaths } = editor.store.getState();
     const statuses = await Promise.all(
@@ -83,6 +83,7 @@ export class ProjectSearch {
 
   updateQuery(changes: Partial<SearchQuery>): void {
     this.store.setState(({ query }) => ({ query: { ...query, ...changes } }));
+    if (changes.pattern !== undefined) this.store.setState({ excludedPaths: [] });
     this.scheduleSearch();
   }
 
@@ -171,9 +172,8 @@ export class ProjectSearch {
   private async requestSearch(id: number): Promise<SearchProgress> {
     const { query, scope } = this.store.getState();
     try {
-      const summary = await this.connection
-        .getProgram()
-        .searchText({ id, query, scope, buffers: this.getBuffers() });
+      const request = { id, query, scope, buffers: this.getBuffers() };
+      const summary = await this.connection.callProgram((program) => program.searchText(request));
       return { status: 'done', ...summary };
     } catch (error) {
       return toError(error).name === 'SyntaxError' ? { status: 'invalid' } : { status: 'failed', error };

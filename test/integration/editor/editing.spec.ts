@@ -11,6 +11,7 @@ test('a new block is closed and indented with the tabs and line endings of its f
   await focusCodeEnd(app);
 
   await page.keyboard.type('{\n1;');
+  await expect(app.getText(/^Ln 6, Col 4 · CRLF/)).toBeVisible();
   await app.tapButton('Save');
 
   await expect.poll(() => app.readProjectFile('katas', 'index.php')).toBe(`${source}{\r\n\t1;\r\n}`);
@@ -58,6 +59,24 @@ test('a wrapped line continues under its own indentation', async ({ app, page })
       .evaluate((comment) => [...comment.getClientRects()].map(({ x }) => Math.round(x)));
   await expect.poll(async () => (await getRowStarts()).length).toBeGreaterThan(1);
   expect(new Set(await getRowStarts()).size).toBe(1);
+});
+
+test('a keystroke in a long file sends only its change to the app', async ({ app, page }) => {
+  await app.seedProject('katas', { 'index.php': `<?php\n${'echo 1;\n'.repeat(5000)}` });
+  await focusCodeEnd(app);
+  const messages = await app.code.evaluateHandle(() => {
+    const texts = [];
+    const { postMessage } = window.ReactNativeWebView;
+    window.ReactNativeWebView.postMessage = (text) => texts.push(text) && postMessage(text);
+    return texts;
+  });
+
+  await page.keyboard.type(';');
+  await expect(app.getButton('index.php, unsaved')).toBeVisible();
+
+  const sentText = (await messages.jsonValue()).join();
+  expect(sentText).toContain('"changes":[40006,[0,";"]]');
+  expect(sentText).not.toContain('echo 1');
 });
 
 test('a line of 2 MB can be edited and saved', async ({ app, page }) => {

@@ -42,7 +42,7 @@ test('changes discarded on switching project do not come back', async ({ app, pa
   await app.openTab('Projects');
   await app.tapButton(/^first,/);
   await page.getByRole('dialog').getByRole('button', { name: 'Discard' }).tap();
-  await expectCode(app, 'first');
+  await expect(app.code).toHaveText('first');
   await app.openTab('Projects');
   await app.tapButton(/^second,/);
 

@@ -9,6 +9,8 @@ import { matchHighlights, setMatches } from './match-highlights';
 import { MatchWorker } from './match-worker';
 
 const SEARCH_DELAY_MS = 60;
+/** A search that ends sooner is not reported as running, so that the count does not flicker. */
+const SLOW_SEARCH_MS = 400;
 const MAX_SELECTION_LENGTH = 200;
 
 export function createFindFeature(context: FeatureContext<FindMessage>): PageFeature<FindCommand> {
@@ -24,6 +26,7 @@ class FindFeature implements PageFeature<FindCommand> {
   private matches: TextMatch[] | undefined;
   private shouldSelectMatch = false;
   private searchTimer: number | undefined;
+  private slowSearchTimer: number | undefined;
 
   constructor(private readonly context: FeatureContext<FindMessage>) {}
 
@@ -86,6 +89,7 @@ class FindFeature implements PageFeature<FindCommand> {
 
   private abandonMatches(): void {
     clearTimeout(this.searchTimer);
+    clearTimeout(this.slowSearchTimer);
     this.worker.cancelRequest();
     this.matches = undefined;
   }
@@ -93,7 +97,10 @@ class FindFeature implements PageFeature<FindCommand> {
   private scheduleSearch(): void {
     if (this.query.pattern === '') return;
     this.abandonMatches();
-    this.reportResult({ status: 'searching' });
+    this.slowSearchTimer = window.setTimeout(
+      () => this.reportResult({ status: 'searching' }),
+      SLOW_SEARCH_MS,
+    );
     this.searchTimer = window.setTimeout(() => {
       const request = { text: this.view.state.doc.toString(), query: this.query };
       this.worker.findMatches(request, (matches) =>
@@ -103,6 +110,7 @@ class FindFeature implements PageFeature<FindCommand> {
   }
 
   private showMatches(matches: TextMatch[]): void {
+    clearTimeout(this.slowSearchTimer);
     const path = this.context.documents.getVisiblePath();
     if (path === undefined) return;
     this.matches = matches;

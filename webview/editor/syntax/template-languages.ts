@@ -2,6 +2,7 @@ import { html } from '@codemirror/lang-html';
 import { phpLanguage } from '@codemirror/lang-php';
 import { LanguageSupport, StreamLanguage } from '@codemirror/language';
 import { simpleMode } from '@codemirror/legacy-modes/mode/simple-mode';
+import { tags } from '@lezer/highlight';
 import { defineTemplateLanguage, type TemplateSyntax } from './template-parser';
 
 const MAX_PARENTHESIS_DEPTH = 6;
@@ -27,8 +28,8 @@ const TWIG_EXPRESSION_MODE = simpleMode({
     { regex: /\d+(?:\.\d+)?/, token: 'number' },
     { regex: /(?:true|false|null|none)\b/, token: 'atom' },
     { regex: /(?:and|or|not|in|is|as|if|else|with|only|import|matches)\b/, token: 'keyword' },
-    { regex: /(\|\s*)(\w+)/, token: ['operator', 'variableName.function'] },
-    { regex: /\w+(?=\()/, token: 'variableName.function' },
+    { regex: /(\|\s*)(\w+)/, token: ['operator', 'functionName'] },
+    { regex: /\w+(?=\()/, token: 'functionName' },
     { regex: /\w+/, token: 'variableName' },
     { regex: /[^\w\s]/, token: 'operator' },
   ],
@@ -42,7 +43,10 @@ const TWIG_SYNTAX = {
     /(\{\{[-~]?)([^]*?)([-~]?\}\}|$)/,
     /(\{%[-~]?\s*\w*)([^]*?)([-~]?%\}|$)/,
   ],
-  codeParser: StreamLanguage.define(TWIG_EXPRESSION_MODE).parser,
+  codeParser: StreamLanguage.define({
+    ...TWIG_EXPRESSION_MODE,
+    tokenTable: { functionName: tags.function(tags.variableName) },
+  }).parser,
 };
 
 export const blade = (): LanguageSupport => embedInHtml(BLADE_SYNTAX);

@@ -1,11 +1,10 @@
-import { EditorView } from '@codemirror/view';
+import type { EditorView } from '@codemirror/view';
 import { clsx } from 'clsx';
 import { createCaretPad } from './caret-pad';
 import { createButton, createIcon, listenToPresses } from './key-button';
 import { type Key, KEYS } from './keys';
 
 const HIDE_KEYBOARD_ICON = 'M3 3h18v12H3zM7 7h.01M12 7h.01M17 7h.01M8 11h8M9 19l3 3 3-3';
-const CARET_MARGIN_PIXELS = 24;
 
 /**
  * Adds the row of keys that is shown under `view` while it has the focus. It is part of the page, so that a key acts
@@ -25,7 +24,6 @@ export function mountKeyRow(view: EditorView): void {
   for (const type of ['mousedown', 'contextmenu'])
     row.addEventListener(type, (event) => event.preventDefault());
   view.dom.after(row);
-  keepCaretVisible(view);
 }
 
 function createKey(
@@ -34,16 +32,7 @@ function createKey(
 ): HTMLElement {
   const button = createButton(accessibilityLabel, label);
   button.className = clsx('key', { 'word-key': /^[A-Z]/.test(label) });
-  if (alternate) button.dataset.alternate = alternate.label.replace('$this->', 'this');
+  if (alternate) button.dataset.alternate = alternate.label;
   listenToPresses(button, () => run(view), alternate && ((): unknown => alternate.run(view)));
   return button;
-}
-
-/** The keyboard and the key row shrink the editor after the tap that placed the caret. */
-function keepCaretVisible(view: EditorView): void {
-  new ResizeObserver(() => {
-    if (!view.hasFocus) return;
-    const { head } = view.state.selection.main;
-    view.dispatch({ effects: EditorView.scrollIntoView(head, { yMargin: CARET_MARGIN_PIXELS }) });
-  }).observe(view.scrollDOM);
 }

@@ -20,7 +20,7 @@ export interface Key {
 
 /** In order of frequency in PHP code, each with its alternate. */
 const SYMBOLS = [
-  ['$', '$this->'],
+  ['$', '$this'],
   ['->', '::'],
   [';', ':'],
   ['(', ')'],
@@ -37,8 +37,6 @@ const SYMBOLS = [
   ['*', '+'],
   ['#', '@'],
 ] as const;
-
-const OUTDENT_KEY: Key = { label: 'Outdent', run: indentLess };
 
 /** Acts as the hardware key does: it accepts a completion, moves through a snippet, or indents. */
 const TAB_KEY: Key = {
@@ -58,7 +56,7 @@ export const KEYS: Key[] = [
   { label: 'Duplicate', run: copyLineDown },
   { label: 'Line ↑', accessibilityLabel: 'Move line up', run: moveLineUp },
   { label: 'Line ↓', accessibilityLabel: 'Move line down', run: moveLineDown },
-  OUTDENT_KEY,
+  { label: 'Outdent', run: indentLess },
   ...SYMBOLS.map(([, alternate]) => createSymbolKey(alternate)),
 ];
 
