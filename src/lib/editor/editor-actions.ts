@@ -45,6 +45,12 @@ export class EditorActions {
     return true;
   }
 
+  /** Like `saveFiles`, and silent when nothing has changed. */
+  async saveAllFiles(): Promise<boolean> {
+    const dirtyPaths = this.dependencies.editor.getDirtyPaths();
+    return dirtyPaths.length === 0 || this.saveFiles(dirtyPaths);
+  }
+
   /** Saves every changed file, since `path` may include any of them. Returns whether the run started. */
   async runFile(path: string): Promise<boolean> {
     const { editor, terminal, sessions, prompts } = this.dependencies;
