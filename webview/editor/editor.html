@@ -41,7 +41,7 @@
         user-select: none;
         -webkit-touch-callout: none;
       }
-      .cm-editor:focus-within:not(.cm-readOnly) + .key-row {
+      .cm-editor:focus-within:not(.cm-readOnly, .cm-input) + .key-row {
         display: flex;
       }
       .scrolling-keys {

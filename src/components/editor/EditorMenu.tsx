@@ -37,7 +37,7 @@ export function EditorMenu({
     dirtyPaths.length > 0 && {
       label: 'Save all',
       icon: 'save',
-      run: () => editorActions.saveFiles(dirtyPaths),
+      run: () => editorActions.saveAllFiles(),
     },
     hasText && {
       label: 'Reopen with encoding',

@@ -14,8 +14,7 @@ async function previewPage(
   pagePath: string,
   isTablet: boolean,
 ): Promise<void> {
-  const dirtyPaths = editor.getDirtyPaths();
-  if (dirtyPaths.length > 0) await editorActions.saveFiles(dirtyPaths);
+  if (!(await editorActions.saveAllFiles())) return;
   server.requestPreview(pagePath);
   if (!(await server.startServer())) return;
   if (isTablet) editor.panels.showSidePanel('preview');

@@ -49,8 +49,7 @@ export class CommandRunner {
     const { editor, editorActions, sessions, prompts } = this.dependencies;
     if (!(await freeSessionSlot(sessions, prompts))) return false;
     const dirtyPaths = editor.getDirtyPaths();
-    if (dirtyPaths.length > 0) await editorActions.saveFiles(dirtyPaths);
-    return true;
+    return dirtyPaths.length === 0 || editorActions.saveFiles(dirtyPaths);
   }
 
   async runCommand(
