@@ -24,3 +24,7 @@ for (const name of ['..', 'a/b\\c', '${path}', '🐘'.repeat(64)]) {
 test('a free name gets the lowest unused number', () => {
   assert.equal(findFreeName('Demo', ['Demo', 'Demo 2']), 'Demo 3');
 });
+
+test('a long name is shortened to make room for its number', () => {
+  assert.equal(findFreeName('a'.repeat(70), ['a'.repeat(64)]), `${'a'.repeat(62)} 2`);
+});
