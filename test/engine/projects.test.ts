@@ -21,7 +21,12 @@ const importFiles = async (files) => importArchive(await createZip(files));
 const createFromTemplate = (templateName) =>
   getServices().projects.createFromTemplate({ name: 'katas', runtimeVersion: '8.3', templateName });
 const spawnIn = (project, command) => getServices().engine.createSpawn(project)(command, '/project', {});
-const runIn = (project, command) => collectOutput(spawnIn(project, command));
+
+async function runIn(project, command) {
+  const completedProcess = await collectOutput(spawnIn(project, command));
+  assert.ifError(completedProcess.error);
+  return completedProcess;
+}
 
 function assertNothingStored() {
   const { device, services } = getApp();
