@@ -28,6 +28,7 @@ test('managing projects @both', async ({ app, inspectScreen }) => {
   await app.openDemo();
   await app.seedProject('shop-api', { 'index.php': '<?php sleep(600);' });
   await app.tapButton('Run');
+  await expect(app.getText('Running')).toBeVisible();
   await app.openTab('Projects');
   await expect(app.getText('Running · 1 of 3')).toBeVisible();
   await app.tapButton('Menu of shop-api');
@@ -68,7 +69,11 @@ test('importing and exporting @both', async ({ app, inspectScreen }) => {
   let storageReady = createDeferred();
   const { files } = app.preview.device;
   const { appendFile } = files;
-  files.appendFile = (path, data) => storageReady.promise.then(() => appendFile(path, data));
+  files.appendFile = async (path, data) => {
+    const isPickedFile = /^transfers\/[^/]+$/.test(path);
+    if (!isPickedFile) await storageReady.promise;
+    return appendFile(path, data);
+  };
   await app.launch();
 
   await pickForImport(app, 'Import ZIP', saveZip(await createZip({ '../index.php': '' })));

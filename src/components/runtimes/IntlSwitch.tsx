@@ -21,7 +21,7 @@ export function IntlSwitch({ project }: { project: Project }): ReactElement {
     <SwitchRow
       title="intl extension"
       detail={
-        hasIcuData ? 'Numbers, dates and sorting by locale.' : 'Downloads its locale data once, about 12 MB.'
+        hasIcuData ? 'Numbers, dates and sorting by locale.' : 'Downloads 12 MB of locale data.'
       }
       isOn={project.isIntlEnabled}
       onChange={(isOn) => void switchIntl(isOn).catch(toasts.showError)}

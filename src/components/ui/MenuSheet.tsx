@@ -1,18 +1,10 @@
-import { BottomSheetScrollView } from '@gorhom/bottom-sheet';
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { SCREEN_PADDING } from '../../theme';
-import { Card } from './Card';
-import { Icon, type IconName } from './Icon';
+import { ActionList, type ListedAction } from './ActionList';
 import { Sheet } from './Sheet';
-import { Text } from './Text';
-import { Touchable } from './Touchable';
+import { SheetBody } from './SheetBody';
 
-export interface MenuItem {
-  label: string;
-  icon: IconName;
-  isDestructive?: boolean;
+export interface MenuItem extends Omit<ListedAction, 'run'> {
   onPress: () => void;
 }
 
@@ -29,34 +21,15 @@ const FRAME_HEIGHT = 96;
 /** The actions of one list item. Choosing one closes the sheet. */
 export function MenuSheet({ title, items, onClose }: MenuSheetProps): ReactElement {
   const insets = useSafeAreaInsets();
-  const chooseItem = ({ onPress }: MenuItem): void => {
+  const runAction = (action: ListedAction): void => {
     onClose();
-    onPress();
+    action.run();
   };
   return (
     <Sheet title={title} height={FRAME_HEIGHT + items.length * ROW_HEIGHT + insets.bottom} onClose={onClose}>
-      <BottomSheetScrollView contentContainerStyle={styles.content}>
-        <Card isInset>
-          {items.map((item) => (
-            <Touchable
-              key={item.label}
-              aria-label={item.label}
-              onPress={() => chooseItem(item)}
-              style={styles.row}
-            >
-              <Icon name={item.icon} color={item.isDestructive ? 'error' : 'textSecondary'} />
-              <Text variant="rowTitle" color={item.isDestructive ? 'error' : 'textPrimary'}>
-                {item.label}
-              </Text>
-            </Touchable>
-          ))}
-        </Card>
-      </BottomSheetScrollView>
+      <SheetBody>
+        <ActionList actions={items.map((item) => ({ ...item, run: item.onPress }))} onSelect={runAction} />
+      </SheetBody>
     </Sheet>
   );
 }
-
-const styles = StyleSheet.create({
-  content: { padding: SCREEN_PADDING, paddingTop: 8 },
-  row: { gap: 12, minHeight: ROW_HEIGHT, paddingHorizontal: 16 },
-});

@@ -1,4 +1,5 @@
 import type { AppDatabase } from '../database/app-database';
+import { eraseDeletedPasswords } from '../databases/connection-store';
 import type { Device } from '../platform/platform';
 import type { SessionService } from '../sessions/session-service';
 import type { WorkspaceService } from '../workspace/workspace-service';
@@ -13,7 +14,7 @@ interface DeletionDependencies {
   workspaces: WorkspaceService;
 }
 
-/** Ends everything that the project runs, then removes its secrets, rows and files. */
+/** Ends everything that the project runs, then removes its rows, files and secrets. */
 export async function deleteProject(dependencies: DeletionDependencies, project: Project): Promise<void> {
   const { device, database, projects, sessions, workspaces } = dependencies;
   const activeSessions = sessions.store
@@ -21,12 +22,6 @@ export async function deleteProject(dependencies: DeletionDependencies, project:
     .activeSessions.filter(({ projectId }) => projectId === project.id);
   await Promise.all(activeSessions.map(({ id }) => sessions.stopSession(id)));
   await workspaces.discardProject(project.id);
-
-  // The rows hold the only references to these secrets, so the secrets go first.
-  const connections = await database.query<{ passwordRef: string }>(
-    'SELECT passwordRef FROM dbConnections WHERE projectId = ? AND passwordRef IS NOT NULL',
-    [project.id],
-  );
-  for (const { passwordRef } of connections) await device.secrets.deleteSecret(passwordRef);
   await projects.removeProject(project);
+  await eraseDeletedPasswords(database, device.secrets);
 }

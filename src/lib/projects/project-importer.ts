@@ -8,7 +8,7 @@ import { removeIfPresent } from '../platform/remove-if-present';
 import { withArchiveProgram } from './archive-program';
 import type { Project } from './project';
 import type { ProjectService } from './project-service';
-import { createTransferDirectory } from './transfer-files';
+import { TRANSFERS_DIRECTORY } from './transfer-files';
 import { describeArchiveProgress, type TransferProgress } from './transfer-progress';
 
 export type ImportSource = 'folder' | 'zip';
@@ -90,9 +90,8 @@ export class ProjectImporter {
 
   private async importZip(cancellation: Cancellation): Promise<Project | undefined> {
     const { device, projects } = this.dependencies;
-    const transferDirectory = await createTransferDirectory(device);
+    const pickedPath = `${TRANSFERS_DIRECTORY}/${device.createUuid()}`;
     try {
-      const pickedPath = `${transferDirectory}/picked.zip`;
       const fileName = await device.pickers.pickFile(pickedPath);
       if (fileName === undefined) return undefined;
 
@@ -102,7 +101,7 @@ export class ProjectImporter {
         (project) => this.extractZip(pickedPath, project, cancellation),
       );
     } finally {
-      await removeIfPresent(device.files, transferDirectory);
+      await removeIfPresent(device.files, pickedPath);
     }
   }
 

@@ -2,7 +2,7 @@ import type { FileStore } from '../platform/file-store';
 import type { Device } from '../platform/platform';
 import { removeIfPresent } from '../platform/remove-if-present';
 
-/** Holds the ZIP files that are being imported or were shared. Each launch empties it. */
+/** Holds the files that are being imported or were shared. Each launch empties it. */
 export const TRANSFERS_DIRECTORY = 'transfers';
 
 /** Returns a new, empty directory of the `FileStore`. */
@@ -12,6 +12,7 @@ export async function createTransferDirectory(device: Pick<Device, 'files' | 'cr
   return path;
 }
 
-export function removeTransferFiles(store: FileStore): Promise<void> {
-  return removeIfPresent(store, TRANSFERS_DIRECTORY);
+export async function removeTransferFiles(store: FileStore): Promise<void> {
+  await removeIfPresent(store, TRANSFERS_DIRECTORY);
+  await store.createDirectory(TRANSFERS_DIRECTORY);
 }

@@ -34,7 +34,7 @@ export function planEntries(entries: Entry[], isVerbatim: boolean): PlannedEntry
 
   // Of two entries with one path the later wins, as it does with `unzip -o`.
   const entriesByPath = new Map<string, PlannedEntry>();
-  for (const entry of entries) {
+  for (const entry of isVerbatim ? entries : entries.map(markWindowsDirectory)) {
     const path = getSafePath(entry.filename, isVerbatim);
     if (path === '' || FINDER_METADATA_PATHS.some((metadataPath) => isWithin(path, metadataPath))) continue;
     entriesByPath.set(path, { path, mode: getMode(entry, isVerbatim), entry });
@@ -49,6 +49,11 @@ function assertReadable({ filename, encrypted, compressionMethod, symlink, uncom
     throw new ArchiveError('unsupportedCompression', filename);
   }
   if (symlink && uncompressedSize > MAX_LINK_TARGET_BYTES) throw new ArchiveError('damaged', filename);
+}
+
+/** zip.js takes a name that ends in a backslash for that of a file. */
+function markWindowsDirectory(entry: Entry): Entry {
+  return entry.filename.endsWith('\\') ? { ...entry, directory: true } : entry;
 }
 
 function getSafePath(entryName: string, isVerbatim: boolean): string {
