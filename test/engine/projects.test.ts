@@ -13,7 +13,8 @@ const { getApp } = setUpEngine();
 const getServices = () => getApp().services;
 
 afterEach(async () => {
-  for (const project of getServices().projects.store.getState().projects) await deleteProject(getServices(), project);
+  for (const project of getServices().projects.store.getState().projects)
+    await deleteProject(getServices(), project);
 });
 
 const importArchive = (archive) => importZip(getApp(), saveZip(archive));
@@ -62,9 +63,16 @@ test('export with everything on, then import, gives the same bytes, modes and sy
 test('by default an export holds everything but vendor/ and .env', async () => {
   const { project } = await importFiles({ '.env': '', '.git/HEAD': '', 'vendor/a.php': '', 'index.php': '' });
 
-  const { project: copy } = await importZip(getApp(), await exportZip(getApp(), project, DEFAULT_EXPORT_OPTIONS));
+  const { project: copy } = await importZip(
+    getApp(),
+    await exportZip(getApp(), project, DEFAULT_EXPORT_OPTIONS),
+  );
 
-  assert.deepEqual(Object.keys(await describeFiles(getApp(), copy)).sort(), ['.git', '.git/HEAD', 'index.php']);
+  assert.deepEqual(Object.keys(await describeFiles(getApp(), copy)).sort(), [
+    '.git',
+    '.git/HEAD',
+    'index.php',
+  ]);
 });
 
 test('a ZIP with backslashes keeps its directories, also the empty ones', async () => {
@@ -109,7 +117,9 @@ test('a full disk during an import leaves no project', async (context) => {
 
 test('Cancel during an import leaves no project', async (context) => {
   const { projectImporter } = getServices();
-  context.after(projectImporter.store.subscribe(({ progress }) => progress && projectImporter.cancelImport()));
+  context.after(
+    projectImporter.store.subscribe(({ progress }) => progress && projectImporter.cancelImport()),
+  );
 
   const outcome = await importFiles({ 'large.bin': Buffer.alloc(5_000_000) });
 

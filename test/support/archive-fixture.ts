@@ -39,7 +39,12 @@ export async function exportZip({ device, services }: HeadlessApp, project: Proj
   device.shareFile = async (storagePath) => {
     sharedPath = path.join(device.filesDirectory, storagePath);
   };
-  await exportProject(services, { project, options, cancellation: new Cancellation(), onProgress: () => undefined });
+  await exportProject(services, {
+    project,
+    options,
+    cancellation: new Cancellation(),
+    onProgress: () => undefined,
+  });
   return sharedPath;
 }
 

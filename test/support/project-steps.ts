@@ -7,7 +7,11 @@ export async function chooseMenuItem(app: AppDriver, itemName: string, label: st
   await expect(app.getButton(`Close ${itemName}`)).toHaveCount(0);
 }
 
-export async function pickForImport(app: AppDriver, label: 'Import ZIP' | 'Import folder', pickedPath: string) {
+export async function pickForImport(
+  app: AppDriver,
+  label: 'Import ZIP' | 'Import folder',
+  pickedPath: string,
+) {
   await app.openTab('Projects');
   const [chooser] = await Promise.all([app.page.waitForEvent('filechooser'), app.tapButton(label)]);
   await chooser.setFiles(pickedPath);

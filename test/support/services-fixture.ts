@@ -6,7 +6,10 @@ import { startServices } from '../../src/lib/services';
 import { createTemporaryDirectory } from './temporary-files';
 
 /** Starts the app's services without an engine page. Passing the device of an earlier launch stands for a relaunch. */
-export async function launchServices(context: TestContext, device = createNodeDevice(createTemporaryDirectory())) {
+export async function launchServices(
+  context: TestContext,
+  device = createNodeDevice(createTemporaryDirectory()),
+) {
   const services = await startServices(device);
   context.after(() => services.gateway.closeListeners());
   return { ...services, device };

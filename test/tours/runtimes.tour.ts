@@ -2,7 +2,12 @@ import { readFileSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 import { buildRuntimeArchives, MANIFEST_FILE_NAME } from '../../scripts/assets/runtime-archives';
 import { createDeferred } from '../../src/lib/async/deferred';
-import { chooseMenuItem, downloadRuntime, openRuntimes, selectProjectRuntime } from '../support/project-steps';
+import {
+  chooseMenuItem,
+  downloadRuntime,
+  openRuntimes,
+  selectProjectRuntime,
+} from '../support/project-steps';
 import { expect, test } from '../support/tour-fixture';
 
 /** Offers the real 8.2, an 8.4 whose hash is wrong, and an 8.5 whose download stalls halfway. */
@@ -10,7 +15,11 @@ async function offerRuntimes({ runtimesDirectory, device }) {
   await buildRuntimeArchives(runtimesDirectory, ['8.2']);
   const manifestPath = path.join(runtimesDirectory, MANIFEST_FILE_NAME);
   const [entry] = JSON.parse(readFileSync(manifestPath, 'utf8')).runtimes;
-  const runtimes = [entry, { ...entry, version: '8.4', sha256: '0'.repeat(64) }, { ...entry, version: '8.5', url: 'stalled.zip' }];
+  const runtimes = [
+    entry,
+    { ...entry, version: '8.4', sha256: '0'.repeat(64) },
+    { ...entry, version: '8.5', url: 'stalled.zip' },
+  ];
   writeFileSync(manifestPath, JSON.stringify({ runtimes }));
 
   const chunks = [Buffer.alloc(Math.floor(entry.sizeBytes / 2)).toString('base64')];
@@ -21,11 +30,15 @@ async function offerRuntimes({ runtimesDirectory, device }) {
     cancel: () => Promise.resolve(),
   };
   const { fetch } = device.network;
-  device.network.fetch = async (request) => (request.url.endsWith('stalled.zip') ? stalledResponse : fetch(request));
+  device.network.fetch = async (request) =>
+    request.url.endsWith('stalled.zip') ? stalledResponse : fetch(request);
 }
 
 const setOnline = (page, value) =>
-  page.evaluate((isOnline) => Object.defineProperty(navigator, 'onLine', { value: isOnline, configurable: true }), value);
+  page.evaluate(
+    (isOnline) => Object.defineProperty(navigator, 'onLine', { value: isOnline, configurable: true }),
+    value,
+  );
 
 test('runtimes @both', async ({ app, inspectScreen }) => {
   await offerRuntimes(app.preview);

@@ -20,9 +20,7 @@ export function IntlSwitch({ project }: { project: Project }): ReactElement {
   return (
     <SwitchRow
       title="intl extension"
-      detail={
-        hasIcuData ? 'Numbers, dates and sorting by locale.' : 'Downloads 12 MB of locale data.'
-      }
+      detail={hasIcuData ? 'Numbers, dates and sorting by locale.' : 'Downloads 12 MB of locale data.'}
       isOn={project.isIntlEnabled}
       onChange={(isOn) => void switchIntl(isOn).catch(toasts.showError)}
     />

@@ -6,7 +6,8 @@ import { waitUntil } from '../../../test/support/wait-until';
 import { createDeferred } from '../async/deferred';
 import { deleteProject } from './delete-project';
 
-const createBlankProject = ({ projects }, name = 'katas') => projects.createFromTemplate({ name, runtimeVersion: '8.3' });
+const createBlankProject = ({ projects }, name = 'katas') =>
+  projects.createFromTemplate({ name, runtimeVersion: '8.3' });
 const getNames = ({ projects }) => projects.store.getState().projects.map(({ name }) => name);
 
 /** Begins a project whose files never finish arriving. */
@@ -53,7 +54,8 @@ test('the volume of a finished project is not disposable', async (context) => {
 
 test('two projects that finish at once under one name are numbered', async (context) => {
   const app = await launchServices(context);
-  const createShop = () => app.projects.createProject({ name: 'shop', source: 'zip' }, () => Promise.resolve());
+  const createShop = () =>
+    app.projects.createProject({ name: 'shop', source: 'zip' }, () => Promise.resolve());
 
   await Promise.all([createShop(), createShop()]);
 
@@ -65,7 +67,9 @@ test('a project cannot take the name of another', async (context) => {
   await createBlankProject(app, 'shop');
   const { id } = await createBlankProject(app);
 
-  await assert.rejects(app.projects.renameProject(id, ' shop '), { message: 'Another project has this name.' });
+  await assert.rejects(app.projects.renameProject(id, ' shop '), {
+    message: 'Another project has this name.',
+  });
 });
 
 test('deleting a project removes the passwords of its connections, and no others', async (context) => {

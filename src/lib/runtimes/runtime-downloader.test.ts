@@ -100,7 +100,10 @@ test('a redirected manifest offers only the versions that the app can run', asyn
 
   await app.runtimeDownloader.refreshManifest();
 
-  assert.deepEqual(app.runtimes.store.getState().runtimes.map(({ version }) => version), ['8.4', '8.3']);
+  assert.deepEqual(
+    app.runtimes.store.getState().runtimes.map(({ version }) => version),
+    ['8.4', '8.3'],
+  );
 });
 
 test('an unreadable manifest is reported, and the previous offers stay', async (context) => {

@@ -28,11 +28,17 @@ async function createProjectOn(runtimeVersion, { templateName = 'blank', isIntlE
   const { device, engine, projects, runtimeDownloader } = getApp().services;
   await runtimeDownloader.downloadRuntime(runtimeVersion);
   if (isIntlEnabled) await runtimeDownloader.downloadRuntime(ICU_DATA_VERSION);
-  const project = await projects.createFromTemplate({ name: device.createUuid(), runtimeVersion, templateName });
+  const project = await projects.createFromTemplate({
+    name: device.createUuid(),
+    runtimeVersion,
+    templateName,
+  });
   await projects.updateProject(project.id, { isIntlEnabled });
 
   return async (...commandArguments) => {
-    const { stdout, error } = await collectOutput(engine.createSpawn(project)(['php', ...commandArguments], '/project', {}));
+    const { stdout, error } = await collectOutput(
+      engine.createSpawn(project)(['php', ...commandArguments], '/project', {}),
+    );
     assert.ifError(error);
     return stdout;
   };

@@ -4,11 +4,13 @@ import { readlinkSync, statSync, truncateSync } from 'node:fs';
 import path from 'node:path';
 import { test } from 'node:test';
 import { zipSync } from 'fflate';
+import { Cancellation } from '../../../src/lib/async/cancellation';
+import { DEFAULT_EXPORT_OPTIONS, exportProject } from '../../../src/lib/projects/export-project';
 import { createZip, describeFiles, exportZip, importZip, saveZip } from '../../support/archive-fixture';
 import { setUpEngine } from '../../support/engine-fixture';
 import { createTemporaryDirectory } from '../../support/temporary-files';
 
-const { getApp } = setUpEngine();
+const { createProject, getApp } = setUpEngine();
 
 const EXPECTED_FILES = {
   'a..b.php': '644 dots',
@@ -40,7 +42,10 @@ for (const [description, command] of [
   ['zip, as ZIP64', 'zip -qry -fz ../shop.zip .'],
   ['zip, with data descriptors', 'zip -qry - . | cat > ../shop.zip'],
   ['zip, without directory entries', 'zip -qryD ../shop.zip .'],
-  ['Git, as on GitHub', 'git init -q && git add . && git archive --prefix=shop-main/ -o ../shop.zip $(git write-tree)'],
+  [
+    'Git, as on GitHub',
+    'git init -q && git add . && git archive --prefix=shop-main/ -o ../shop.zip $(git write-tree)',
+  ],
   ['zip, in the layout of macOS', 'cd .. && mkdir __MACOSX && touch __MACOSX/._shop && zip -qry shop.zip *'],
 ]) {
   test(`an archive made by ${description} keeps its names, executable bits and symlinks`, async () => {
@@ -111,4 +116,30 @@ test('unzip restores the modes and symlinks of an export', async () => {
 
   assert.equal(statSync(path.join(directory, 'shop/bin/run')).mode & 0o777, 0o755);
   assert.equal(readlinkSync(path.join(directory, 'shop/run')), 'bin/run');
+});
+
+const packLargeFile = () => saveZip(zipSync({ 'a.bin': new Uint8Array(20_000_000) }));
+
+/** Chromium ends a busy worker by force 2 s after it was told to stop. */
+async function assertEngineSurvivesTermination() {
+  assert.deepEqual(await createProject().runPhp('sleep(3);'), { exitCode: 0, stdout: '', stderr: '' });
+}
+
+test('Cancel in the middle of a large entry does not crash the engine', async (context) => {
+  const { projectImporter } = getApp().services;
+  context.mock.method(getApp().device.files, 'appendFile', async () => projectImporter.cancelImport());
+
+  await importZip(getApp(), packLargeFile());
+
+  await assertEngineSurvivesTermination();
+});
+
+test('Cancel during an export does not crash the engine', async () => {
+  const { project } = await importZip(getApp(), packLargeFile());
+  const cancellation = new Cancellation();
+  const request = { project, options: DEFAULT_EXPORT_OPTIONS, cancellation, onProgress: cancellation.cancel };
+
+  await assert.rejects(exportProject(getApp().services, request), { name: 'CancelledError' });
+
+  await assertEngineSurvivesTermination();
 });

@@ -10,6 +10,7 @@ import { FILE_TYPE_BITS } from '../php/abi';
 import { MESSAGE_DATA_BYTES } from '../process/host-connection';
 import { isExported } from './export-filter';
 import type { ProgressReporter } from './progress-reporter';
+import { leaveStreamCallback } from './stream-callback';
 import { EXPORT_COMMENT } from './zip-format';
 
 interface ExportJob extends Pick<ArchiveAppFunctions, 'appendOutput'> {
@@ -62,7 +63,8 @@ class EntryReader extends Reader<undefined> {
     this.size = entry.status.size;
   }
 
-  override readUint8Array(offset: number, length: number): Uint8Array {
+  override async readUint8Array(offset: number, length: number): Promise<Uint8Array> {
+    await leaveStreamCallback();
     const { job, entry } = this;
     const bytes = new Uint8Array(Math.min(length, this.size - offset));
     job.files.entries.contents.readBytes(entry, offset, bytes);
@@ -77,7 +79,8 @@ class EntryReader extends Reader<undefined> {
 function createOutputStream({ appendOutput }: ExportJob): WritableStream<Uint8Array> {
   const chunks: Uint8Array[] = [];
   let byteCount = 0;
-  const flushChunks = (): Promise<void> => {
+  const flushChunks = async (): Promise<void> => {
+    await leaveStreamCallback();
     byteCount = 0;
     return appendOutput(fromByteArray(concatBytes(...chunks.splice(0))));
   };

@@ -3,6 +3,7 @@ import { buf as computeCrc32 } from 'crc-32';
 import { inflateSync } from 'fflate';
 import { ArchiveError } from '../../../src/protocol/archive';
 import type { RangeReader } from './range-reader';
+import { leaveStreamCallback } from './stream-callback';
 import { COMPRESSION_METHODS, LOCAL_HEADER } from './zip-format';
 
 /** zip.js builds a pipeline of web streams for each entry, which costs far more than inflating this much. */
@@ -19,7 +20,9 @@ export async function readEntryContent(
     if (isSmall && entry.compressionMethod !== COMPRESSION_METHODS.deflate64) {
       consumeChunk(readSmallEntry(reader, entry));
     } else {
-      await entry.getData(new WritableStream({ write: consumeChunk }), { checkCrc32: true });
+      const write = (chunk: Uint8Array): Promise<void> =>
+        leaveStreamCallback().then(() => consumeChunk(chunk));
+      await entry.getData(new WritableStream({ write }), { checkCrc32: true });
     }
   } catch (cause) {
     throw new ArchiveError('damaged', entry.filename, { cause });
@@ -27,13 +30,13 @@ export async function readEntryContent(
 }
 
 function readSmallEntry(reader: RangeReader, entry: FileEntry): Uint8Array {
-  const header = new DataView(reader.readUint8Array(entry.offset, LOCAL_HEADER.byteCount).buffer);
+  const header = new DataView(reader.readBytes(entry.offset, LOCAL_HEADER.byteCount).buffer);
   const dataOffset =
     entry.offset +
     LOCAL_HEADER.byteCount +
     header.getUint16(LOCAL_HEADER.nameLengthOffset, true) +
     header.getUint16(LOCAL_HEADER.extraLengthOffset, true);
-  const data = reader.readUint8Array(dataOffset, entry.compressedSize);
+  const data = reader.readBytes(dataOffset, entry.compressedSize);
 
   // The spare byte reveals content that is longer than the entry declares.
   const content =

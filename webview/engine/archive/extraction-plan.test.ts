@@ -9,7 +9,11 @@ const createEntry = (filename, fields = {}) => ({
   uncompressedSize: 0,
   ...fields,
 });
-const planPaths = (names) => planExtraction(names.map((name) => createEntry(name)), false).map(({ path }) => path);
+const planPaths = (names) =>
+  planExtraction(
+    names.map((name) => createEntry(name)),
+    false,
+  ).map(({ path }) => path);
 
 for (const [behaviour, names, expectedPaths] of [
   ['a wrapper directory is removed', ['shop-main/', 'shop-main/src/a.php'], ['src/a.php']],
@@ -48,5 +52,8 @@ for (const [description, entries, fault] of [
 test("of another program's modes, only the executable bit is kept", () => {
   const entries = [createEntry('a', { unixMode: 0o100775 }), createEntry('b', { unixMode: 0o100444 })];
 
-  assert.deepEqual(planExtraction(entries, false).map(({ mode }) => mode), [0o755, undefined]);
+  assert.deepEqual(
+    planExtraction(entries, false).map(({ mode }) => mode),
+    [0o755, undefined],
+  );
 });

@@ -1,6 +1,7 @@
 import { Reader } from '@zip.js/zip.js/lib/zip-core-native.js';
 import { FileError, MAX_WHOLE_FILE_BYTES } from '../../../src/protocol/files';
 import type { HostConnection } from '../process/host-connection';
+import { leaveStreamCallback } from './stream-callback';
 
 /** Reads a file of any size through one window. It bypasses the block cache, which would keep 96 MiB of it. */
 export class RangeReader extends Reader<undefined> {
@@ -16,8 +17,13 @@ export class RangeReader extends Reader<undefined> {
     this.size = size;
   }
 
+  override async readUint8Array(offset: number, length: number): Promise<Uint8Array> {
+    await leaveStreamCallback();
+    return this.readBytes(offset, length);
+  }
+
   /** Returns fewer than `length` bytes at the end of the file. */
-  override readUint8Array(offset: number, length: number): Uint8Array {
+  readBytes(offset: number, length: number): Uint8Array {
     const bytes = new Uint8Array(Math.max(0, Math.min(length, this.size - offset)));
     let copiedCount = 0;
     while (copiedCount < bytes.length) {

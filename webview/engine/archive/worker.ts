@@ -15,7 +15,7 @@ import { RangeReader } from './range-reader';
 function hashFile(reader: RangeReader): string {
   const hash = sha256.create();
   for (let offset = 0; offset < reader.size; offset += MAX_WHOLE_FILE_BYTES) {
-    hash.update(reader.readUint8Array(offset, MAX_WHOLE_FILE_BYTES));
+    hash.update(reader.readBytes(offset, MAX_WHOLE_FILE_BYTES));
   }
   return bytesToHex(hash.digest());
 }
