@@ -1,4 +1,3 @@
-import { toVolumePath } from '../../protocol/paths';
 import { ComposerService } from '../composer/composer-service';
 import { ManifestWatcher } from '../composer/manifest-watcher';
 import type { CredentialService } from '../credentials/credential-service';
@@ -25,6 +24,7 @@ import { CodeIntelligence } from '../language/code-intelligence';
 import type { Device } from '../platform/platform';
 import { ProblemList } from '../problems/problem-list';
 import { showProblemMarks } from '../problems/problem-marks';
+import { openEntryFile } from '../projects/entry-file';
 import type { Project } from '../projects/project';
 import { QualityService } from '../quality/quality-service';
 import { ToolDetector } from '../quality/tool-detector';
@@ -80,8 +80,6 @@ export interface Workspace {
   close(): void;
 }
 
-const ENTRY_FILE_PATH = 'index.php';
-
 export async function openWorkspace(
   project: Project,
   terminal: TerminalService,
@@ -113,7 +111,7 @@ export async function openWorkspace(
 
   const storedEditor = await selectStoredEditor(database, project.id);
   if (storedEditor.tabs.length > 0) await editor.restoreTabs(storedEditor);
-  else if (await volume.getStatus(toVolumePath(ENTRY_FILE_PATH))) await editor.openFile(ENTRY_FILE_PATH);
+  else await openEntryFile(volume, editor);
   await Promise.all([fileTree.refreshRows(), problems.loadProblems(), toolDetector.detectTools()]);
 
   const autosave = startAutosave(editor, database, project.id, toasts.showError);
