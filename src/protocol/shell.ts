@@ -4,24 +4,25 @@ import { PROJECT_DIRECTORY } from './paths';
 /** Commands that act on the shell that runs them. */
 // prettier-ignore
 export const BUILTIN_NAMES = [
-  '.', ':', '[', 'alias', 'break', 'cd', 'command', 'continue', 'echo', 'eval', 'exec', 'exit', 'export', 'false',
-  'help', 'kill', 'local', 'printf', 'pwd', 'read', 'return', 'set', 'shift', 'source', 'test', 'trap', 'true',
-  'type', 'unalias', 'unset', 'wait',
+  '.', ':', '[', 'alias', 'break', 'cd', 'command', 'continue', 'declare', 'echo', 'eval', 'exec', 'exit', 'export',
+  'false', 'help', 'kill', 'local', 'printf', 'pwd', 'read', 'readonly', 'return', 'set', 'shift', 'source', 'test',
+  'trap', 'true', 'type', 'unalias', 'unset', 'wait',
 ] as const;
 
-/** Utilities that are part of the shell's own script. The filters among them write while they read. */
+/** Utilities that are part of the shell's own script. */
 // prettier-ignore
 export const UTILITY_NAMES = [
-  'bash', 'cat', 'clear', 'env', 'grep', 'head', 'ls', 'mkdir', 'nproc', 'printenv', 'realpath', 'rm', 'seq', 'sh',
-  'sleep', 'sort', 'stty', 'tail', 'tee', 'timeout', 'uname', 'wc', 'which', 'whoami', 'xargs', 'yes',
+  'bash', 'cat', 'clear', 'cp', 'env', 'find', 'grep', 'head', 'ln', 'ls', 'mkdir', 'mv', 'nproc', 'printenv',
+  'realpath', 'rm', 'seq', 'sh', 'sleep', 'sort', 'stty', 'tail', 'tee', 'timeout', 'uname', 'wc', 'which', 'whoami',
+  'xargs', 'yes',
 ] as const;
 
 /** Utilities that are loaded on first use, and read all of their input before they write. */
 // prettier-ignore
 export const BUFFERED_UTILITY_NAMES = [
-  'awk', 'base64', 'basename', 'chmod', 'comm', 'cp', 'cut', 'date', 'diff', 'dirname', 'du', 'expr', 'find', 'jq',
-  'ln', 'md5sum', 'mktemp', 'mv', 'nl', 'od', 'paste', 'readlink', 'rev', 'rmdir', 'sed', 'sha1sum', 'sha256sum',
-  'stat', 'tac', 'touch', 'tr', 'tree', 'uniq',
+  'awk', 'base64', 'basename', 'chmod', 'comm', 'cut', 'date', 'diff', 'dirname', 'du', 'expr', 'jq', 'md5sum',
+  'mktemp', 'nl', 'paste', 'readlink', 'rev', 'rmdir', 'sed', 'sha1sum', 'sha256sum', 'stat', 'tac', 'touch', 'tr',
+  'tree', 'uniq',
 ] as const;
 
 export type BuiltinName = (typeof BUILTIN_NAMES)[number];

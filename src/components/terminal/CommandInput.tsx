@@ -7,6 +7,7 @@ import { formatPrompt } from '../../lib/terminal/terminal-tab';
 import type { TerminalMode } from '../../protocol/engine';
 import { MIN_TOUCH_SIZE, SCREEN_PADDING } from '../../theme';
 import { useServices } from '../app/app-context';
+import { StopButton } from '../sessions/StopButton';
 import { VERBATIM_INPUT_PROPS } from '../ui/Field';
 import { IconButton } from '../ui/IconButton';
 import { MONO_FONT, Text } from '../ui/Text';
@@ -61,22 +62,15 @@ export function CommandInput({ tab, inputLine, onFocusChange }: CommandInputProp
         onBlur={() => onFocusChange?.(false)}
         style={styles.input}
       />
-      {isRunning && (
-        <IconButton
-          icon="square"
-          color="error"
-          accessibilityLabel={`Stop ${session.command}`}
-          onPress={() => void tab.stopRun()}
-        />
-      )}
+      {isRunning && <StopButton session={session} />}
       <IconButton icon="corner-down-left" isPrimary accessibilityLabel="Enter" onPress={submitLine} />
     </View>
   );
 }
 
 function describeInput({ isEchoEnabled, isLineBuffered }: TerminalMode): string {
-  if (!isLineBuffered) return 'Keys go to the program';
-  return isEchoEnabled ? 'Input for the program' : 'Hidden input';
+  if (!isLineBuffered) return 'Press keys';
+  return isEchoEnabled ? 'Program input' : 'Hidden input';
 }
 
 const useStyles = createStylesHook(({ colors }) => ({

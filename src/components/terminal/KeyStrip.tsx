@@ -62,11 +62,7 @@ export function Key({
       {icon ? (
         <Icon name={icon} size={16} color="textPrimary" />
       ) : (
-        <Text
-          variant="detail"
-          color={isExpanded ? 'textOnAccent' : 'textPrimary'}
-          maxFontSizeMultiplier={1.5}
-        >
+        <Text variant="code" color={isExpanded ? 'textOnAccent' : 'textPrimary'} maxFontSizeMultiplier={1.5}>
           {label}
         </Text>
       )}
@@ -79,7 +75,7 @@ const useStyles = createStylesHook(({ colors }) => ({
   keys: { gap: 4, padding: 4 },
   key: {
     justifyContent: 'center',
-    paddingHorizontal: 7,
+    paddingHorizontal: 12,
     borderRadius: RADIUS,
     backgroundColor: colors.surfaceRaised,
   },

@@ -12,7 +12,7 @@ const ARROW_KEYS: { key: NavigationKey; label: string; icon: IconName }[] = [
   { key: 'ArrowLeft', label: 'Left', icon: 'arrow-left' },
   { key: 'ArrowRight', label: 'Right', icon: 'arrow-right' },
 ];
-const SYMBOLS = [...'-/|.$>&*"\'=_;:~'];
+const SYMBOLS = [...'-|/.$>&*"\'=_;:~'];
 const CONTROL_ACTIONS = {
   C: 'stop',
   D: 'end input',

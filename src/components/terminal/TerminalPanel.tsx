@@ -25,13 +25,13 @@ export function TerminalPanel({ workspace: { terminal } }: { workspace: Workspac
     <>
       <TabOutput key={id} terminal={terminal} tab={tab} emptyState={emptyState} />
       <CompletionBar inputLine={inputLine} />
+      {hasFocus && <TerminalKeyRow inputLine={inputLine} />}
       <View style={styles.bar}>
         <CommandInput tab={tab} inputLine={inputLine} onFocusChange={setHasFocus} />
         <View style={styles.tabs}>
           <TerminalTabBar terminal={terminal} />
         </View>
       </View>
-      {hasFocus && <TerminalKeyRow inputLine={inputLine} />}
     </>
   );
 }

@@ -3,9 +3,9 @@ import { STDERR_HANDLE, STDIN_HANDLE, STDOUT_HANDLE, type TerminalSize } from '.
 import { FileError } from '../../../src/protocol/files';
 import type { ShellVariable } from '../../../src/protocol/shell';
 import type { PathFileSystem } from '../files/path-file-system';
-import { CommandError, toCommandError } from './errors';
+import { CommandError, FatalError, toCommandError } from './errors';
 import { raceAbort } from './io/abort';
-import type { Input } from './io/input';
+import { type Input, MAX_BUFFERED_BYTES, MAX_BUFFERED_MEBIBYTES } from './io/input';
 import type { Stream } from './io/streams';
 import { encodeText } from './io/text-codec';
 import { parseSource } from './parse-source';
@@ -96,6 +96,9 @@ export class Shell {
   }
 
   setValues(name: string, values: readonly string[]): void {
+    if (values.some(({ length }) => length > MAX_BUFFERED_BYTES)) {
+      throw new FatalError(`${name}: value is larger than ${MAX_BUFFERED_MEBIBYTES} MiB`);
+    }
     const isExported = this.getVariable(name).isExported || this.options.has('allexport');
     this.variables.set(name, { values, isExported });
   }

@@ -2,11 +2,6 @@
 import type { BufferedUtilityName } from '../../../../src/protocol/shell';
 import type { PathFileSystem } from '../../files/path-file-system';
 
-export interface BufferedResult {
-  output: Uint8Array;
-  exitCode: number;
-}
-
 export interface BufferedRun {
   name: BufferedUtilityName;
   args: string[];
@@ -14,11 +9,15 @@ export interface BufferedRun {
   env: Record<string, string>;
   stdin: Uint8Array;
   files: PathFileSystem;
-  /** Runs the command of `find -exec`. */
-  runCommand: (command: string[]) => Promise<BufferedResult>;
+}
+
+export interface BufferedResult {
+  output: Uint8Array;
+  errorText: string;
+  exitCode: number;
 }
 
 /** The worker's global scope. Loading `shell-utilities.js` defines the function. */
 export interface UtilityScope {
-  runJustBashCommand?: (run: BufferedRun) => Promise<BufferedResult & { errorText: string }>;
+  runJustBashCommand?: (run: BufferedRun) => Promise<BufferedResult>;
 }

@@ -6,7 +6,7 @@ import { type Entry, getEntryPath } from '../../files/entry';
 import type { PathFileSystem } from '../../files/path-file-system';
 import { MAX_BUFFERED_BYTES } from '../io/input';
 import { decodeText, encodeText } from '../io/text-codec';
-import { copyPath } from './copy-path';
+import { copyPath } from '../utilities/copy-path';
 
 type EncodingOption = BufferEncoding | { encoding?: BufferEncoding | null } | undefined;
 
@@ -39,11 +39,6 @@ export function createFileSystemAdapter(files: PathFileSystem): IFileSystem {
         .listDirectory(path)
         .map(({ name }) => name)
         .sort(),
-    readdirWithFileTypes: async (path) =>
-      files
-        .listDirectory(path)
-        .map((entry) => ({ name: entry.name, ...toStat(entry) }))
-        .sort((first, second) => (first.name < second.name ? -1 : 1)),
     mkdir: async (path) => void files.createDirectory(path),
     createExclusive: async (path, { mode, directory }) => {
       if (files.findEntry(path, { followsLink: false })) throw new FileError('EEXIST', path);
@@ -56,13 +51,14 @@ export function createFileSystemAdapter(files: PathFileSystem): IFileSystem {
       if (options?.force && !files.findEntry(path, { followsLink: false })) return;
       files.removePath(path, { isRecursive: options?.recursive });
     },
-    cp: async (path, targetPath, options) => copyPath(files, path, targetPath, options?.recursive ?? false),
+    cp: async (path, targetPath, options) =>
+      copyPath(files, path, targetPath, { isRecursive: options?.recursive }),
     mv: async (path, targetPath) => files.renamePath(path, targetPath),
     chmod: async (path, mode) => files.entries.setMode(getWritableEntry(path), mode & 0o777),
     utimes: async (path, _accessTime, modificationTime) =>
       files.entries.setModificationTime(getWritableEntry(path), modificationTime.getTime()),
     symlink: async (linkTarget, path) => void files.createSymlink(path, linkTarget),
-    link: () => Promise.reject(new Error('hard links are not supported; use ln -s')),
+    link: () => Promise.reject(new Error('A volume has no hard links')),
     readlink: async (path) => {
       const { linkTarget } = files.getEntry(path, { followsLink: false }).status;
       if (linkTarget === undefined) throw new FileError('EINVAL', path);

@@ -7,8 +7,6 @@ import { decodeText, encodeText, hasEscapedBytes } from '../io/text-codec';
 import type { UtilityScope } from './buffered-run';
 import { createFileSystemAdapter } from './file-system-adapter';
 
-/** Inserted after `find -exec`, so that the shell runs the command and not just-bash's own interpreter. */
-const DELEGATE_COMMAND_NAME = 'run-in-shell';
 const TEXT_FILTER_NAMES: BufferedUtilityName[] = ['awk', 'sed', 'tr'];
 /** just-bash's defaults are meant for untrusted scripts on a server, and would reject a file of ordinary size. */
 const MAX_STEP_COUNT = 100_000_000;
@@ -20,15 +18,7 @@ const EXECUTION_LIMITS = {
   maxSedIterations: MAX_STEP_COUNT,
 };
 
-(globalThis as UtilityScope).runJustBashCommand = async ({
-  name,
-  args,
-  cwd,
-  env,
-  stdin,
-  files,
-  runCommand,
-}) => {
+(globalThis as UtilityScope).runJustBashCommand = async ({ name, args, cwd, env, stdin, files }) => {
   // `Bash.exec` returns text, in which a byte above 127 is ambiguous. The utility's own result says which it holds.
   let utilityResult: ExecResult | undefined;
   const recordResult = defineCommand(name, async (utilityArguments, { origCommand }) => {
@@ -36,24 +26,18 @@ const EXECUTION_LIMITS = {
     utilityResult = await origCommand(utilityArguments);
     return { stdout: '', stderr: utilityResult.stderr, exitCode: utilityResult.exitCode };
   });
-  const delegateToShell = defineCommand(DELEGATE_COMMAND_NAME, async (command) => {
-    const { output, exitCode } = await runCommand(command);
-    return { stdout: decodeText(output), stderr: '', exitCode };
-  });
   const bash = new Bash({
     fs: createFileSystemAdapter(files),
     cwd,
     env: { ...env, PATH: SYSTEM_DIRECTORY },
     commands: [name],
-    customCommands: [recordResult, delegateToShell],
+    customCommands: [recordResult],
     executionLimits: EXECUTION_LIMITS,
     defenseInDepth: false,
   });
 
   const { stderr, exitCode } = await bash.exec(name, {
-    args: args.flatMap((argument) =>
-      name === 'find' && argument === '-exec' ? [argument, DELEGATE_COMMAND_NAME] : argument,
-    ),
+    args,
     stdin: encodeInput(name, stdin),
     stdinKind: 'bytes',
   });

@@ -1,24 +1,25 @@
 import type { AssetName } from '../../../../src/protocol/assets';
 import { FileError } from '../../../../src/protocol/files';
 import type { BufferedUtilityName } from '../../../../src/protocol/shell';
-import { captureOutput } from '../execution/subshells';
+import { STDIN_OPERAND } from '../io/open-stream';
 import type { Shell } from '../shell';
+import { copyPath } from '../utilities/copy-path';
 import type { UtilityScope } from './buffered-run';
-import { readsStdin } from './stdin-usage';
+import { findInputOperands } from './input-operands';
 
 declare function importScripts(name: AssetName): void;
 
 /** Every operand of these is a path, and just-bash would take an empty one for the working directory. */
-const FILE_UTILITY_NAMES: BufferedUtilityName[] = ['chmod', 'cp', 'ln', 'mv', 'rmdir', 'touch'];
+const FILE_UTILITY_NAMES: BufferedUtilityName[] = ['chmod', 'rmdir', 'touch'];
 
 export async function runBufferedUtility(
   shell: Shell,
   name: BufferedUtilityName,
   args: string[],
 ): Promise<number> {
-  const hasEmptyPath =
-    name === 'find' ? args[0] === '' : FILE_UTILITY_NAMES.includes(name) && args.includes('');
-  if (hasEmptyPath) throw new FileError('ENOENT', "''");
+  if (FILE_UTILITY_NAMES.includes(name) && args.includes('')) throw new FileError('ENOENT', "''");
+  const inputOperands = findInputOperands(name, args);
+  if (name === 'sed') createBackups(shell, args, inputOperands);
 
   const scope = globalThis as UtilityScope;
   if (!scope.runJustBashCommand) importScripts('shell-utilities.js');
@@ -29,12 +30,20 @@ export async function runBufferedUtility(
     args,
     cwd: shell.cwd,
     env: shell.getEnvironment(),
-    stdin: readsStdin(name, args) ? await shell.stdin.readAllBytes(shell.signal) : new Uint8Array(),
+    stdin: inputOperands.includes(STDIN_OPERAND)
+      ? await shell.stdin.readAllBytes(shell.signal)
+      : new Uint8Array(),
     files: shell.files,
-    runCommand: (command) =>
-      captureOutput(shell.fork(), (subshell) => shell.process.executor.runCommand(subshell, command)),
   });
   if (output.length > 0) await shell.writeOutput(output);
   if (errorText) await shell.writeErrorLine(errorText.trimEnd());
   return exitCode;
+}
+
+/** just-bash 3.6.5 accepts `sed -i.bak`, and overwrites the files without the backups that it asks for. */
+function createBackups(shell: Shell, args: string[], operands: string[]): void {
+  const suffix = args.map((argument) => /^(?:-i|--in-place=)(.+)/.exec(argument)?.[1]).find(Boolean);
+  if (!suffix) return;
+  for (const path of operands.map((operand) => shell.resolvePath(operand)))
+    copyPath(shell.files, path, path + suffix, {});
 }

@@ -9,7 +9,7 @@ import { printArguments, printFormatted } from './printing';
 import { readVariables } from './read';
 import { setOptions, shiftParameters } from './set';
 import { evaluateTest } from './test-command';
-import { declareLocals, exportVariables, unsetNames } from './variables';
+import { declareVariables, exportVariables, unsetNames } from './variables';
 
 export const BUILTINS: Record<BuiltinName, Command> = {
   '.': sourceFile,
@@ -20,6 +20,7 @@ export const BUILTINS: Record<BuiltinName, Command> = {
   cd: changeDirectory,
   command: runCommandBuiltin,
   continue: (invocation) => exitLoop(invocation, 'continue'),
+  declare: declareVariables,
   echo: printArguments,
   eval: ({ shell, args }) => shell.runSource(args.join(' ')),
   exec: replaceShell,
@@ -28,10 +29,11 @@ export const BUILTINS: Record<BuiltinName, Command> = {
   false: () => 1,
   help: printHelp,
   kill: killJobs,
-  local: declareLocals,
+  local: declareVariables,
   printf: printFormatted,
   pwd: ({ shell }) => printLines(shell, [shell.cwd]),
   read: readVariables,
+  readonly: declareVariables,
   return: returnFromFunction,
   set: setOptions,
   shift: shiftParameters,

@@ -20,17 +20,20 @@ export function exportVariables(invocation: Invocation): Promise<number> {
   });
 }
 
-export function declareLocals(invocation: Invocation): Promise<number> {
+/** `local`, `declare` and `readonly`. The first two are local inside a function. No variable is kept from changing. */
+export function declareVariables(invocation: Invocation): Promise<number> {
   const { shell, args } = invocation;
-  const callFrame = shell.callFrames.at(-1);
-  if (!callFrame) throw new CommandError('can only be used in a function');
-  return forEachOperand(invocation, parseArguments(args, 'a r').operands, (operand) => {
+  const callFrame = invocation.name === 'readonly' ? undefined : shell.callFrames.at(-1);
+  if (!callFrame && invocation.name === 'local') throw new CommandError('can only be used in a function');
+  const { options, operands } = parseArguments(args, 'a r x');
+  return forEachOperand(invocation, operands, (operand) => {
     const [name, value] = parseDeclaration(operand);
-    if (!callFrame.has(name)) {
+    if (callFrame && !callFrame.has(name)) {
       callFrame.set(name, shell.getVariable(name));
       shell.setValues(name, []);
     }
     if (value !== undefined) shell.setValues(name, [value]);
+    if (options.has('x')) shell.exportVariable(name);
   });
 }
 

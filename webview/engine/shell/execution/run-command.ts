@@ -73,6 +73,6 @@ function findInterpreter(shell: Shell, path: string): string[] {
 }
 
 function createNotFoundError(name: string): CommandError {
-  const reason = NODE_COMMAND_NAMES.includes(name) ? '. Howdah has no Node.js.' : '';
+  const reason = NODE_COMMAND_NAMES.includes(name) ? '\nHowdah has no Node.js.' : '';
   return new CommandError(`${name}: command not found${reason}`, NOT_FOUND_EXIT_CODE);
 }

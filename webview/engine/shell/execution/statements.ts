@@ -13,6 +13,8 @@ import { runShell, startJob } from './subshells';
 
 /** Asynchronous recursion overflows no stack, so without a limit it would take all memory. */
 const MAX_COMMAND_DEPTH = 2000;
+/** An ended job is kept so that `wait` can return its exit code. */
+const MAX_REMEMBERED_JOB_COUNT = 1024;
 /** Any other command fails only through one of these inside it, where `set -e` has been applied already. */
 const ERREXIT_NODE_TYPES: PipelineNode['type'][] = [
   'ArithmeticCommand',
@@ -48,6 +50,10 @@ function runInBackground(shell: Shell, list: PipelineNode | AndOr): number {
   });
   shell.lastJobId = ++shell.process.lastJobId;
   shell.jobs.set(shell.lastJobId, job);
+  for (const [jobId, { isRunning }] of shell.jobs) {
+    if (shell.jobs.size <= MAX_REMEMBERED_JOB_COUNT) break;
+    if (!isRunning) shell.jobs.delete(jobId);
+  }
   return 0;
 }
 

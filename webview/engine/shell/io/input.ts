@@ -4,7 +4,7 @@ import { concatenateBytes, decodeText } from './text-codec';
 
 export const LINE_FEED = 0x0a;
 
-const MAX_BUFFERED_MEBIBYTES = 32;
+export const MAX_BUFFERED_MEBIBYTES = 32;
 /** The most that a command may hold of an input that it cannot process piece by piece. */
 export const MAX_BUFFERED_BYTES = MAX_BUFFERED_MEBIBYTES * 1024 * 1024;
 

@@ -9,6 +9,7 @@ import { decodeText } from './text-codec';
 const STANDARD_STREAM_PATHS = ['/dev/stdin', '/dev/stdout', '/dev/stderr'];
 
 export const STDIN_OPERAND = '-';
+export const NULL_DEVICE_PATH = '/dev/null';
 
 /** Opens a file or a device. */
 export function openStream(shell: Shell, path: string, mode: 'read' | 'truncate' | 'append'): Stream {
@@ -35,13 +36,13 @@ export function defaultToStdin(operands: string[]): string[] {
 
 function findDevice(shell: Shell, path: string, isForReading: boolean): Stream | undefined {
   switch (path) {
-    case '/dev/null':
+    case NULL_DEVICE_PATH:
       return NULL_STREAM;
     case '/dev/zero':
-      return { input: new Input(async () => new Uint8Array(FILE_CHUNK_BYTES)) };
+      return createEndlessStream(shell, (chunk) => chunk);
     case '/dev/random':
     case '/dev/urandom':
-      return { input: new Input(async () => crypto.getRandomValues(new Uint8Array(FILE_CHUNK_BYTES))) };
+      return createEndlessStream(shell, (chunk) => crypto.getRandomValues(chunk));
     case '/dev/tty':
       return (isForReading ? [STDIN_HANDLE] : [STDOUT_HANDLE, STDERR_HANDLE])
         .map((handle) => shell.process.inheritedStreams.get(handle))
@@ -49,4 +50,10 @@ function findDevice(shell: Shell, path: string, isForReading: boolean): Stream |
     default:
       return shell.descriptors.get(STANDARD_STREAM_PATHS.indexOf(path));
   }
+}
+
+function createEndlessStream({ process }: Shell, fillChunk: (chunk: Uint8Array) => Uint8Array): Stream {
+  return {
+    input: new Input(() => process.yieldIfDue().then(() => fillChunk(new Uint8Array(FILE_CHUNK_BYTES)))),
+  };
 }

@@ -8,6 +8,7 @@ import { openOperand, STDIN_OPERAND } from '../io/open-stream';
 import { parseArguments, type ParsedArguments } from '../options';
 import type { Shell } from '../shell';
 import { LineSelector, type SearchSettings } from './grep-lines';
+import { compareNames } from './ls';
 
 type Options = ParsedArguments['options'];
 
@@ -50,9 +51,10 @@ export async function searchFiles({ shell, name, args }: Invocation): Promise<nu
 function compileMatcher(patterns: string[], options: Options): RegExp {
   const translate = (pattern: string): string => {
     if (options.has('F')) return escapeRegExp(pattern);
-    return options.has('P')
-      ? pattern
-      : translatePosixRegExp(pattern, options.has('E') ? 'extended' : 'basic');
+    // Perl lets a backslash quote any punctuation, which JavaScript's `u` flag rejects.
+    if (options.has('P'))
+      return pattern.replace(/\\(\W)/gu, (_escape, character: string) => escapeRegExp(character));
+    return translatePosixRegExp(pattern, options.has('E') ? 'extended' : 'basic');
   };
   let source = `(?:${patterns.map(translate).join('|')})`;
   if (options.has('w')) source = `(?<!\\w)${source}(?!\\w)`;
@@ -101,7 +103,7 @@ function* listSearchedPaths(shell: Shell, operands: string[], options: Options):
   /** Does not follow symlinks. */
   function* walkFiles(directory: Entry, prefix: string): Generator<[Entry, string]> {
     const children = shell.files.entries.listChildren(directory);
-    for (const child of children.sort((first, second) => (first.name < second.name ? -1 : 1))) {
+    for (const child of children.sort(compareNames)) {
       const { name, status } = child;
       if (status.type === 'file' && isIncluded(name)) yield [child, prefix + name];
       if (status.type === 'directory' && !matchesAny(name, directoryExcludes))

@@ -53,6 +53,10 @@ export async function listFiles(invocation: Invocation): Promise<number> {
   return exitCode === 0 ? 0 : USAGE_EXIT_CODE;
 }
 
+export function compareNames(first: { name: string }, second: { name: string }): number {
+  return first.name < second.name ? -1 : 1;
+}
+
 function listChildren(shell: Shell, directory: string, options: Options): ListedFile[] {
   const path = shell.resolvePath(directory);
   const children = shell.files.listDirectory(path);
@@ -64,7 +68,7 @@ function listChildren(shell: Shell, directory: string, options: Options): Listed
 }
 
 function sortFiles(files: ListedFile[], options: Options): ListedFile[] {
-  files.sort((first, second) => (first.name < second.name ? -1 : 1));
+  files.sort(compareNames);
   if (options.has('S')) files.sort((first, second) => second.status.size - first.status.size);
   if (options.has('t')) files.sort((first, second) => second.status.modifiedAtMs - first.status.modifiedAtMs);
   return options.has('r') ? files.reverse() : files;

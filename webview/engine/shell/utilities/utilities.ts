@@ -2,6 +2,7 @@ import type { UtilityName } from '../../../../src/protocol/shell';
 import { printCommandPaths } from '../builtins/command-names';
 import { type Command, printLines } from '../command';
 import { createDirectories, printRealPaths, removePaths } from './file-commands';
+import { findFiles } from './find';
 import { printSequence, repeatLine } from './generators';
 import { searchFiles } from './grep';
 import { printHead, printTail } from './head-tail';
@@ -12,17 +13,22 @@ import { concatenateFiles, countContent, duplicateInput } from './stream-command
 import { configureTerminal } from './stty';
 import { printEnvironment, printSystemName } from './system-information';
 import { clearScreen } from './terminal-text';
+import { copyFiles, createLinks, moveFiles } from './transfer-commands';
 import { runWithInputArguments } from './xargs';
 
 export const UTILITIES: Record<UtilityName, Command> = {
   bash: runNewShell,
   cat: concatenateFiles,
   clear: clearScreen,
+  cp: copyFiles,
   env: runWithEnvironment,
+  find: findFiles,
   grep: searchFiles,
   head: printHead,
+  ln: createLinks,
   ls: listFiles,
   mkdir: createDirectories,
+  mv: moveFiles,
   // Tools size their worker pools by this, and their parallel modes need listening sockets, which PHP lacks here.
   nproc: ({ shell }) => printLines(shell, ['1']),
   printenv: printEnvironment,

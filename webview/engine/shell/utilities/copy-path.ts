@@ -2,27 +2,33 @@ import { MAX_WHOLE_FILE_BYTES } from '../../../../src/protocol/files';
 import type { Entry } from '../../files/entry';
 import type { PathFileSystem } from '../../files/path-file-system';
 
-/** As with `cp`, a recursive copy keeps symlinks, and a plain one copies the file that a symlink leads to. */
+/** A recursive copy keeps symlinks, and a plain one copies the file that a symlink leads to. */
 export function copyPath(
   files: PathFileSystem,
   path: string,
   targetPath: string,
-  isRecursive: boolean,
+  { isRecursive = false, preservesMetadata = false },
 ): void {
   // The whole source is listed first, so that a target inside it cannot make the copy endless.
-  const targetPaths = new Map([[files.getEntry(path, { followsLink: !isRecursive }), targetPath]]);
+  const source = files.getEntry(path, { followsLink: !isRecursive || path.endsWith('/') });
+  const targetPaths = new Map([[source, targetPath]]);
   for (const [entry, entryTargetPath] of targetPaths) {
     if (entry.status.type !== 'directory') continue;
     for (const child of files.entries.listChildren(entry))
       targetPaths.set(child, `${entryTargetPath}/${child.name}`);
   }
   for (const entry of files.entries.contents.prefetchAhead(targetPaths.keys())) {
-    copyEntry(files, entry, targetPaths.get(entry) ?? targetPath);
+    copyEntry(files, entry, targetPaths.get(entry) ?? targetPath, preservesMetadata);
   }
 }
 
-function copyEntry(files: PathFileSystem, entry: Entry, targetPath: string): void {
-  const { type, linkTarget, size, mode } = entry.status;
+function copyEntry(
+  files: PathFileSystem,
+  entry: Entry,
+  targetPath: string,
+  preservesMetadata: boolean,
+): void {
+  const { type, linkTarget, size, mode, modifiedAtMs } = entry.status;
   if (type === 'directory') return void files.createDirectory(targetPath);
   const isNew = !files.findEntry(targetPath, { followsLink: false });
   if (linkTarget !== undefined) {
@@ -36,5 +42,6 @@ function copyEntry(files: PathFileSystem, entry: Entry, targetPath: string): voi
   const target = files.writeFile(targetPath, readChunk(0));
   for (let offset = chunk.length; offset < size; offset += chunk.length)
     contents.writeBytes(target, offset, readChunk(offset));
-  if (isNew) files.entries.setMode(target, mode);
+  if (isNew || preservesMetadata) files.entries.setMode(target, mode);
+  if (preservesMetadata) files.entries.setModificationTime(target, modifiedAtMs);
 }

@@ -1,4 +1,5 @@
 import type { BufferedUtilityName } from '../../../../src/protocol/shell';
+import { defaultToStdin, STDIN_OPERAND } from '../io/open-stream';
 
 interface FilterSyntax {
   /** The letters of the options that take a value. */
@@ -17,7 +18,6 @@ const FILTERS: Partial<Record<BufferedUtilityName, FilterSyntax>> = {
   jq: { scriptLetters: '' },
   md5sum: {},
   nl: { valueLetters: 'binsvw' },
-  od: { valueLetters: 'AjNt' },
   paste: { valueLetters: 'd' },
   rev: {},
   sed: { valueLetters: 'ef', scriptLetters: 'ef' },
@@ -27,21 +27,24 @@ const FILTERS: Partial<Record<BufferedUtilityName, FilterSyntax>> = {
   uniq: { valueLetters: 'fsw' },
 };
 
-/** just-bash takes standard input as one string, so the shell must know in advance whether to wait for it. */
-export function readsStdin(name: BufferedUtilityName, args: string[]): boolean {
-  if (args.includes('--help')) return false;
-  if (name === 'tr') return true;
+/**
+ * Returns what a filter will read, with `-` for standard input. just-bash takes that as one string, so the shell must
+ * know in advance whether to wait for it.
+ */
+export function findInputOperands(name: BufferedUtilityName, args: string[]): string[] {
+  if (args.includes('--help')) return [];
+  if (name === 'tr') return [STDIN_OPERAND];
   const syntax = FILTERS[name];
-  if (!syntax) return false;
+  if (!syntax) return [];
 
   const { letters, operands } = scanArguments(args, syntax.valueLetters ?? '');
   const { scriptLetters } = syntax;
   if (scriptLetters !== undefined && !letters.some((letter) => scriptLetters.includes(letter))) {
     const script = operands.shift() ?? '';
-    if (name === 'awk' && hasOnlyBeginBlock(script)) return false;
+    if (name === 'awk' && hasOnlyBeginBlock(script)) return [];
   }
-  if (name === 'jq' && (letters.includes('n') || args.includes('--null-input'))) return false;
-  return operands.length === 0 || operands.includes('-');
+  if (name === 'jq' && (letters.includes('n') || args.includes('--null-input'))) return [];
+  return defaultToStdin(operands);
 }
 
 /** Unlike `parseArguments`, this accepts every option: rejecting one is the utility's job. */
@@ -55,7 +58,8 @@ function scanArguments(args: string[], valueLetters: string): { letters: string[
     } else if (argument.startsWith('--')) {
       skippedValueCount = argument === '--arg' || argument === '--argjson' ? 2 : 0;
     } else if (/^-./.test(argument)) {
-      const cluster = [...argument.slice(1)];
+      // The suffix of `sed -i.safe` holds no options.
+      const cluster = [...argument.slice(1).replace(/^i\W.*/, 'i.')];
       const valueIndex = cluster.findIndex((letter) => valueLetters.includes(letter));
       letters.push(...(valueIndex < 0 ? cluster : cluster.slice(0, valueIndex + 1)));
       skippedValueCount = valueIndex === cluster.length - 1 ? 1 : 0;
