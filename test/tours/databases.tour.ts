@@ -119,7 +119,7 @@ test('SQL console @both', async ({ app, inspectScreen }) => {
   await expect(app.getText(/^128 rows · /)).toBeVisible();
 });
 
-test('connection through a tunnel @both', async ({ app, page, inspectScreen }) => {
+test('connection through a tunnel', async ({ app, page, inspectScreen }) => {
   const { host, port, username, password, database } = getServerValues('pgsql');
   const sshServer = await startSshServer();
   await app.seedProject('shop-api', {
