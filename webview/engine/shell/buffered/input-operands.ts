@@ -14,7 +14,6 @@ const FILTERS: Partial<Record<BufferedUtilityName, FilterSyntax>> = {
   base64: { valueLetters: 'w' },
   comm: {},
   cut: { valueLetters: 'bcdf' },
-  diff: {},
   jq: { scriptLetters: '' },
   md5sum: {},
   nl: { valueLetters: 'binsvw' },

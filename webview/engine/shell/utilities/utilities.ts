@@ -1,6 +1,7 @@
 import type { UtilityName } from '../../../../src/protocol/shell';
 import { printCommandPaths } from '../builtins/command-names';
 import { type Command, printLines } from '../command';
+import { compareFiles } from './diff';
 import { createDirectories, printRealPaths, removePaths } from './file-commands';
 import { findFiles } from './find';
 import { printSequence, repeatLine } from './generators';
@@ -21,6 +22,7 @@ export const UTILITIES: Record<UtilityName, Command> = {
   cat: concatenateFiles,
   clear: clearScreen,
   cp: copyFiles,
+  diff: compareFiles,
   env: runWithEnvironment,
   find: findFiles,
   grep: searchFiles,
