@@ -19,6 +19,7 @@ module.exports = {
     roots: ['<rootDir>/test/screens'],
     testMatch: ['**/*.test.tsx'],
     setupFilesAfterEnv: ['<rootDir>/test/support/jest-setup.ts'],
+    transform: { '\\.mjs$': 'babel-jest' },
     moduleNameMapper: { '\\.bin$': '<rootDir>/test/fakes/asset-id.ts' },
     transformIgnorePatterns: [
       `/node_modules/(?!(${TRANSFORMED_PACKAGES.join('|')}))`,
