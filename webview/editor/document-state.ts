@@ -28,7 +28,6 @@ const editingExtensions: Extension = [
   indentOnInput(),
   bracketMatching(),
   closeBrackets(),
-  completionPopup,
   keymap.of([
     ...closeBracketsKeymap,
     ...defaultKeymap,
@@ -40,6 +39,8 @@ const editingExtensions: Extension = [
 ];
 
 const fileExtensions: Extension = [
+  // In a small input, the list would cover the text.
+  completionPopup,
   lineNumbers(),
   foldGutter({ markerDOM: createFoldMarker }),
   highlightActiveLine(),
