@@ -70,3 +70,29 @@ test('debug @both', async ({ app, inspectScreen }) => {
   await expect(app.getButton('Show output')).toBeVisible();
   await inspectScreen('debug-ended');
 });
+
+test('debug while the script runs', async ({ app, inspectScreen }) => {
+  await app.seedProject('shop-api', { 'index.php': '<?php\nsleep(600);\n' });
+  await addBreakpoint(app, 2);
+  await app.tapButton('Debug this file');
+  await expectPauseAt(app, 'sleep(600);');
+  await openDebugScreen(app);
+  await inspectScreen('debug-tool-paused');
+
+  await app.tapButton('Show in Editor');
+  await app.tapButton('Continue');
+  await expect(app.getText('Until a breakpoint')).toBeVisible();
+  await inspectScreen('debug-running');
+});
+
+test('debug on a runtime without Xdebug', async ({ app, inspectScreen }) => {
+  await app.seedProject('shop-api', SHOP_FILES);
+  const database = await app.preview.device.openDatabase();
+  await database.executeScript(`
+    REPLACE INTO runtimes (version, state, sizeBytes, installPath) VALUES ('8.2', 'installed', 1, 'runtimes/8.2');
+    UPDATE projects SET runtimeVersion = '8.2';`);
+  await app.launch();
+  await openDebugScreen(app);
+  await expect(getSwitch(app, 'Debug next run')).toBeDisabled();
+  await inspectScreen('debug-unavailable');
+});

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
+import { Divider } from '../ui/Divider';
 import { Segments } from '../ui/Segments';
 import type { PauseProps } from './pause-props';
 import { StackList } from './StackList';
@@ -31,6 +32,7 @@ export function PauseDetails({
         value={tab}
         onChange={onSelectTab}
       />
+      <Divider />
       {tab === 'Variables' && (
         <FlatList
           data={pause.variableRows}

@@ -72,13 +72,12 @@ export class DebugSession {
   async resumeScript(command: ResumeCommand): Promise<void> {
     if (!this.isPaused) return;
     this.isPaused = false;
-    const timer = setTimeout(() => this.store.setState({ pause: undefined }), RUNNING_STATE_DELAY_MS);
     await this.runTask(async () => {
       await this.inspector.releaseResults();
       await this.breakpoints.applySettings(this.dependencies.getSettings());
-      await this.runUntilPause(command);
+      const timer = setTimeout(() => this.store.setState({ pause: undefined }), RUNNING_STATE_DELAY_MS);
+      await this.runUntilPause(command).finally(() => clearTimeout(timer));
     });
-    clearTimeout(timer);
   }
 
   stopScript(): void {

@@ -15,7 +15,7 @@ async function runCommandLine(php: PhpInstance, context: ProcessContext): Promis
   const { command, cwd } = context.description;
   await loadComposerFile(php.fs, command);
   const { finishRequest } = connectProcess(php, context);
-  // One request then covers the probe, the working directory and the script.
+  // One request then covers the probe, the working directory and the script, whichever argument that is.
   context.files.lookUpAhead([
     PROBED_PATH,
     ...command.map((argument) => resolvePath(cwd, argument.slice(0, MAX_PATH_LENGTH))),
