@@ -84,6 +84,14 @@ test('sleep returns 0, and time_nanosleep waits without spinning', async () => {
   assert.ok(countCalls('poll') >= 2);
 });
 
+test('a trailing slash requires a directory', async () => {
+  const { stdout } = await createProject({ a: '' }).runPhp(
+    `echo json_encode([file_exists('a/'), @rename('a', 'b/')]);`,
+  );
+
+  assert.equal(stdout, '[false,false]');
+});
+
 test('no symlink or .. leads out of the volume', async () => {
   const { stdout } = await createProject().runPhp(`
     symlink('../../../../../../..', 'up');

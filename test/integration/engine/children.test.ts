@@ -111,6 +111,12 @@ test('proc_open throws for a malformed descriptor', async () => {
   assert.match(output, /Uncaught ValueError: .* must only contain arrays and streams/);
 });
 
+test('proc_open throws for a NUL in an argument', async () => {
+  const output = await getOutput(`proc_open(['echo', chr(0), 'a'], [], $pipes);`);
+
+  assert.match(output, /Uncaught ValueError: Command array element 2 contains a null byte/);
+});
+
 test('a child inherits the terminal through /dev/tty', async () => {
   const output = await getOutput(
     `proc_close(proc_open(['php', '-r', 'var_dump(stream_isatty(STDOUT));'], [1 => ['file', '/dev/tty', 'w']], $pipes));`,

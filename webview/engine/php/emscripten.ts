@@ -88,6 +88,7 @@ export interface EmscriptenFs {
   open: (path: string, flags: number, mode?: number) => FsStream;
   mkdir: (path: string, mode?: number) => FsNode;
   lookupPath: (path: string, options?: { follow?: boolean }) => { path: string; node: FsNode };
+  rename: (path: string, targetPath: string) => void;
   analyzePath(path: string): { exists: boolean };
   stat(path: string): FsAttributes;
   cwd(): string;

@@ -34,11 +34,7 @@ export function mountVolume(
   };
   fs.lookupPath = (path, options): ReturnType<typeof lookupPath> => {
     files.lookUpAhead([resolvePath(fs.cwd(), path)]);
-    const result = lookupPath(path, options);
-    // Emscripten ignores a trailing slash.
-    if (path.endsWith('/') && backend.findEntry(result.node)?.status.type === 'file')
-      throw new fs.ErrnoError(ERRNO.ENOTDIR);
-    return result;
+    return lookupPath(path, options);
   };
   // Emscripten applies no umask, and skips O_TRUNC for a file that it believes to be new.
   fs.open = (path, flags, mode = DEFAULT_CREATION_MODE): FsStream => {
@@ -51,6 +47,25 @@ export function mountVolume(
   fs.mkdir = (path, mode): FsNode => {
     observer.onExclusiveCreation();
     return mkdir(path, mode);
+  };
+  enforceTrailingSlashes(fs, backend);
+}
+
+/** Emscripten ignores a trailing slash. On POSIX it follows a symlink, and requires a directory. */
+function enforceTrailingSlashes(fs: EmscriptenFs, backend: VolumeBackend): void {
+  const { lookupPath, rename } = fs;
+  const assertNotFile = (node: FsNode): void => {
+    if (backend.findEntry(node)?.status.type === 'file') throw new fs.ErrnoError(ERRNO.ENOTDIR);
+  };
+  fs.lookupPath = (path, options): ReturnType<typeof lookupPath> => {
+    if (!path.endsWith('/')) return lookupPath(path, options);
+    const result = lookupPath(path, { ...options, follow: true });
+    assertNotFile(result.node);
+    return result;
+  };
+  fs.rename = (path, targetPath): void => {
+    if (path.endsWith('/') || targetPath.endsWith('/')) assertNotFile(lookupPath(path).node);
+    rename(path, targetPath);
   };
 }
 

@@ -1,12 +1,12 @@
 // Repairs the proc_* functions of @php-wasm 3.1.56:
 // 1. proc_terminate() calls a kill() that always fails.
 // 2. proc_get_status() reports an ended child as stopped, and never as signaled.
-// 3. proc_open() frees uninitialised pointers when it rejects a descriptor, which corrupts the heap.
+// 3. proc_open() frees uninitialised pointers when it rejects an argument, which corrupts the heap.
 import type { Handle } from '../../../../src/protocol/engine';
 import type { PhpInstance } from '../php-instance';
 import { isComposite, type ZendValue } from '../zend/zend-api';
 import type { ChildTable } from './child-table';
-import { findSpecError } from './descriptor-spec';
+import { findCommandError, findSpecError } from './proc-open-arguments';
 
 const SIGTERM = 15;
 
@@ -46,8 +46,8 @@ export function repairProcessFunctions(php: PhpInstance, children: ChildTable): 
     });
   });
 
-  functions.replaceFunction('proc_open', 'zaz|zzz', ([, spec], { returnValue, callOriginal }) => {
-    const error = findSpecError(php, spec);
+  functions.replaceFunction('proc_open', 'zaz|zzz', ([command, spec], { returnValue, callOriginal }) => {
+    const error = findCommandError(php, command) ?? findSpecError(php, spec);
     if (!error) return callOriginal();
     zend.raiseError(error);
     zend.writeValue(returnValue, false);

@@ -9,7 +9,7 @@ interface Composite {
 export type ZendValue = null | boolean | number | string | Composite;
 
 export interface PhpError {
-  type: 'warning' | 'TypeError' | 'ValueError';
+  type: 'warning' | 'ValueError';
   message: string;
 }
 
@@ -152,8 +152,7 @@ export class ZendApi {
   raiseError({ type, message }: PhpError): void {
     const { exports } = this;
     this.heap.withString(message.replaceAll('%', '%%'), (format) => {
-      if (type === 'TypeError') exports.zend_type_error(format, 0);
-      else if (type === 'ValueError') exports.zend_value_error(format, 0);
+      if (type === 'ValueError') exports.zend_value_error(format, 0);
       else exports.php_error_docref(0, E_WARNING, format, 0);
     });
   }

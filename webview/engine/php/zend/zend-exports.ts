@@ -16,7 +16,6 @@ export interface ZendExports {
   zend_parse_parameters(argumentCount: number, format: number, values: number): number;
   zend_string_concat2(first: number, firstLength: number, second: number, secondLength: number): number;
   zend_throw_error(errorClass: number, format: number, values: number): void;
-  zend_type_error(format: number, values: number): void;
   zend_value_error(format: number, values: number): void;
   zval_ptr_dtor(value: number): void;
 }

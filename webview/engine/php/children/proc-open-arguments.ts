@@ -4,7 +4,24 @@ import { isComposite, type PhpError, type ZendValue } from '../zend/zend-api';
 
 const STANDARD_DESCRIPTORS = [0, 1, 2];
 
-/** Checks the second argument of `proc_open()`. Returns the error that native PHP raises for it. */
+/** Checks the first argument of `proc_open()`. Returns the error that native PHP raises for it. */
+export function findCommandError(php: PhpInstance, command: ZendValue | undefined): PhpError | undefined {
+  if (!isComposite(command, 'array')) return undefined;
+  const words = [...php.zend.readEntries(command).values()];
+  if (words.length === 0)
+    return {
+      type: 'ValueError',
+      message: 'proc_open(): Argument #1 ($command) must have at least one element',
+    };
+  if (words[0] === '')
+    return { type: 'ValueError', message: 'First element must contain a non-empty program name' };
+  const index = words.findIndex((word) => typeof word === 'string' && word.includes('\0'));
+  return index < 0
+    ? undefined
+    : { type: 'ValueError', message: `Command array element ${index + 1} contains a null byte` };
+}
+
+/** The same for the second argument. */
 export function findSpecError(php: PhpInstance, spec: ZendValue | undefined): PhpError | undefined {
   const knownDescriptors = [...STANDARD_DESCRIPTORS];
   for (const [descriptor, item] of php.zend.readEntries(spec)) {
@@ -48,7 +65,7 @@ function findRedirectionError(
 ): PhpError | undefined {
   if (target === undefined) return { type: 'ValueError', message: 'Missing redirection target' };
   if (typeof target !== 'number')
-    return { type: 'TypeError', message: `Redirection target must be of type int, ${typeof target} given` };
+    return { type: 'ValueError', message: `Redirection target must be of type int, ${typeof target} given` };
   return knownDescriptors.includes(target)
     ? undefined
     : { type: 'warning', message: `Redirection target ${target} not found` };
