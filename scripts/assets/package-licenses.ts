@@ -28,10 +28,17 @@ const PARTLY_SHIPPED_PACKAGES = ['@expo/cli'];
 /** A line break inside a paragraph, which would leave ragged lines on a narrow screen. */
 const HARD_LINE_BREAK = /(?<=\S) *\n *(?=[^\s*-])/g;
 
+const CA_BUNDLE_LICENSE: PackageLicense = {
+  name: 'Mozilla CA certificates',
+  version: `from Node.js ${process.versions.node}`,
+  license: 'MPL-2.0',
+  text: 'This list is subject to the terms of the Mozilla Public License, version 2.0: https://mozilla.org/MPL/2.0/',
+};
+
 /** Returns the licence of every npm package and PHP package in a build, sorted by name. */
 export function collectPackageLicenses(): PackageLicense[] {
   const packageDirectories = new Set([REPOSITORY_DIRECTORY]);
-  const licenses = new Map<string, PackageLicense>();
+  const licenses = new Map([[CA_BUNDLE_LICENSE.name, CA_BUNDLE_LICENSE]]);
 
   for (const directory of packageDirectories) {
     const manifest = JSON.parse(
