@@ -5,6 +5,7 @@ const TRANSFORMED_PACKAGES = [
   '@gorhom',
   '@shopify',
   'birpc',
+  'fuzzysort',
   'mime',
   'standard-navigation',
   'trim-newlines',

@@ -4,8 +4,12 @@ import { View } from 'react-native';
 import { createNodeDevice } from '../../dev/node/node-device';
 import { createRootComponent } from '../../src/create-root-component';
 import { Engine } from '../../src/lib/engine/engine';
+import { routeContext } from '../../src/route-context';
 import { createFakeSpawn, type ScriptedRun } from '../fakes/fake-spawn';
 import { createTemporaryDirectory } from './temporary-files';
+
+// A route that fails to load during a render only unmounts the tree. Here it fails with its error.
+for (const routeKey of routeContext.keys()) routeContext(routeKey);
 
 function FakeWebView({ accessibilityLabel, onMessage }) {
   useEffect(() => onMessage('{"type":"ready"}'), [onMessage]);
