@@ -36,8 +36,8 @@ export interface ConflictedFile {
   path: string;
   /** Git's words, such as "both modified". */
   description: string;
-  /** The conflict blocks that the saved file still holds. */
-  blockCount: number;
+  /** The line of each conflict block that the saved file still holds. */
+  blockLines: number[];
 }
 
 export interface GitRemote {

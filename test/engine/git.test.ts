@@ -3,7 +3,7 @@ import { test } from 'node:test';
 import { ProjectRepository } from '../../src/lib/git/project-repository';
 import { setUpEngine } from '../support/engine-fixture';
 import { editVolume } from '../support/git/git-sandboxes';
-import { createLines, createNativeRepository, type FileEdits } from '../support/git/native-git';
+import { createLines, createNativeRepository, type FileEdits, TEST_AUTHOR } from '../support/git/native-git';
 import { waitUntil } from '../support/wait-until';
 
 const engine = setUpEngine();
@@ -88,6 +88,13 @@ test('processes that stage at the same time lose no file', async (context) => {
   await Promise.all([0, 1, 2].map(stageInNewProcess));
 
   assert.deepEqual(native.runGit('diff --cached --name-only').split('\n'), paths.toSorted());
+});
+
+test('an amendment replaces the last commit', async (context) => {
+  const { native, repository } = await openRepository(context);
+  await engine.getApp().services.gitHost.author.saveAuthor(TEST_AUTHOR);
+  await repository.callGit((git) => git.commitChanges('Reworded', true));
+  assert.equal(native.runGit('log --format=%s'), 'Reworded');
 });
 
 test('the work that no remote has is counted', async (context) => {

@@ -4,11 +4,12 @@ import { findChangedWords } from '../../lib/diff/changed-words';
 import type { DiffLine } from '../../lib/diff/diff-lines';
 import { getTint, MONO_CHARACTER_WIDTH } from '../../theme';
 import { Text } from '../ui/Text';
-import { createStylesHook } from '../ui/theme-context';
-import { HighlightedLine } from './HighlightedLine';
+import { createStylesHook, useTheme } from '../ui/theme-context';
+import { getMarkColor, HighlightedLine } from './HighlightedLine';
 
 /** A minified file has lines that no screen can lay out. */
 const MAX_SHOWN_LENGTH = 1000;
+const MAX_INDENT_LENGTH = 32;
 const CHARACTER_WIDTH = 12 * MONO_CHARACTER_WIDTH;
 
 const APPEARANCES = {
@@ -27,11 +28,16 @@ interface DiffLineCellProps {
 export const DiffLineCell = memo(function DiffLineCell(props: DiffLineCellProps): ReactElement {
   const { path, line, lineNumber } = props;
   const styles = useStyles();
+  const { colors } = useTheme();
   if (!line) return <View style={styles.cell} />;
 
   const { sign, color, spokenName } = APPEARANCES[line.kind];
   const isChanged = line.kind !== 'context';
-  const text = line.text.slice(0, MAX_SHOWN_LENGTH).replace(/\r$/, '');
+  const { indent, code } = splitIndent(line.text);
+  const counterpart = line.counterpartText === undefined ? undefined : splitIndent(line.counterpartText);
+  const markedRanges = findChangedWords({ ...line, text: code, counterpartText: counterpart?.code });
+  const isReindented = counterpart?.code === code && counterpart.indent !== indent;
+  const text = code.slice(0, MAX_SHOWN_LENGTH).replace(/\r$/, '');
   const remark = getRemark(line);
   return (
     <View
@@ -47,14 +53,30 @@ export const DiffLineCell = memo(function DiffLineCell(props: DiffLineCellProps)
         <Text variant="detail" color={color} style={styles.sign}>
           {sign}
         </Text>
+        <View
+          style={[
+            { width: measureIndent(indent) },
+            isReindented && { backgroundColor: getMarkColor(colors[color]) },
+          ]}
+        />
         <Text variant="detail" color="textSecondary" style={styles.code}>
-          <HighlightedLine path={path} text={text} markedRanges={findChangedWords(line)} markColor={color} />
+          <HighlightedLine path={path} text={text} markedRanges={markedRanges} markColor={color} />
           {remark}
         </Text>
       </View>
     </View>
   );
 });
+
+function splitIndent(text: string): { indent: string; code: string } {
+  const code = text.replace(/^[ \t]+/, '');
+  return { code, indent: text.slice(0, text.length - code.length) };
+}
+
+/** Indentation is a margin of half its usual width, so that more code fits and a wrapped line stays aligned. */
+function measureIndent(indent: string): number {
+  return (Math.min(indent.replaceAll('\t', '    ').length, MAX_INDENT_LENGTH) * CHARACTER_WIDTH) / 2;
+}
 
 /** Names what the line's visible text does not show. */
 function getRemark({ kind, text, counterpartText, lacksLineBreak }: DiffLine): string {

@@ -32,7 +32,7 @@ const LANGUAGE_BY_EXTENSION = new Map(
 );
 
 /** A line is highlighted on its own, so the inside of a doc comment is recognised by its asterisk. */
-const COMMENT_CONTINUATION_PATTERN = /^\s+\*(\s|\/|$)/;
+const COMMENT_CONTINUATION_PATTERN = /^\*(\s|\/|$)/;
 
 interface HighlightedLineProps {
   path: string;
@@ -41,12 +41,16 @@ interface HighlightedLineProps {
   markColor: ColorToken;
 }
 
+export function getMarkColor(color: string): string {
+  return `${color}47`;
+}
+
 /** The spans of one line of code. Its parent is a `Text`. */
 export function HighlightedLine({ path, text, markedRanges, markColor }: HighlightedLineProps): ReactElement {
   const { colors } = useTheme();
   const language = LANGUAGE_BY_EXTENSION.get(getExtension(path));
   // The syntax colours lack contrast on a mark.
-  const markStyle = { color: colors.textPrimary, backgroundColor: `${colors[markColor]}47` };
+  const markStyle = { color: colors.textPrimary, backgroundColor: getMarkColor(colors[markColor]) };
 
   const renderTokens = (tokens: SyntaxToken[]): ReactElement => (
     <>

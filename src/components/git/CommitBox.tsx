@@ -17,6 +17,7 @@ export function CommitBox({ overview }: { overview: GitOverview }): ReactElement
   const { draft } = useToolWorkspace().git;
   const state = useStore(draft.store);
   const canAmend = overview.headOid !== undefined && overview.mergeMessage === undefined;
+  const button = describeButton(overview, canAmend && state.isAmend);
   return (
     <View style={styles.frame}>
       <View style={styles.column}>
@@ -41,9 +42,8 @@ export function CommitBox({ overview }: { overview: GitOverview }): ReactElement
             <Checkbox label="Amend" isLabelVisible isChecked={state.isAmend} onChange={draft.setAmend} />
           )}
           <Button
-            {...describeButton(overview, canAmend && state.isAmend)}
-            variant="primary"
-            icon="check"
+            {...button}
+            {...(!button.isDisabled && { variant: 'primary', icon: 'check' })}
             isBusy={state.isCommitting}
             onPress={() => void draft.submitCommit(overview)}
             style={styles.commitButton}

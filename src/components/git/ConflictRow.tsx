@@ -9,13 +9,15 @@ import { type MenuItem, MenuSheet } from '../ui/MenuSheet';
 import { ChangedFileRow } from './ChangedFileRow';
 import { useOpenInEditor } from './use-git-navigation';
 
-export function ConflictRow({ path, description, blockCount }: ConflictedFile): ReactElement {
+export function ConflictRow({ path, description, blockLines }: ConflictedFile): ReactElement {
   const workspace = useToolWorkspace();
   const { actions } = workspace.git;
   const openInEditor = useOpenInEditor(workspace);
   const [isMenuOpen, setIsMenuOpen] = useState(false);
+  const blockCount = blockLines.length;
+  const openFirstBlock = (): void => openInEditor(path, blockLines[0]);
   const menuItems: MenuItem[] = [
-    { label: 'Open in the editor', icon: 'edit-3', onPress: () => openInEditor(path) },
+    { label: 'Open in the editor', icon: 'edit-3', onPress: openFirstBlock },
     { label: 'Mark as resolved', icon: 'check', onPress: () => void actions.markResolved(path) },
     {
       label: 'Use ours for the whole file',
@@ -33,7 +35,7 @@ export function ConflictRow({ path, description, blockCount }: ConflictedFile): 
       <ChangedFileRow
         file={{ path, kind: 'conflicted' }}
         remark={blockCount > 0 ? formatCount(blockCount, 'marked block') : `${description} · no markers`}
-        onPress={() => (blockCount > 0 ? openInEditor(path) : setIsMenuOpen(true))}
+        onPress={() => (blockCount > 0 ? openFirstBlock() : setIsMenuOpen(true))}
         action={
           <Button
             label="Resolve"

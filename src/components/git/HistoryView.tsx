@@ -1,12 +1,9 @@
-import { router } from 'expo-router';
 import { type ReactElement, useState } from 'react';
-import { formatPastTime } from '../../lib/text/format';
-import { abbreviateOid, type GitOverview } from '../../protocol/git';
+import type { GitOverview } from '../../protocol/git';
 import { useToolWorkspace } from '../tools/use-tool-workspace';
 import { Banner } from '../ui/Banner';
 import { EmptyState } from '../ui/EmptyState';
-import { Icon } from '../ui/Icon';
-import { ListRow } from '../ui/ListRow';
+import { CommitRow } from './CommitRow';
 import { GitList } from './GitList';
 import { PendingQuery } from './PendingQuery';
 import { useCommitPages } from './use-commit-pages';
@@ -25,21 +22,7 @@ export function HistoryView({ overview }: { overview: GitOverview }): ReactEleme
       />
     );
 
-  const rows = result.value.map(({ oid, subject, authorName, authoredAtMs, isMerge, refNames }) => (
-    <ListRow
-      key={oid}
-      title={subject}
-      detail={`${abbreviateOid(oid)} · ${authorName} · ${formatPastTime(authoredAtMs, nowMs)}\n${refNames.join(', ')}`.trimEnd()}
-      leading={
-        <Icon
-          name={isMerge ? 'git-merge' : 'git-commit'}
-          color={refNames.length > 0 ? 'accentText' : 'textTertiary'}
-        />
-      }
-      hasChevron
-      onPress={() => router.push({ pathname: '/tools/git/commit', params: { oid } })}
-    />
-  ));
+  const rows = result.value.map((commit) => <CommitRow key={commit.oid} commit={commit} nowMs={nowMs} />);
   const shallowNotice = (
     <Banner
       tone="info"

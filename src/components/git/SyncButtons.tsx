@@ -34,6 +34,6 @@ function appendCount(label: string, count: number): string {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', gap: 8 },
+  row: { flexDirection: 'row', gap: 8, marginBottom: 4 },
   button: { flex: 1, paddingHorizontal: 4 },
 });

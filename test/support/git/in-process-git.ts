@@ -4,6 +4,7 @@ import path from 'node:path';
 import { RemoteAccess } from '../../../src/lib/git/remote-access';
 import { adaptFetch } from '../../../src/lib/platform/fetch-adapter';
 import { runCommandLine } from '../../../webview/engine/git/cli/command-line';
+import { Output } from '../../../webview/engine/git/cli/output';
 import { TEST_AUTHOR, toArguments } from './native-git';
 
 function getStatus(filePath: string) {
@@ -70,10 +71,12 @@ export async function runInProcessGit(directory: string, command: string | strin
     environment: { app, files: createNodeFiles(beforeWrite), reportProgress: doNothing },
     cwd: directory,
     env: {},
-    isTerminal: false,
-    writeBytes: async (stream, bytes) => {
-      output[stream] += Buffer.from(bytes).toString();
-    },
+    output: new Output({
+      isTerminal: false,
+      writeBytes: async (stream, bytes) => {
+        output[stream] += Buffer.from(bytes).toString();
+      },
+    }),
   });
   await access.close();
   return { exitCode, ...output };

@@ -3,8 +3,8 @@
 import { getBaseName } from '../../../src/protocol/paths';
 import type { Repository } from './repository';
 import { encodeUtf8 } from './storage/bytes';
-import { isSameVersion, type FileVersion } from './storage/snapshot';
 import type { StateFileUpdates } from './storage/ref-store';
+import { type FileVersion, isSameVersion, MODES } from './storage/snapshot';
 import { ATTRIBUTES_FILE_NAME } from './work-tree/attributes';
 import { findObstacles, type WorkTreeUpdates } from './work-tree/checkout-plan';
 
@@ -45,6 +45,10 @@ export function writeChanges(repository: Repository, changes: Changes): void {
     version,
     previousVersion: workTree.readVersion(path),
   }));
+  // A journal that cannot be completed would block the repository.
+  for (const { version } of fileUpdates) {
+    if (version && version.mode !== MODES.submodule) repository.objects.assertObjectExists(version.oid);
+  }
   const journal: Journal = { fileUpdates, stateFiles };
   // A kill before the journal was written may have left an index, which this transaction must not install.
   if (indexContent) files.writeFile(`${gitDirectory}/${PENDING_INDEX_NAME}`, indexContent);
@@ -53,17 +57,17 @@ export function writeChanges(repository: Repository, changes: Changes): void {
   applyJournal(repository, journal);
 }
 
-/** A file that the user has edited since the kill is kept, and then shows as a change. */
 export function recoverJournal(repository: Repository): void {
-  const journal = JSON.parse(repository.readStateFile(JOURNAL_NAME) ?? '') as Journal;
-  const fileUpdates = journal.fileUpdates.filter(({ path, previousVersion, version }) => {
-    const currentVersion = repository.workTree.readVersion(path);
-    // A file with the new content may still lack its new mode.
-    return (
-      !currentVersion || isSameVersion(currentVersion, previousVersion) || currentVersion.oid === version?.oid
-    );
-  });
-  applyJournal(repository, { ...journal, fileUpdates });
+  applyJournal(repository, JSON.parse(repository.readStateFile(JOURNAL_NAME) ?? '') as Journal);
+}
+
+/** A file that was edited after the journal was written is kept, and then shows as a change. */
+function isReplaceable({ workTree }: Repository, { path, previousVersion, version }: FileUpdate): boolean {
+  const currentVersion = workTree.readVersion(path);
+  // A file with the new content may still lack its new mode.
+  return (
+    !currentVersion || isSameVersion(currentVersion, previousVersion) || currentVersion.oid === version?.oid
+  );
 }
 
 function applyJournal(repository: Repository, { fileUpdates, stateFiles }: Journal): void {
@@ -85,8 +89,13 @@ function updateWorkTree(repository: Repository, fileUpdates: FileUpdate[]): void
   const { workTree, environment } = repository;
   let completedCount = 0;
   const writeFiles = (updates: FileUpdate[]): void => {
-    for (const { path, version } of updates) {
-      if (version && findObstacles(repository, path, version).length === 0)
+    for (const update of updates) {
+      const { path, version } = update;
+      if (
+        version &&
+        isReplaceable(repository, update) &&
+        findObstacles(repository, path, version).length === 0
+      )
         workTree.writeVersion(path, version);
       completedCount += 1;
       environment.reportProgress({ phase: 'writingFiles', completedCount, totalCount: fileUpdates.length });
@@ -94,8 +103,8 @@ function updateWorkTree(repository: Repository, fileUpdates: FileUpdate[]): void
   };
   const isAttributesFile = ({ path }: FileUpdate): boolean => getBaseName(path) === ATTRIBUTES_FILE_NAME;
 
-  for (const { path, version } of fileUpdates) {
-    if (!version) workTree.removeFile(path);
+  for (const update of fileUpdates) {
+    if (!update.version && isReplaceable(repository, update)) workTree.removeFile(update.path);
   }
   // The new attributes decide the line endings of the other files.
   writeFiles(fileUpdates.filter(isAttributesFile));

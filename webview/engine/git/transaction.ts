@@ -23,9 +23,11 @@ export function runTransaction<Planned extends Transaction>(
   planTransaction: () => Planned | Promise<Planned>,
 ): Promise<Planned> {
   return runLocked(repository, async () => {
+    // Asked first, so that a file which is saved meanwhile is either on this list or seen by the plan.
+    const unsavedVolumePaths = await repository.environment.app.listUnsavedPaths();
     const transaction = await planTransaction();
     const { index, workTreeUpdates = new Map(), refs = {}, config } = transaction;
-    if (workTreeUpdates.size > 0) await assertNothingIsLost(repository, transaction);
+    assertNothingIsLost(repository, transaction, unsavedVolumePaths);
 
     const stateFiles = { ...repository.refs.planUpdates(refs), ...transaction.stateFiles };
     if (config) stateFiles.config = await editConfig(repository.readStateFile('config') ?? '', config);
@@ -62,14 +64,14 @@ async function runLocked<Result>(repository: Repository, runTask: () => Promise<
   }
 }
 
-async function assertNothingIsLost(
+function assertNothingIsLost(
   repository: Repository,
   { workTreeUpdates = new Map(), endangeredPaths = [] }: Transaction,
-): Promise<void> {
-  const unsavedVolumePaths = new Set(await repository.environment.app.listUnsavedPaths());
+  unsavedVolumePaths: string[],
+): void {
   const lostPaths = new Set(endangeredPaths);
   for (const [path, version] of workTreeUpdates) {
-    if (unsavedVolumePaths.has(repository.workTree.getAbsolutePath(path))) lostPaths.add(path);
+    if (unsavedVolumePaths.includes(repository.workTree.getAbsolutePath(path))) lostPaths.add(path);
     for (const obstacle of version ? findObstacles(repository, path, version) : []) {
       const isRemoved = workTreeUpdates.has(obstacle) && !workTreeUpdates.get(obstacle);
       if (!isRemoved) lostPaths.add(obstacle);

@@ -1,7 +1,6 @@
 import { GitError, type GitErrorCode, isGitError } from '../../../../src/protocol/git-error';
 import { resolvePath } from '../../../../src/protocol/paths';
 import { isAuthenticationError } from '../../../../src/protocol/ssh';
-import type { GitEnvironment } from '../environment';
 import { findRootDirectory, Repository } from '../repository';
 import { normalizeConfigKey } from '../storage/config';
 import { prepareRepository } from '../transaction';
@@ -12,7 +11,7 @@ import { configCommand } from './config-command';
 import { diffCommand } from './diff-command';
 import { logCommand, revListCommand, showCommand } from './log-commands';
 import { mergeCommand, pullCommand, stashCommand } from './merge-commands';
-import { Output, OutputClosedError, type OutputTarget } from './output';
+import { type Output, OutputClosedError } from './output';
 import { cloneCommand, fetchCommand, initCommand, pushCommand, remoteCommand } from './remote-commands';
 import { revParseCommand } from './rev-parse-command';
 import { addCommand, commitCommand, removeCommand } from './staging-commands';
@@ -57,19 +56,17 @@ const HINTS: Partial<Record<GitErrorCode, string>> = {
   unmergedBranch: 'Use -D to delete it anyway.',
 };
 
-interface Invocation extends OutputTarget {
-  environment: GitEnvironment;
-  cwd: string;
+interface Invocation extends Omit<CommandContext, 'openRepository'> {
   env: Record<string, string>;
 }
 
 /** Runs `git` with `commandLine` as its arguments, and returns the exit code. */
 export async function runCommandLine(commandLine: string[], invocation: Invocation): Promise<number> {
-  const output = new Output(invocation);
+  const { output } = invocation;
   let command: Command | undefined;
   try {
     const remainingArguments = [...commandLine];
-    const context = createContext(remainingArguments, invocation, output);
+    const context = createContext(remainingArguments, invocation);
     const [name = 'help', ...commandArguments] = remainingArguments;
     command = COMMANDS.get(name);
     if (!command) return await answerWithoutCommand(name, output);
@@ -87,8 +84,8 @@ export async function runCommandLine(commandLine: string[], invocation: Invocati
 }
 
 /** Takes the options that precede the command out of `remainingArguments`. */
-function createContext(remainingArguments: string[], invocation: Invocation, output: Output): CommandContext {
-  const { environment, env } = invocation;
+function createContext(remainingArguments: string[], invocation: Invocation): CommandContext {
+  const { environment, env, output } = invocation;
   const configOverrides = new Map<string, string>();
   for (const [variable, key] of Object.entries(CONFIG_KEYS_BY_VARIABLE)) {
     if (env[variable]) configOverrides.set(key, env[variable]);

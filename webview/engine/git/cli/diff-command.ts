@@ -10,6 +10,8 @@ import { CHANGE_OPTIONS, findChangeStyle, writeChanges } from './change-output';
 import { defineCommand } from './command';
 import { combinePathspecs, splitRevisionsAndPaths } from './pathspecs';
 
+const UNMERGED_LETTER = 'U';
+
 export const diffCommand = defineCommand(
   'diff [--cached] [--stat | --numstat | --name-only | --name-status] [--exit-code] [<commit> [<commit>]] [-- <path>…]',
   {
@@ -27,12 +29,18 @@ export const diffCommand = defineCommand(
       .map((oid) => repository.readSnapshot(oid));
     if (snapshots.length > 2) throw new GitError('A diff compares two commits at most.', 'usage');
 
+    const { conflicts } = repository.readIndex();
     const changes = findChanges(
       repository,
       snapshots,
       parsed.has('cached'),
       combinePathspecs(pathspecs),
-    ).filter(({ kind }) => passesFilter(CHANGE_LETTERS[kind], parsed.getValue('filter') ?? ''));
+    ).filter(({ path, kind }) =>
+      passesFilter(
+        conflicts.has(path) ? UNMERGED_LETTER : CHANGE_LETTERS[kind],
+        parsed.getValue('filter') ?? '',
+      ),
+    );
     if (!output.isQuiet)
       await writeChanges(repository, changes, findChangeStyle(parsed) ?? { format: 'patch' }, output);
     return (output.isQuiet || parsed.has('exitCode')) && changes.length > 0 ? 1 : 0;

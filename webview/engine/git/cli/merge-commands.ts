@@ -1,8 +1,9 @@
 import type { MergeOutcome } from '../../../../src/protocol/git';
 import { GitError } from '../../../../src/protocol/git-error';
 import { listCommitChanges } from '../diff/file-changes';
-import { createTracking, findTracking } from '../history/upstream';
+import { createTracking } from '../history/upstream';
 import {
+  getPullSource,
   type MergeSettings,
   planMerge,
   planMergeAbort,
@@ -69,8 +70,8 @@ export const pullCommand = defineCommand(
     const repository = await openRepository();
     const [remoteName, branch] = getAllOperands(parsed, 0, 2);
     const tracking =
-      remoteName && branch ? createTracking(remoteName, BRANCH_PREFIX + branch) : findTracking(repository);
-    if (remoteName && tracking?.remoteName !== remoteName)
+      remoteName && branch ? createTracking(remoteName, BRANCH_PREFIX + branch) : getPullSource(repository);
+    if (remoteName && tracking.remoteName !== remoteName)
       throw new GitError(`Name the branch to pull from ${remoteName}.`, 'usage');
     return reportMerge(await pullBranch(repository, tracking, readSettings(parsed)), output);
   },

@@ -128,7 +128,10 @@ function formatSegment(segment: Segment, labels: MergeLabels, lineBreak: string)
     .join('');
 }
 
-export function countConflictBlocks(text: string): number {
-  const countMarkers = (pattern: RegExp): number => text.match(pattern)?.length ?? 0;
-  return Math.max(countMarkers(/^<{7} /gm), countMarkers(/^>{7} /gm));
+/** Returns the number of each block's first line. A block that has lost that marker counts by its last one. */
+export function findConflictLines(text: string): number[] {
+  const findMarkers = (marker: string): number[] =>
+    text.split('\n').flatMap((line, index) => (line.startsWith(marker) ? index + 1 : []));
+  const startLines = findMarkers('<<<<<<< ');
+  return startLines.length > 0 ? startLines : findMarkers('>>>>>>> ');
 }

@@ -28,7 +28,8 @@ export function initializeRepository(
   if (!hasRepository(files, directory)) {
     for (const name of ['objects/pack', 'refs/heads', 'refs/tags'])
       files.createDirectory(`${directory}/.git/${name}`);
-    files.writeFile(`${directory}/.git/config`, encodeUtf8(INITIAL_CONFIG));
+    if (!files.getStatus(`${directory}/.git/config`))
+      files.writeFile(`${directory}/.git/config`, encodeUtf8(INITIAL_CONFIG));
     files.writeFile(`${directory}/.git/HEAD`, encodeUtf8(formatSymbolicRef(BRANCH_PREFIX + branch)));
   }
   return new Repository(environment, directory);

@@ -70,8 +70,7 @@ export async function fetchRemote(
     if (download && packIndex) objects.addPack(download.pack, packIndex);
     const staleRefs = options.isPruning ? listStaleRefs(repository, remoteName, advertisement) : [];
     const changedRefs = [...fetchedRefs].filter(([ref, oid]) => repository.refs.resolveRef(ref) !== oid);
-    // This throws when the server has left out an object that it advertised.
-    for (const [, oid] of changedRefs) objects.readObject(oid);
+    for (const [, oid] of changedRefs) objects.assertObjectExists(oid);
     return {
       refs: {
         ...Object.fromEntries(staleRefs.map((ref) => [ref, null])),

@@ -2,7 +2,7 @@ import type { MergeOutcome } from '../../../../src/protocol/git';
 import { GitError } from '../../../../src/protocol/git-error';
 import { compareHistories } from '../history/commit-walk';
 import { findRef, resolveCommit } from '../history/revisions';
-import { findTracking, type Tracking } from '../history/upstream';
+import { createTracking, findTracking, type Tracking } from '../history/upstream';
 import { type MergeResult, mergeSnapshots, readMergeBase } from '../merge/merge-snapshots';
 import type { Repository } from '../repository';
 import { writeCommit } from '../storage/commits';
@@ -15,7 +15,7 @@ import { listStagedChanges } from '../work-tree/status';
 import { cleanUpMessage, requireSignature } from './commit';
 import { fetchRemote } from './fetch';
 import { assertNotMerging, MERGE_END, readMergeHeads } from './merge-state';
-import { getRemote } from './remotes';
+import { getDefaultRemoteName, getRemote } from './remotes';
 import { planWorkTreeReset } from './staging';
 
 export interface MergeSettings {
@@ -73,16 +73,19 @@ export async function planMerge(
   return { ...plan, outcome: 'merged', refs: { [head.ref]: oid } };
 }
 
-/** Fetches `tracking`, which defaults to the upstream of the current branch, and merges it. */
+/** The upstream of the current branch, or else the branch that a push would go to. */
+export function getPullSource(repository: Repository): Tracking {
+  const { ref, branch } = repository.refs.readHead();
+  if (branch === undefined) throw new GitError('You are not on a branch. Switch to one, then pull.');
+  return findTracking(repository) ?? createTracking(getDefaultRemoteName(repository), ref);
+}
+
 export async function pullBranch(
   repository: Repository,
-  tracking: Tracking | undefined = findTracking(repository),
+  { remoteName, remoteRef, trackingRef }: Tracking,
   settings: MergeSettings = {},
 ): Promise<PlannedMerge> {
   assertNotMerging(repository);
-  if (!tracking)
-    throw new GitError('This branch follows no remote branch yet. Push it first, or merge a remote branch.');
-  const { remoteName, remoteRef, trackingRef } = tracking;
   const { advertisement } = await fetchRemote(repository, remoteName, { selectRequiredRef: () => remoteRef });
   const branch = shortenRefName(remoteRef);
   if (!advertisement.refs.has(remoteRef))

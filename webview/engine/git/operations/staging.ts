@@ -54,7 +54,9 @@ interface RestoreRequest {
 export function planRestore(repository: Repository, request: RestoreRequest): Transaction {
   const { source, includesPath, restoresIndex, restoresWorkTree } = request;
   const index = repository.readIndex();
-  const paths = [...new Set([...listIndexPaths(index), ...source.keys()])].filter(includesPath);
+  const paths = [...new Set([...listIndexPaths(index), ...source.keys()])].filter(
+    (path) => includesPath(path) && !index.assumedUnchangedPaths.has(path),
+  );
   return {
     index: restoresIndex
       ? updateIndex(

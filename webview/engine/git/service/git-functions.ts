@@ -4,7 +4,7 @@ import { planBranchDeletion, planSwitchToNewBranch } from '../operations/branche
 import { planCommit } from '../operations/commit';
 import { cloneRepository, initializeRepository } from '../operations/create-repository';
 import { fetchRemote, UNLIMITED_DEPTH } from '../operations/fetch';
-import { planMerge, planMergeAbort, type PlannedMerge, pullBranch } from '../operations/merge';
+import { getPullSource, planMerge, planMergeAbort, type PlannedMerge, pullBranch } from '../operations/merge';
 import { createBranchPush, pushRef } from '../operations/push';
 import { getDefaultRemoteName, planRemoteRemoval, saveRemote } from '../operations/remotes';
 import { planStash, planStashApplication, planStashDrop } from '../operations/stash';
@@ -82,7 +82,8 @@ export function createGitFunctions(environment: GitEnvironment, directory: strin
         fetchRemote(repository, remoteName ?? getDefaultRemoteName(repository), options),
       );
     },
-    pullBranch: () => runPrepared(async () => (await pullBranch(repository)).outcome),
+    pullBranch: () =>
+      runPrepared(async () => (await pullBranch(repository, getPullSource(repository))).outcome),
     pushBranch: () =>
       runPrepared(async () => {
         const request = createBranchPush(repository, getDefaultRemoteName(repository));

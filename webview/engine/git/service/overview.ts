@@ -1,7 +1,7 @@
 import type { ChangedFile, ConflictedFile, GitOverview, LocalWork } from '../../../../src/protocol/git';
 import { compareHistories } from '../history/commit-walk';
 import { compareWithUpstream } from '../history/upstream';
-import { countConflictBlocks } from '../merge/merge-lines';
+import { findConflictLines } from '../merge/merge-lines';
 import { readMergeMessage } from '../operations/merge-state';
 import { listRemotes } from '../operations/remotes';
 import { listStashes } from '../operations/stash';
@@ -37,7 +37,7 @@ function listConflicts(repository: Repository): ConflictedFile[] {
   return [...repository.readIndex().conflicts].map(([path, sides]) => ({
     path,
     description: describeConflict(sides).description,
-    blockCount: countConflictBlocks(repository.workTree.readText(path) ?? ''),
+    blockLines: findConflictLines(repository.workTree.readText(path) ?? ''),
   }));
 }
 

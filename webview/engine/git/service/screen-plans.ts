@@ -1,6 +1,6 @@
 // The operations whose meaning on the screens differs from that of any one `git` command.
 import { GitError } from '../../../../src/protocol/git-error';
-import { countConflictBlocks } from '../merge/merge-lines';
+import { findConflictLines } from '../merge/merge-lines';
 import { getBranchOid, planSwitch, planSwitchToRemoteBranch } from '../operations/branches';
 import { findRemoteBranch } from '../operations/remotes';
 import { planRestore, planWorkTreeReset, stagePaths, updateIndex } from '../operations/staging';
@@ -53,7 +53,7 @@ export function planResolution(
     const workTreeUpdates = new Map([[path, sides[resolution]]]);
     return { workTreeUpdates, index: updateIndex(index, workTreeUpdates) };
   }
-  if (countConflictBlocks(repository.workTree.readText(path) ?? '') > 0)
+  if (findConflictLines(repository.workTree.readText(path) ?? '').length > 0)
     throw new GitError(
       'This file still has conflict markers. Choose a version for each block, then save it.',
       'failed',

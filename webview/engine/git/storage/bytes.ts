@@ -31,10 +31,15 @@ export function splitLines(content: Uint8Array): string[] {
   return toByteString(content).match(/[^\n]*\n|[^\n]+/g) ?? [];
 }
 
-/** Returns a plain array, because `slice` on a `Buffer` does not copy, and the file system relies on that copy. */
+/** The result fills a buffer of its own. */
 export function concatenateBytes(parts: Uint8Array[]): Uint8Array<ArrayBuffer> {
-  const { buffer, byteOffset, length } = Buffer.concat(parts);
-  return new Uint8Array(buffer, byteOffset, length);
+  const bytes = new Uint8Array(parts.reduce((length, part) => length + part.length, 0));
+  let offset = 0;
+  for (const part of parts) {
+    bytes.set(part, offset);
+    offset += part.length;
+  }
+  return bytes;
 }
 
 export function isBinary(content: Uint8Array): boolean {

@@ -6,7 +6,7 @@ export const LIBRARY_DIRECTORY = '/library';
 
 interface LibraryFileHandlers {
   /** `path` is relative to `LIBRARY_DIRECTORY`. */
-  readFile: (path: string) => Uint8Array | string | undefined;
+  readFile: (path: string) => ArrayBuffer | Uint8Array | string | undefined;
   writeFile?: (content: Uint8Array) => void;
 }
 

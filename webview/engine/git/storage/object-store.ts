@@ -27,12 +27,16 @@ export class ObjectStore {
     return isPacked || this.files.getStatus(this.getLoosePath(oid)) !== undefined;
   }
 
+  assertObjectExists(oid: string): void {
+    if (!this.hasObject(oid)) throw createMissingError(oid);
+  }
+
   readObject(oid: string): GitObject {
     const object =
       findPackedObject(this.packsByPath.values(), oid) ??
       this.findLooseObject(oid) ??
       findPackedObject(this.listPacks(), oid);
-    if (!object) throw new GitError(`Object ${abbreviateOid(oid)} is missing from this repository.`);
+    if (!object) throw createMissingError(oid);
     return object;
   }
 
@@ -94,6 +98,10 @@ export class ObjectStore {
   private getLoosePath(oid: string): string {
     return `${this.directory}/${oid.slice(0, 2)}/${oid.slice(2)}`;
   }
+}
+
+function createMissingError(oid: string): GitError {
+  return new GitError(`Object ${abbreviateOid(oid)} is missing from this repository.`);
 }
 
 function findPackedObject(packs: Iterable<PackFile>, oid: string): GitObject | undefined {

@@ -16,11 +16,15 @@ import {
 } from './snapshot';
 
 const SPACE = 0x20;
+const MAX_NAME_BYTES = 255;
+const MAX_UTF8_BYTES_PER_UNIT = 3;
 
-/** Refuses a name that would lead a checkout out of the work tree or into `.git`, or that is not UTF-8. */
+/** Refuses a name that would lead a checkout out of the work tree or into `.git`, or that cannot be stored. */
 export function assertSafeName(name: string): void {
   if (!isPathSegment(name) || name.toLowerCase() === '.git')
     throw new GitError(`This repository holds a file named “${name}”, which is not safe to check out.`);
+  if (name.length * MAX_UTF8_BYTES_PER_UNIT > MAX_NAME_BYTES && encodeUtf8(name).length > MAX_NAME_BYTES)
+    throw new GitError(`This repository holds a file whose name is too long: “${name}”.`);
   if (name.includes(REPLACEMENT_CHARACTER))
     throw new GitError(`This repository holds a file whose name is not UTF-8: “${name}”.`);
 }

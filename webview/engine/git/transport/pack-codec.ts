@@ -1,3 +1,4 @@
+import { sha1 } from '@noble/hashes/legacy.js';
 import { bytesToHex } from '@noble/hashes/utils.js';
 import { indexPack, packObjects } from 'isomorphic-git';
 import { GitError } from '../../../../src/protocol/git-error';
@@ -10,19 +11,20 @@ import type { ObjectStore } from '../storage/object-store';
 const PACK_NAME = 'received.pack';
 const OBJECT_COUNT_OFFSET = 8;
 
-/** Verifies `pack` and returns its `.idx` file. */
+/** Verifies `pack`, which fills its buffer, and returns its `.idx` file. */
 export async function createPackIndex(
   pack: Uint8Array<ArrayBuffer>,
   reportProgress: GitEnvironment['reportProgress'],
 ): Promise<Uint8Array> {
   const damageError = new GitError('The download was damaged. Try again.');
-  const checksum = new Uint8Array(await crypto.subtle.digest('SHA-1', pack.subarray(0, -OID_BYTES)));
+  const checksum = sha1(pack.subarray(0, -OID_BYTES));
   if (bytesToHex(checksum) !== bytesToHex(pack.subarray(-OID_BYTES))) throw damageError;
 
   let index = new Uint8Array();
   const { oids } = await indexPack({
     fs: createLibraryFiles({
-      readFile: (path) => (path === PACK_NAME ? pack : undefined),
+      // The library would copy a typed array, but only wraps its buffer.
+      readFile: (path) => (path === PACK_NAME ? pack.buffer : undefined),
       writeFile: (content) => (index = new Uint8Array(content)),
     }),
     dir: LIBRARY_DIRECTORY,
