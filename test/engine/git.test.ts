@@ -9,16 +9,19 @@ import { waitUntil } from '../support/wait-until';
 const engine = setUpEngine();
 
 /** Opens a repository as the workspace does. It has the branches main and topic. */
-async function openRepository(context) {
+async function openRepository(
+  context,
+  topicEdits: FileEdits = { 'a.txt': createLines('a', { 10: 'topic' }) },
+) {
   const native = createNativeRepository({ 'a.txt': createLines('a'), 'src/b.txt': 'b\n' });
-  native.commitOnBranch('topic', { 'a.txt': createLines('a', { 10: 'topic' }) });
+  native.commitOnBranch('topic', topicEdits);
   const app = engine.getApp();
   const target = app.linkProject(native.directory);
   const volume = await app.services.files.openVolume(target.rootPath);
   const repository = new ProjectRepository(app.services.gitHost, target, volume);
   context.after(repository.watchVolume());
   await repository.refreshOverview();
-  return { native, target, repository, saveFiles: (edits: FileEdits) => editVolume(volume, edits) };
+  return { native, target, volume, repository, saveFiles: (edits: FileEdits) => editVolume(volume, edits) };
 }
 
 test('the overview follows a save, with line counts', async (context) => {
@@ -88,6 +91,21 @@ test('processes that stage at the same time lose no file', async (context) => {
   await Promise.all([0, 1, 2].map(stageInNewProcess));
 
   assert.deepEqual(native.runGit('diff --cached --name-only').split('\n'), paths.toSorted());
+});
+
+test('a switch whose process is killed halfway is completed by the next refresh', async (context) => {
+  // More than a process may write before it must wait for the app, so that the kill comes first.
+  const topicEdits = Object.fromEntries(
+    Array.from({ length: 30 }, (_, index) => [`${index}.txt`, 'x'.repeat(100_000)]),
+  );
+  const { native, target, volume, repository } = await openRepository(context, topicEdits);
+  const { program, process } = engine.getApp().services.gitHost.startProcess(target);
+  volume.subscribe((records) => records.some(({ path }) => path === '/project/0.txt') && process.kill());
+  await assert.rejects(program.switchBranch('refs/heads/topic'), { name: 'ProgramEndedError' });
+
+  await repository.refreshOverview();
+
+  assert.equal(native.runGit('status --short --branch'), '## topic');
 });
 
 test('an amendment replaces the last commit', async (context) => {

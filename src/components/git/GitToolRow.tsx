@@ -31,8 +31,13 @@ function describeState({ overview, error }: RepositoryState): string {
 }
 
 function ChangeTag({ overview }: { overview: GitOverview }): ReactElement | null {
-  if (overview.conflicts.length > 0)
-    return <Tag label={formatCount(overview.conflicts.length, 'conflict')} color="error" />;
+  const conflictCount = overview.conflicts.length;
   const changedCount = countChangedFiles(overview);
-  return changedCount > 0 ? <Tag label={`${changedCount} changed`} color="warning" /> : null;
+  if (changedCount === 0) return null;
+  return (
+    <Tag
+      label={conflictCount > 0 ? formatCount(conflictCount, 'conflict') : `${changedCount} changed`}
+      color="warning"
+    />
+  );
 }

@@ -10,6 +10,7 @@ export type FileEdits = Record<string, FileEdit>;
 export const TEST_AUTHOR = { name: 'Test Author', email: 'author@example.com' };
 
 const NATIVE_ENVIRONMENT = {
+  NODE_ENV: process.env.NODE_ENV,
   PATH: process.env.PATH,
   GIT_CONFIG_GLOBAL: '/dev/null',
   GIT_CONFIG_NOSYSTEM: '1',

@@ -23,7 +23,7 @@ interface Journal {
 }
 
 interface Changes {
-  workTreeUpdates: WorkTreeUpdates;
+  workTreeUpdates?: WorkTreeUpdates;
   indexContent?: Uint8Array;
   stateFiles: StateFileUpdates;
 }
@@ -34,13 +34,14 @@ export function hasJournal({ files, gitDirectory }: Repository): boolean {
 
 export function writeChanges(repository: Repository, changes: Changes): void {
   const { files, gitDirectory, workTree } = repository;
-  const { workTreeUpdates, indexContent, stateFiles } = changes;
-  if (workTreeUpdates.size === 0 && Object.keys(stateFiles).length === 0) {
+  const { indexContent, stateFiles } = changes;
+  const workTreeUpdates = [...(changes.workTreeUpdates ?? [])];
+  if (workTreeUpdates.length === 0 && Object.keys(stateFiles).length === 0) {
     if (indexContent) files.writeFile(`${gitDirectory}/index`, indexContent);
     return;
   }
 
-  const fileUpdates = [...workTreeUpdates].map(([path, version]) => ({
+  const fileUpdates = workTreeUpdates.map(([path, version]) => ({
     path,
     version,
     previousVersion: workTree.readVersion(path),

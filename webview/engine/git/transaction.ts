@@ -26,7 +26,7 @@ export function runTransaction<Planned extends Transaction>(
     // Asked first, so that a file which is saved meanwhile is either on this list or seen by the plan.
     const unsavedVolumePaths = await repository.environment.app.listUnsavedPaths();
     const transaction = await planTransaction();
-    const { index, workTreeUpdates = new Map(), refs = {}, config } = transaction;
+    const { index, workTreeUpdates, refs = {}, config } = transaction;
     assertNothingIsLost(repository, transaction, unsavedVolumePaths);
 
     const stateFiles = { ...repository.refs.planUpdates(refs), ...transaction.stateFiles };
