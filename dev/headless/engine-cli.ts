@@ -67,6 +67,8 @@ async function runInvocation({
 }: Invocation): Promise<number> {
   await buildAssets('ignore');
   const app = await startHeadlessApp(browserName, { extraVersions: parseExtraVersions(runtimeVersion) });
+  // Nobody can answer a question here, such as whether to trust an SSH host.
+  app.services.prompts.store.subscribe(({ prompt }) => prompt?.submitAnswer(undefined));
   try {
     const spawn = app.services.engine.createSpawn({
       ...app.linkProject(directory),
