@@ -82,8 +82,8 @@ export class TerminalBuffer {
       await this.writeAndParse(LEAVE_ALTERNATE_SCREEN_SEQUENCE);
 
     const usedScreenRowCount = this.countRows() - this.terminal.buffer.active.baseY;
-    await this.writeAndParse(usedScreenRowCount > 0 ? `\x1b[${usedScreenRowCount}H\n` : '\r');
-    this.publishRows();
+    await this.write(usedScreenRowCount > 0 ? `\x1b[${usedScreenRowCount}H\n` : '\r');
+    await this.waitUntilParsed();
   }
 
   async waitUntilParsed(): Promise<void> {

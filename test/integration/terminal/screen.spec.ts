@@ -8,6 +8,9 @@ test.beforeEach(async ({ app }) => {
 
 test('Up recalls a line after a relaunch, without its credentials', async ({ app }) => {
   await runTerminalLine(app, 'echo https://me:secret@example.com');
+  const database = await app.preview.device.openDatabase();
+  // The end of the session is stored after the history's transaction has been committed.
+  await expect.poll(() => database.query('SELECT state FROM runSessions', [])).toEqual([{ state: 'exited' }]);
 
   await app.launch();
   await app.openTab('Terminal');
