@@ -66,7 +66,6 @@ export interface SpawnFactory {
 export const EXIT_CODES = {
   failure: 1,
   cannotExecute: 126,
-  notFound: 127,
   aborted: 134,
   killed: 137,
 } as const;
