@@ -81,6 +81,7 @@ export type UnprovenReason =
   | 'configuration'
   | 'unsupportedSyntax'
   | 'dynamicName'
+  | 'classNameRead'
   | 'fileTooLarge';
 
 export interface Usage extends SourceLocation {
@@ -102,7 +103,10 @@ export interface RenamePlan {
 
 export type RenameRefusal =
   | { reason: 'noSymbol' | 'unchangedName' }
-  | { reason: 'invalidName' | 'reservedName' | 'collision' | 'builtIn' | 'vendor'; name: string }
+  | {
+      reason: 'invalidName' | 'reservedName' | 'collision' | 'builtIn' | 'vendor' | 'missingSupertype';
+      name: string;
+    }
   | { reason: 'syntaxError'; path: string };
 
 export interface QuickFix {

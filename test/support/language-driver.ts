@@ -1,5 +1,9 @@
 import { expect } from '@playwright/test';
+import { MONO_CHARACTER_WIDTH } from '../../src/theme';
 import type { AppDriver } from './app-driver';
+
+/** At the default font size. */
+const CHARACTER_WIDTH = 13 * MONO_CHARACTER_WIDTH;
 
 export const SHOP_FILES = {
   'index.php': `<?php
@@ -41,9 +45,13 @@ final class LineItem
   'views/cart.php': '<?php\necho $row->getCost();\n',
 };
 
-/** Taps `name` in the code, and then the button that opens its sheet. */
+/** Taps the last `name` in the code, and then the button that opens its sheet. */
 export async function openSymbolSheet(app: AppDriver, name: string) {
-  await app.code.getByText(name, { exact: true }).last().tap();
+  // The backdrop of a sheet that is still closing would take the tap.
+  await expect(app.page.getByRole('dialog')).toHaveCount(0);
+  const line = app.code.locator('.cm-line', { hasText: name }).last();
+  const column = (await line.textContent()).lastIndexOf(name) + 2;
+  await line.tap({ position: { x: column * CHARACTER_WIDTH, y: 8 } });
   await app.editorFrame.getByRole('button', { name: `About ${name}` }).tap();
 }
 
@@ -66,6 +74,7 @@ export function getCompletion(app: AppDriver, name: RegExp) {
 }
 
 export async function expectCaret(app: AppDriver, path: string, line: number) {
+  await expect(app.page.getByRole('dialog')).toHaveCount(0);
   await expect(app.code).toHaveAttribute('aria-label', path);
   await expect(app.getText(new RegExp(`^Ln ${line},`))).toBeVisible();
 }

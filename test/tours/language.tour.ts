@@ -26,7 +26,7 @@ test('symbols and rename', async ({ app, inspectScreen }) => {
   await inspectScreen('language-rename');
   await app.page.getByRole('checkbox', { name: /^Also rename/ }).tap();
   await app.tapButton('Apply 3 changes');
-  await app.code.getByText('getPrice').tap();
+  await expect(app.getButton('Undo rename')).toBeVisible();
   await inspectScreen('language-renamed');
 });
 
@@ -36,6 +36,7 @@ test('completion and navigation', async ({ app, inspectScreen }) => {
   await expect(getCompletion(app, /getCost/)).toBeVisible();
   await expect(app.editorFrame.getByText('How many to buy.')).toBeVisible();
   await inspectScreen('language-completion');
+  await app.page.keyboard.press('Escape');
 
   await app.replaceCode('<?php\nuse App\\LineItem;\n\nclass Cart implements Countable {}\n');
   await openSymbolSheet(app, 'Countable');

@@ -5,12 +5,12 @@ import { createSourceFile, type SourceFile } from './declarations/source-file';
 import { splitIntoBatches } from './index/file-scan';
 import { createIndexEntry } from './index/index-entry';
 import { type IndexObserver, ProjectIndexer } from './index/project-indexer';
-import { isTrackedFile } from './index/project-paths';
+import { isParsedAsPhp, isTrackedFile } from './index/project-paths';
 import { SymbolIndex } from './index/symbol-index';
 import { Analysis } from './inference/analysis';
 import type { FileAnalysis } from './inference/file-analysis';
 import type { ServerHost } from './server-host';
-import type { PhpParser } from './syntax/php-parser';
+import { createTextTree, type PhpParser } from './syntax/php-parser';
 
 const MAX_CACHED_TEXT_LENGTH = 12_000_000;
 /** A syntax tree takes about 25 bytes for each character of its source. */
@@ -100,7 +100,11 @@ export class Workspace {
 
   parseFile(path: string, text: string): SourceFile {
     const cachedFile = this.sourceFiles.get(path);
-    const file = cachedFile?.text === text ? cachedFile : createSourceFile(path, this.parser.parseFile(text));
+    if (cachedFile?.text === text) return cachedFile;
+    const file = createSourceFile(
+      path,
+      isParsedAsPhp(path) ? this.parser.parseFile(text) : createTextTree(text),
+    );
     this.sourceFiles.set(path, file);
     return file;
   }
@@ -110,7 +114,14 @@ export class Workspace {
   }
 
   /** Runs `compute`, and runs it again for as long as it lacked files that can be loaded. */
-  async analyze<Result>(file: SourceFile, compute: (analysis: FileAnalysis) => Result): Promise<Result> {
+  analyze<Result>(file: SourceFile, compute: (analysis: FileAnalysis) => Result): Promise<Result> {
+    return this.indexer.pauseDuring(this.runRounds(file, compute));
+  }
+
+  private async runRounds<Result>(
+    file: SourceFile,
+    compute: (analysis: FileAnalysis) => Result,
+  ): Promise<Result> {
     for (let round = 1; ; round += 1) {
       this.indexDocuments();
       const analysis = new Analysis(this.index, file, (path) => {

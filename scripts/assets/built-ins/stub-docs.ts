@@ -40,10 +40,21 @@ export async function addStubDocs(declarations: GlobalDeclaration[]): Promise<vo
       (filePath) =>
         createSourceFile(filePath, parser.parseDeclarations(readFileSync(filePath, 'utf8'))).declarations,
     );
-    for (const [key, { doc }] of indexDeclarations(stubs)) {
+    for (const [key, stub] of indexDeclarations(stubs)) {
       const declaration = declarationsByKey.get(key);
-      if (declaration && doc) declaration.doc = joinDocs(convertHtmlToText(doc), declaration.doc);
+      if (declaration && stub.doc) declaration.doc = joinDocs(convertHtmlToText(stub.doc), declaration.doc);
+      if (declaration) addVirtualProperties(declaration, stub);
     }
+  }
+}
+
+/** Reflection does not see the properties of classes such as `DateInterval`. */
+function addVirtualProperties(declaration: AnyDeclaration, stub: AnyDeclaration): void {
+  if (!isClassDeclaration(declaration) || !isClassDeclaration(stub)) return;
+  const isProperty = ({ kind }: MemberDeclaration): boolean => kind === 'property';
+  if (declaration.members.some(isProperty)) return;
+  for (const property of stub.members.filter(isProperty)) {
+    declaration.members.push({ ...property, doc: property.doc && convertHtmlToText(property.doc) });
   }
 }
 

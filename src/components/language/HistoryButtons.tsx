@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
 import { useServices } from '../app/app-context';
 import type { SlotProps } from '../editor/slots/slot-props';
@@ -15,9 +16,7 @@ export function HistoryButtons({ workspace: { intelligence } }: SlotProps): Reac
   if (isRenameLatestStep) {
     const undoRename = (): void =>
       void intelligence.undoRename().then(() => toasts.showSuccess('Rename undone'), toasts.showError);
-    return (
-      <Button variant="link" label="Undo rename" onPress={undoRename} style={{ paddingHorizontal: 8 }} />
-    );
+    return <Button variant="link" label="Undo rename" onPress={undoRename} style={styles.undoButton} />;
   }
   return (
     <>
@@ -34,3 +33,5 @@ export function HistoryButtons({ workspace: { intelligence } }: SlotProps): Reac
     </>
   );
 }
+
+const styles = StyleSheet.create({ undoButton: { paddingHorizontal: 8 } });

@@ -8,8 +8,8 @@ import { Tag } from '../ui/Tag';
 import { Text } from '../ui/Text';
 import { KIND_BADGES } from './KindBadge';
 
-export function SymbolDocumentation({ symbol }: { symbol: SymbolDescription }): ReactElement {
-  const { kind, containerName, signature, description, tags, definition } = symbol;
+export function SymbolSignature({ symbol }: { symbol: SymbolDescription }): ReactElement {
+  const { kind, containerName, signature, definition } = symbol;
   return (
     <View style={styles.column}>
       <View style={styles.origin}>
@@ -28,6 +28,15 @@ export function SymbolDocumentation({ symbol }: { symbol: SymbolDescription }): 
       <Card isInset>
         <CodeBlock code={signature} />
       </Card>
+    </View>
+  );
+}
+
+export function SymbolDocumentation({ symbol }: { symbol: SymbolDescription }): ReactElement | null {
+  const { description, tags } = symbol;
+  if (description === '' && tags.length === 0) return null;
+  return (
+    <View style={styles.column}>
       {description !== '' && <Text selectable>{description}</Text>}
       {tags.map((tag, index) => (
         <Text key={index} variant="secondary" color="textSecondary" selectable>

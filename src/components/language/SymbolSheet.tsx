@@ -15,10 +15,12 @@ import { Text } from '../ui/Text';
 import { useAsyncValue } from '../ui/use-async-value';
 import { openRenameScreen } from './language-actions';
 import type { LanguageSheetProps } from './sheet-props';
-import { SymbolDocumentation } from './SymbolDocumentation';
+import { SymbolDocumentation, SymbolSignature } from './SymbolDocumentation';
 
 /** Fits a short PHPDoc and the three actions. */
 const SHEET_HEIGHT = 460;
+const MAX_SHORT_DOC_LENGTH = 160;
+const MAX_SHORT_TAG_COUNT = 2;
 
 export function SymbolSheet(props: LanguageSheetProps): ReactElement {
   const { workspace, caret, onClose } = props;
@@ -38,9 +40,11 @@ export function SymbolSheet(props: LanguageSheetProps): ReactElement {
         {([symbol, fixes]) =>
           symbol || fixes.length > 0 ? (
             <SheetBody>
-              {symbol && <SymbolDocumentation symbol={symbol} />}
+              {symbol && <SymbolSignature symbol={symbol} />}
+              {symbol && !hasLongDoc(symbol) && <SymbolDocumentation symbol={symbol} />}
               {symbol && <SymbolActions {...props} symbol={symbol} />}
               {fixes.length > 0 && <QuickFixList {...props} fixes={fixes} />}
+              {symbol && hasLongDoc(symbol) && <SymbolDocumentation symbol={symbol} />}
             </SheetBody>
           ) : (
             <EmptyState
@@ -54,6 +58,12 @@ export function SymbolSheet(props: LanguageSheetProps): ReactElement {
       </AsyncContent>
     </Sheet>
   );
+}
+
+/** A long PHPDoc follows the actions, which it would otherwise push out of view. */
+function hasLongDoc({ description, tags }: SymbolDescription): boolean {
+  const paragraphs = [description, ...tags.map((tag) => tag.description)];
+  return tags.length > MAX_SHORT_TAG_COUNT || paragraphs.join('').length > MAX_SHORT_DOC_LENGTH;
 }
 
 function SymbolActions({

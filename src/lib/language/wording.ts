@@ -25,6 +25,7 @@ export const UNPROVEN_REASON_LABELS: Record<UnprovenReason, string> = {
   configuration: 'in a config file',
   unsupportedSyntax: 'syntax not read',
   dynamicName: 'name computed',
+  classNameRead: 'reads the class name',
   fileTooLarge: 'over 1 MB, not searched',
 };
 
@@ -49,6 +50,8 @@ export function describeRefusal(refusal: RenameRefusal): string {
       return `PHP itself defines “${refusal.name}”, so the name has to stay.`;
     case 'vendor':
       return `A package in vendor/ declares “${refusal.name}”, so the name has to stay.`;
+    case 'missingSupertype':
+      return `The class inherits from “${refusal.name}”, which is not in the project and may need this name. Install the project’s packages first.`;
     case 'syntaxError':
       return `“${refusal.path}” has a syntax error. Fix it first.`;
   }

@@ -7,7 +7,6 @@ import {
   openSymbolSheet,
   previewRename,
   SHOP_FILES,
-  typeAtEnd,
 } from '../../support/language-driver';
 
 test('a class rename moves its file, and Undo restores everything', async ({ app }) => {

@@ -1,4 +1,4 @@
-import { type Extension, StateEffect, StateField } from '@codemirror/state';
+import { type Extension, Prec, StateEffect, StateField } from '@codemirror/state';
 import {
   EditorView,
   keymap,
@@ -23,7 +23,8 @@ const tooltipField = StateField.define<Tooltip | null>({
     if (effect?.is(setTooltip)) return effect.value;
     return tooltip && docChanged ? { ...tooltip, pos: changes.mapPos(tooltip.pos) } : tooltip;
   },
-  provide: (field) => showTooltip.from(field),
+  // Where two tooltips would overlap, the one of lower precedence moves. That must not be the completion popup.
+  provide: (field) => Prec.lowest(showTooltip.from(field)),
 });
 
 /** Shows the signature of a call above the caret, from a typed `(` or `,` until the caret leaves the call. */

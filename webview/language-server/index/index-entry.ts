@@ -22,15 +22,18 @@ interface EntryHeader {
   usedMemberNames: string[];
 }
 
-/** What the index keeps of one file. Most declarations are never needed, so they stay JSON text until then. */
+/** What the index keeps of one file. Most declarations are never needed, so they stay encoded until then. */
 export interface IndexEntry extends EntryHeader {
-  declarationsJson: string;
+  declarationsJson: Uint8Array<ArrayBuffer>;
 }
 
+type StoredHeader = [header: EntryHeader, declarationsByteCount: number];
 type DeclarationGroup = [scope: NameScope, declarations: GlobalDeclaration[]];
 
 /** Increase it when the content of an entry changes. Stored entries of another version are discarded. */
-export const ENTRY_FORMAT_VERSION = 'v1';
+export const ENTRY_FORMAT_VERSION = 'v2';
+
+const LINE_FEED = 0x0a;
 
 export const MEMBER_USE_PATTERN = new RegExp(String.raw`(?:->|::\$?)(${NAME_CHARACTER}+)`, 'g');
 
@@ -54,34 +57,45 @@ export function createIndexEntry(
       .map((declaration) => ({ ...declaration, scope: undefined, path: undefined })),
   ]);
   // A substring keeps its whole source text in memory. The copy through JSON holds none.
-  return parseEntry(JSON.stringify(header), JSON.stringify(groups));
+  const headerCopy = JSON.parse(JSON.stringify(header)) as EntryHeader;
+  return { ...headerCopy, declarationsJson: new TextEncoder().encode(`${JSON.stringify(groups)}\n`) };
 }
 
 export const getDeclarations = memoize(({ path, declarationsJson }: IndexEntry): GlobalDeclaration[] =>
-  (JSON.parse(declarationsJson) as DeclarationGroup[]).flatMap(([scope, declarations]) =>
+  parseJson<DeclarationGroup[]>(declarationsJson).flatMap(([scope, declarations]) =>
     declarations.map((declaration) => ({ ...declaration, scope, path })),
   ),
 );
 
-/** Returns gzipped text with one line for each entry: its header, a tab, and its declarations. */
-export async function encodeEntries(entries: IndexEntry[]): Promise<Uint8Array> {
-  const lines = entries.map(
-    ({ declarationsJson, ...header }) => `${JSON.stringify(header)}\t${declarationsJson}\n`,
-  );
-  const stream = new Blob([lines.join('')]).stream().pipeThrough(new CompressionStream('gzip'));
-  return new Uint8Array(await new Response(stream).arrayBuffer());
+/** Returns gzipped JSON lines: the headers of all `entries`, then the declarations of each. */
+export function encodeEntries(entries: IndexEntry[]): Promise<Uint8Array> {
+  const headers = entries.map(({ declarationsJson, ...header }): StoredHeader => [
+    header,
+    declarationsJson.length,
+  ]);
+  const parts = [`${JSON.stringify(headers)}\n`, ...entries.map(({ declarationsJson }) => declarationsJson)];
+  return transformBytes(new Blob(parts), new CompressionStream('gzip'));
 }
 
-/** Rejects when `bytes` fail the checksum of gzip. */
-export async function decodeEntries(bytes: Uint8Array): Promise<IndexEntry[]> {
-  const stream = new Blob([bytes.slice()]).stream().pipeThrough(new DecompressionStream('gzip'));
-  const lines = (await new Response(stream).text()).split('\n').slice(0, -1);
-  return lines.map((line) => {
-    const tabIndex = line.indexOf('\t');
-    return parseEntry(line.slice(0, tabIndex), line.slice(tabIndex + 1));
+/** Rejects when `gzipBytes` fail their checksum. */
+export async function decodeEntries(gzipBytes: Uint8Array): Promise<IndexEntry[]> {
+  const bytes = await transformBytes(new Blob([gzipBytes.slice()]), new DecompressionStream('gzip'));
+  let offset = bytes.indexOf(LINE_FEED) + 1;
+  return parseJson<StoredHeader[]>(bytes.subarray(0, offset)).map(([header, byteCount]) => {
+    offset += byteCount;
+    return { ...header, declarationsJson: bytes.subarray(offset - byteCount, offset) };
   });
 }
 
-function parseEntry(headerJson: string, declarationsJson: string): IndexEntry {
-  return { ...(JSON.parse(headerJson) as EntryHeader), declarationsJson };
+async function transformBytes(
+  input: Blob,
+  transform: GenericTransformStream,
+): Promise<Uint8Array<ArrayBuffer>> {
+  // A stream has a cost for each chunk, so the parts of `input` are joined first.
+  const stream = new Blob([await input.arrayBuffer()]).stream().pipeThrough(transform);
+  return new Uint8Array(await new Response(stream).arrayBuffer());
+}
+
+function parseJson<Value>(bytes: Uint8Array): Value {
+  return JSON.parse(new TextDecoder().decode(bytes)) as Value;
 }

@@ -17,6 +17,7 @@ async function createIndexedHost() {
   const host = new MemoryHost(FILES);
   const workspace = await openWorkspace(host, () => undefined);
   await workspace.indexer.updateIndex();
+  await workspace.indexer.storeIndex();
   host.readPaths.length = 0;
   return { host, workspace };
 }

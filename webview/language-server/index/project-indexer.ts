@@ -18,6 +18,8 @@ export interface IndexObserver {
 }
 
 const STAMP_PREFIX = `${ENTRY_FORMAT_VERSION}:`;
+/** A run of changes, such as `composer install`, is stored once, after its end. */
+const STORE_DELAY_MS = 2000;
 /** Functions and constants are not autoloaded, so packages keep them in files with such names. */
 const FUNCTION_FILE_PATTERN = /(helpers?|functions?|constants)\.php$/i;
 
@@ -29,6 +31,8 @@ export class ProjectIndexer {
   private readonly staleFiles = new Map<string, ProjectFile>();
   /** The paths that have changed since they were scanned. */
   private readonly changedPaths = new Set<string>();
+  private storeTimer: ReturnType<typeof setTimeout> | undefined;
+  private foregroundWork: Promise<void> = Promise.resolve();
   private scanning: Promise<void> = Promise.resolve();
   private indexing: Promise<void> = Promise.resolve();
 
@@ -67,7 +71,9 @@ export class ProjectIndexer {
 
   /** Indexes, ahead of the others, the files that probably declare `names`. */
   async indexNamesFirst(names: RequiredName[]): Promise<void> {
-    if (names.length === 0) return;
+    // Until the first scan has ended, a stored index answers alone.
+    const reliesOnStoredIndex = this.files.size === 0 && this.index.getSavedEntries().size > 0;
+    if (names.length === 0 || reliesOnStoredIndex) return;
     await this.scanning;
     const fileNames = new Set(names.map(({ name }) => `${getShortName(name)}.php`));
     const needsFunctions = names.some(({ group }) => group !== 'class');
@@ -75,6 +81,16 @@ export class ProjectIndexer {
       ({ path }) => fileNames.has(getBaseName(path)) || (needsFunctions && FUNCTION_FILE_PATTERN.test(path)),
     );
     await Promise.all(splitIntoBatches(files).map((batch) => this.indexBatch(batch)));
+  }
+
+  /** Holds background indexing until `work` has ended. `work` must not wait for `updateIndex`. */
+  pauseDuring<Result>(work: Promise<Result>): Promise<Result> {
+    this.foregroundWork = Promise.allSettled([this.foregroundWork, work]).then(() => undefined);
+    return work;
+  }
+
+  storeIndex(): Promise<void> {
+    return this.store.writeChangedShards(this.index.getSavedEntries().values());
   }
 
   getFiles(): ReadonlyMap<string, ProjectFile> {
@@ -117,14 +133,18 @@ export class ProjectIndexer {
   private async indexStaleFiles(): Promise<void> {
     const batches = splitIntoBatches([...this.staleFiles.values()]).values();
     const indexRemainingBatches = async (): Promise<void> => {
-      for (const batch of batches) await this.indexBatch(batch);
+      for (const batch of batches) {
+        await this.foregroundWork;
+        await this.indexBatch(batch);
+      }
     };
     // Two loops share the iterator, so one parses while the other waits for its read.
     await Promise.all([indexRemainingBatches(), indexRemainingBatches()]);
-    // The index in memory is complete even when storage is full.
-    await this.store
-      .writeChangedShards(this.index.getSavedEntries().values())
-      .catch((error) => this.observer.onError(error));
+    clearTimeout(this.storeTimer);
+    this.storeTimer = setTimeout(
+      () => void this.storeIndex().catch((error) => this.observer.onError(error)),
+      STORE_DELAY_MS,
+    );
   }
 
   private async indexBatch(batch: ProjectFile[]): Promise<void> {

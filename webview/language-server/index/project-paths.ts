@@ -28,9 +28,14 @@ export function isTemplatePath(path: string): boolean {
   return /\.(blade\.php|twig|latte|tpl|mustache)$/i.test(path);
 }
 
+/** Command-line scripts have no extension. */
+export function isParsedAsPhp(path: string): boolean {
+  return isPhpPath(path) || /^(artisan|bin\/[\w-]+)$/.test(path);
+}
+
 /** Whether the file at `path` can declare or mention a symbol. */
 export function isTrackedFile(path: string): boolean {
   if (EXCLUDED_PATH_PATTERN.test(path)) return false;
   const isConfiguration = /\.(ya?ml|neon|xml)(\.dist)?$|(^|\/)composer\.json$/i.test(path);
-  return isPhpPath(path) || (isOwnPath(path) && (isTemplatePath(path) || isConfiguration));
+  return isParsedAsPhp(path) || (isOwnPath(path) && (isTemplatePath(path) || isConfiguration));
 }

@@ -21,6 +21,7 @@ export class SymbolIndex {
   private readonly overlayEntries = new Map<string, IndexEntry>();
   private readonly activeEntries = new Map<string, IndexEntry>();
   private readonly entriesByNameKey = new Map<string, IndexEntry[]>();
+  private readonly entriesBySupertypeKey = new Map<string, Set<IndexEntry>>();
   private readonly fileCountsByMemberName = new Map<string, number>();
 
   getSavedEntries(): ReadonlyMap<string, IndexEntry> {
@@ -57,8 +58,7 @@ export class SymbolIndex {
   /** Returns the classes that name `className` after `extends`, `implements` or `use`. */
   findDirectSubtypes(className: string): ClassDeclaration[] {
     const key = getNameKey('class', className);
-    return this.listEntries()
-      .filter(({ supertypeKeys }) => supertypeKeys.includes(key))
+    return [...(this.entriesBySupertypeKey.get(key) ?? [])]
       .flatMap(getDeclarations)
       .filter(isClassDeclaration)
       .filter((subtype) => listSupertypeNames(subtype).some((name) => getNameKey('class', name) === key));
@@ -83,6 +83,11 @@ export class SymbolIndex {
       const entries = (this.entriesByNameKey.get(key) ?? []).filter((other) => other !== entry);
       if (isActive) entries.push(entry);
       setOrDelete(this.entriesByNameKey, key, entries.length > 0 ? entries : undefined);
+    }
+    for (const key of entry.supertypeKeys) {
+      const entries = this.entriesBySupertypeKey.get(key) ?? new Set();
+      if (isActive) this.entriesBySupertypeKey.set(key, entries.add(entry));
+      else entries.delete(entry);
     }
     for (const name of entry.usedMemberNames) {
       const fileCount = this.countFilesUsing(name) + (isActive ? 1 : -1);

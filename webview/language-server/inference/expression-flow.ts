@@ -9,9 +9,12 @@ import { CLASS_BODY_TYPES, FUNCTION_TYPES, LOOP_TYPES } from '../syntax/node-typ
 import type { SyntaxNode } from '../syntax/syntax-node';
 import { createUnion, listAlternatives, NEVER, type PhpType, UNKNOWN } from '../types/php-type';
 import { findAnnotatedType, findBoundType, findTypeAfterElementWrite, inferParameterType } from './bindings';
+import { isMultiwayBranch, isTerminating, listArmConditions } from './control-flow';
 import type { FileAnalysis } from './file-analysis';
-import { applyAssertTags, negateSplit, splitByTest, type TypeSplit } from './narrowing';
-import { isTerminating } from './termination';
+import { applyAssertTags, mergeBranches, negateSplit, splitByTest, type TypeSplit } from './narrowing';
+
+const AND_OPERATORS = ['&&', 'and'];
+const OR_OPERATORS = ['||', 'or'];
 
 /**
  * Follows the type of one expression, the subject, from the start of its function to a use. Each method takes the
@@ -64,28 +67,35 @@ export class ExpressionFlow {
 
     for (const sibling of parent.children) {
       if (sibling === child) break;
-      if (sibling.field === 'condition' && !isMultiwayBranch(parent)) {
-        type = this.splitByCondition(sibling, type)[child.field === 'alternative' ? 'whenFalse' : 'whenTrue'];
-      } else if (sibling.type === 'else_if_clause') {
-        type = this.splitByCondition(sibling.getField('condition'), type).whenFalse;
-      } else if (
-        sibling.type === 'match_condition_list' ||
-        (sibling.field === 'value' && parent.type === 'case_statement')
-      ) {
-        const typeBeforeArm = type;
-        type = createUnion(
-          listArmConditions(sibling).map((test) => this.splitByCondition(test, typeBeforeArm).whenTrue),
-        );
-      } else if (['switch_block', 'match_block'].includes(parent.type)) {
-        if (!isTerminating(this.analysis, sibling)) type = this.addWrites(sibling, type, this.analysis);
-      } else {
-        type =
-          parent.type === 'try_statement'
-            ? this.addWrites(sibling, type, this.analysis)
-            : this.applyNode(sibling, type);
-      }
+      type = this.passSibling(parent, sibling, child, type);
     }
     return type;
+  }
+
+  /** Returns the type after `sibling`, on the paths that go on to the later `child`. */
+  private passSibling(parent: SyntaxNode, sibling: SyntaxNode, child: SyntaxNode, type: PhpType): PhpType {
+    const { analysis } = this;
+    const operator = sibling.field === 'left' ? getOperator(parent) : '';
+    if (AND_OPERATORS.includes(operator)) return this.splitByCondition(sibling, type).whenTrue;
+    if (OR_OPERATORS.includes(operator)) return this.splitByCondition(sibling, type).whenFalse;
+    if (sibling.field === 'condition' && !isMultiwayBranch(parent)) {
+      return this.splitByCondition(sibling, type)[child.field === 'alternative' ? 'whenFalse' : 'whenTrue'];
+    }
+    if (sibling.type === 'else_if_clause') {
+      return this.splitByCondition(sibling.getField('condition'), type).whenFalse;
+    }
+    const isCaseValue = sibling.field === 'value' && parent.type === 'case_statement';
+    if (isCaseValue || sibling.type === 'match_condition_list') {
+      return createUnion(
+        listArmConditions(sibling).map((test) => this.splitByCondition(test, type).whenTrue),
+      );
+    }
+    if (parent.type === 'switch_block' || parent.type === 'match_block') {
+      return isTerminating(analysis, sibling) ? type : this.addWrites(sibling, type, analysis);
+    }
+    return parent.type === 'try_statement'
+      ? this.addWrites(sibling, type, analysis)
+      : this.applyNode(sibling, type);
   }
 
   /** Returns the type after `node` has run to its end. */
@@ -123,29 +133,12 @@ export class ExpressionFlow {
       branchTypes.push(this.applyBranch(branch.getField('body'), whenTrue));
       remainingType = branch.type === 'else_clause' ? NEVER : whenFalse;
     }
-    return this.mergeBranches([remainingType, ...branchTypes]);
+    return mergeBranches(this.analysis.hierarchy, [remainingType, ...branchTypes]);
   }
 
   private applyBranch(body: SyntaxNode | undefined, type: PhpType): PhpType {
     if (!body) return type;
     return isTerminating(this.analysis, body) ? NEVER : this.applyNode(body, type);
-  }
-
-  /** Drops each class whose supertype is also present, which undoes the narrowing of a finished branch. */
-  private mergeBranches(types: PhpType[]): PhpType {
-    const { hierarchy } = this.analysis;
-    const alternatives = listAlternatives(createUnion(types));
-    const isCovered = (type: PhpType): boolean =>
-      type.kind === 'intersection'
-        ? type.members.some((member) => alternatives.includes(member))
-        : alternatives.some(
-            (other) =>
-              type.kind === 'object' &&
-              other.kind === 'object' &&
-              other.className !== type.className &&
-              hierarchy.isSubtype(type.className, other.className),
-          );
-    return createUnion(alternatives.filter((type) => !isCovered(type)));
   }
 
   private splitByCondition(condition: SyntaxNode | undefined, type: PhpType): TypeSplit {
@@ -155,15 +148,21 @@ export class ExpressionFlow {
       return this.splitByCondition(condition.children[0], type);
     if (operator === '!') return negateSplit(this.splitByCondition(condition.getField('argument'), type));
 
-    if (operator === '&&' || operator === 'and') {
+    if (AND_OPERATORS.includes(operator)) {
       const left = this.splitByCondition(condition.getField('left'), type);
       const right = this.splitByCondition(condition.getField('right'), left.whenTrue);
-      return { whenTrue: right.whenTrue, whenFalse: this.mergeBranches([left.whenFalse, right.whenFalse]) };
+      return {
+        whenTrue: right.whenTrue,
+        whenFalse: mergeBranches(this.analysis.hierarchy, [left.whenFalse, right.whenFalse]),
+      };
     }
-    if (operator === '||' || operator === 'or') {
+    if (OR_OPERATORS.includes(operator)) {
       const left = this.splitByCondition(condition.getField('left'), type);
       const right = this.splitByCondition(condition.getField('right'), left.whenFalse);
-      return { whenTrue: this.mergeBranches([left.whenTrue, right.whenTrue]), whenFalse: right.whenFalse };
+      return {
+        whenTrue: mergeBranches(this.analysis.hierarchy, [left.whenTrue, right.whenTrue]),
+        whenFalse: right.whenFalse,
+      };
     }
     return splitByTest(this.analysis, condition, this.subject, this.applyNode(condition, type));
   }
@@ -200,20 +199,4 @@ export class ExpressionFlow {
       !FUNCTION_TYPES.has(node.type) && !CLASS_BODY_TYPES.has(node.type) && node.text.includes(this.subject)
     );
   }
-}
-
-function isMultiwayBranch({ type }: SyntaxNode): boolean {
-  return type === 'switch_statement' || type === 'match_expression';
-}
-
-/** Returns the tests that lead into an arm of `match`, or into a `case` together with the empty cases above it. */
-function listArmConditions(condition: SyntaxNode): SyntaxNode[] {
-  if (condition.type === 'match_condition_list') return condition.children;
-  let tests: SyntaxNode[] = [];
-  for (const { children } of condition.parent?.parent?.children ?? []) {
-    tests.push(...children.slice(0, 1));
-    if (children[0] === condition) break;
-    if (children.length > 1) tests = [];
-  }
-  return tests;
 }

@@ -95,6 +95,22 @@ export function applyAssertTags(
   return tag.type.startsWith('!') ? split.whenFalse : split.whenTrue;
 }
 
+/** Drops each class whose supertype is also present, which undoes the narrowing of a finished branch. */
+export function mergeBranches(hierarchy: ClassHierarchy, types: PhpType[]): PhpType {
+  const alternatives = listAlternatives(createUnion(types));
+  const isCovered = (type: PhpType): boolean =>
+    type.kind === 'intersection'
+      ? type.members.some((member) => alternatives.includes(member))
+      : alternatives.some(
+          (other) =>
+            type.kind === 'object' &&
+            other.kind === 'object' &&
+            other.className !== type.className &&
+            hierarchy.isSubtype(type.className, other.className),
+        );
+  return createUnion(alternatives.filter((type) => !isCovered(type)));
+}
+
 /** Whether the value of `node` is that of `subject`, as in `($subject = f())`. */
 function evaluatesTo(node: SyntaxNode | undefined, subject: string): boolean {
   const isWrapper = node?.type === 'parenthesized_expression' || node?.type === 'assignment_expression';

@@ -28,6 +28,7 @@ export const APP_REQUESTS: AppRequestHandlers = {
   'howdah/searchSymbols': ({ workspace }, { query }) => searchSymbols(workspace, query),
   'howdah/waitForIndex': async ({ workspace: { indexer } }) => {
     await indexer.updateIndex();
+    await indexer.storeIndex();
     return indexer.getProgress();
   },
 };

@@ -57,7 +57,9 @@ export function serveLanguage(connection: MessageConnection, createHost: HostFac
       callHandler(handle, parameters).catch((error) => observer.onError(error));
     });
   }
-  connection.onRequest('shutdown', () => null);
+  connection.onRequest('shutdown', () =>
+    callHandler(({ workspace }) => workspace.indexer.storeIndex(), undefined),
+  );
   connection.listen();
 }
 

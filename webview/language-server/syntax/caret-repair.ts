@@ -1,12 +1,6 @@
 import { getLineSpan } from './lines';
 import type { PhpParser, SyntaxTree } from './php-parser';
-import { scanStructure } from './token-scanner';
-
-const CLOSERS = new Map([
-  ['(', ')'],
-  ['[', ']'],
-  ['{', '}'],
-]);
+import { CLOSERS, scanStructure } from './token-scanner';
 
 /**
  * Parses a copy of `text` in which the half-typed statement at `offset` is finished, starting with `placeholder`.
@@ -25,7 +19,7 @@ export function parseAtCaret(
       .filter(({ start, end }) => start <= head.length && end > lineStart)
       .reduce((count, { start, end }) => count + end - start, 0);
   const parseWithTail = (tail: string): SyntaxTree =>
-    parser.parseDeclarations(closeBlocks(head + tail), head.length - 1);
+    parser.parseAround(closeBlocks(head + tail), head.length - 1);
 
   let bestTree = parseWithTail(text.slice(offset));
   for (const tail of listRepairedTails(head, text.slice(offset))) {

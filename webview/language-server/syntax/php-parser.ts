@@ -1,5 +1,5 @@
 import { Language, Parser, type Range, type TreeCursor } from 'web-tree-sitter';
-import { findSkippableBodies } from './function-bodies';
+import { findSkippableSpans } from './skippable-spans';
 import { containsOffset, SyntaxNode, type TextSpan } from './syntax-node';
 
 export interface SyntaxTree {
@@ -41,12 +41,19 @@ export class PhpParser {
   }
 
   /**
-   * Parses `text` as if its function bodies were empty, except the one that holds `keptOffset`. That is faster, and
-   * keeps a syntax error in one body from hiding the declarations after it.
+   * Parses `text` as if its function bodies and array values were empty. That is faster, and keeps a syntax error in
+   * one body from hiding the declarations after it.
    */
-  parseDeclarations(text: string, keptOffset: number = -1): SyntaxTree {
-    const skippedSpans = findSkippableBodies(text).filter((body) => !containsOffset(body, keptOffset));
-    return this.parseRanges(text, invertSpans(skippedSpans, text.length));
+  parseDeclarations(text: string): SyntaxTree {
+    return this.parseRanges(text, invertSpans(findSkippableSpans(text), text.length));
+  }
+
+  /** Parses `text` without the function bodies that do not hold `offset`. */
+  parseAround(text: string, offset: number): SyntaxTree {
+    const bodies = findSkippableSpans(text).filter(
+      (span) => text[span.end] === '}' && !containsOffset(span, offset),
+    );
+    return this.parseRanges(text, invertSpans(bodies, text.length));
   }
 
   private parseRanges(text: string, includedRanges: Range[] | undefined): SyntaxTree {
@@ -60,6 +67,12 @@ export class PhpParser {
       tree.delete();
     }
   }
+}
+
+/** Returns the tree of a file that holds no PHP. The parser would take `<?xml` for an opening tag. */
+export function createTextTree(text: string): SyntaxTree {
+  const root = new SyntaxNode(text, 'text', null, 0, text.length, undefined);
+  return { text, root, comments: [], errorSpans: [], hasError: false };
 }
 
 function invertSpans(spans: TextSpan[], textLength: number): Range[] {

@@ -6,6 +6,12 @@ export interface StructureToken {
   start: number;
 }
 
+export const CLOSERS = new Map([
+  ['(', ')'],
+  ['[', ']'],
+  ['{', '}'],
+]);
+
 const FUNCTION_KEYWORD = String.raw`(?<![$>:\w])function(?=[\s&]*${NAME_CHARACTER}*\s*\()`;
 const TOKEN_START = String.raw`[()[\]{};'"\x60]|/[/*]|#(?!\[)|<<<|\?>|${FUNCTION_KEYWORD}`;
 

@@ -29,12 +29,13 @@ export function getIteratedType(
       const typeArguments = hierarchy.findTypeArguments(objectType, 'Traversable');
       if (!typeArguments) return hierarchy.symbols.findClass(objectType.className) ? NEVER : UNKNOWN;
       const documentedType = typeArguments[part === 'keyType' ? 0 : 1] ?? UNKNOWN;
+      if (hierarchy.isSubtype(objectType.className, 'Iterator')) {
+        // A subclass may narrow the method beyond the type arguments that it inherits.
+        const methodType = getMethodType(hierarchy, objectType, part === 'keyType' ? 'key' : 'current');
+        return methodType.kind === 'object' || documentedType === UNKNOWN ? methodType : documentedType;
+      }
       if (documentedType !== UNKNOWN || depth >= MAX_AGGREGATE_DEPTH) return documentedType;
-
-      const iteratorType = getMethodType(hierarchy, objectType, 'getIterator');
-      return iteratorType === UNKNOWN
-        ? getMethodType(hierarchy, objectType, part === 'keyType' ? 'key' : 'current')
-        : getIteratedType(hierarchy, iteratorType, part, depth + 1);
+      return getIteratedType(hierarchy, getMethodType(hierarchy, objectType, 'getIterator'), part, depth + 1);
     });
   });
 }

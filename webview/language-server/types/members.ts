@@ -93,7 +93,7 @@ export function isAccessible(
 /** Returns no member when `declaration` is absent or excluded by `insteadof`. */
 function createMembers(ancestor: Ancestor, declaration: MemberDeclaration | undefined): Member[] {
   if (!declaration) return [];
-  const { owner, selfClass } = ancestor;
+  const { owner, selfClass, bindings, receiver, isMixin } = ancestor;
   const { kind, name } = declaration;
   const isTraitMethod = owner !== selfClass && kind === 'method';
   const rules = isTraitMethod
@@ -102,7 +102,18 @@ function createMembers(ancestor: Ancestor, declaration: MemberDeclaration | unde
   if (rules.some(({ excludedTraitName }) => excludedTraitName === owner.name)) return [];
 
   const rule = rules.find(({ visibility, alias }) => visibility && !alias);
-  return [{ ...ancestor, kind, name, declaration: rule ? applyTraitRule(declaration, rule) : declaration }];
+  return [
+    {
+      owner,
+      selfClass,
+      bindings,
+      receiver,
+      isMixin,
+      kind,
+      name,
+      declaration: rule ? applyTraitRule(declaration, rule) : declaration,
+    },
+  ];
 }
 
 function listAliasedMethods(ancestor: Ancestor, ancestors: Ancestor[]): Member[] {

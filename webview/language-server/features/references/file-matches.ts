@@ -3,6 +3,7 @@ import { getNameKey } from '../../declarations/declaration';
 import type { FileAnalysis } from '../../inference/file-analysis';
 import { findWords, getTextBefore } from '../../syntax/identifiers';
 import { containsOffset, type SyntaxNode, type TextSpan } from '../../syntax/syntax-node';
+import { isMember } from '../../types/declared-types';
 import { resolveVariable } from './code-reference';
 import { findDynamicUses } from './dynamic-names';
 import { getSymbolId, type Reference } from './php-symbol';
@@ -69,6 +70,9 @@ function classifyOtherReference(
 ): Verdict | undefined {
   if (group !== target.group) return undefined;
   if (!isCertain) return { unprovenReason: 'unknownType' };
+  // A facade or proxy declares its magic members in PHPDoc and forwards them by name.
+  if (symbols.some((symbol) => isMember(symbol) && symbol.declaration.isMagic))
+    return { unprovenReason: 'ambiguousType' };
   const isGlobalVariable = symbols.some((symbol) => symbol.kind === 'variable' && !symbol.functionNode);
   return target.isSharedVariable && isGlobalVariable ? { unprovenReason: 'otherScript' } : undefined;
 }

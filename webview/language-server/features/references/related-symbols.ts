@@ -1,4 +1,4 @@
-import { CONSTRUCTOR_NAME } from '../../declarations/declaration';
+import { CONSTRUCTOR_NAME, listSupertypeNames } from '../../declarations/declaration';
 import { isOwnPath } from '../../index/project-paths';
 import { findParameterIndex } from '../../inference/calls';
 import type { ClassHierarchy } from '../../types/class-hierarchy';
@@ -34,6 +34,17 @@ export function findMembersInHierarchy(
     .listSubtypes(member.owner)
     .flatMap((subtype) => findMembers(hierarchy, createObject(subtype.name), member.kind, name))
     .filter((other) => !other.isMixin && (isOwnPath(other.owner.path) || !hasModifier(other, 'private')));
+}
+
+/** Returns the name of a class that the owner of one of the inheritable `symbols` extends and that is not indexed. */
+export function findMissingSupertype(hierarchy: ClassHierarchy, symbols: PhpSymbol[]): string | undefined {
+  return symbols
+    .filter(isMember)
+    .filter((member) => !hasModifier(member, 'private'))
+    .flatMap(({ owner }) => hierarchy.listAncestors(createObject(owner.name)))
+    .filter(({ owner, isMixin }) => !isMixin && isOwnPath(owner.path))
+    .flatMap(({ owner }) => listSupertypeNames(owner))
+    .find((name) => !hierarchy.symbols.findClass(name));
 }
 
 function listNeighbors(hierarchy: ClassHierarchy, symbol: PhpSymbol): PhpSymbol[] {

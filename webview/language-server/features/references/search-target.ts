@@ -5,7 +5,7 @@ import { findVariableOwner, getCalledFunctionName, getLiteralValue } from '../..
 import { FUNCTION_TYPES, INCLUDE_TYPES } from '../../syntax/node-types';
 import type { SyntaxNode } from '../../syntax/syntax-node';
 import { getSymbolId, type PhpSymbol } from './php-symbol';
-import { findRelatedSymbols } from './related-symbols';
+import { findMissingSupertype, findRelatedSymbols } from './related-symbols';
 import { getNameSpanAtCaret, resolveReference } from './resolve-reference';
 import { isCompactArgument } from './textual-matches';
 
@@ -20,6 +20,8 @@ export interface SearchTarget {
   ids: ReadonlySet<string>;
   /** Whether the target is a variable that included files and templates can read. */
   isSharedVariable: boolean;
+  /** A supertype that is not indexed, and that may declare the target too. */
+  missingSupertypeName: string | undefined;
 }
 
 export function findSearchTarget(analysis: FileAnalysis, offset: number): SearchTarget | undefined {
@@ -31,9 +33,18 @@ export function findSearchTarget(analysis: FileAnalysis, offset: number): Search
   const group = GROUP_BY_KIND[symbol.kind];
   const name = getShortName(symbol.name);
   const symbols = findRelatedSymbols(analysis.hierarchy, symbol);
+  const missingSupertypeName = findMissingSupertype(analysis.hierarchy, symbols);
   const isSharedVariable =
     group === 'variable' && isShared(findVariableOwner(root.getNodeAt(word.start), `$${name}`), symbol);
-  return { symbol, group, name, symbols, ids: new Set(symbols.map(getSymbolId)), isSharedVariable };
+  return {
+    symbol,
+    group,
+    name,
+    symbols,
+    ids: new Set(symbols.map(getSymbolId)),
+    isSharedVariable,
+    missingSupertypeName,
+  };
 }
 
 function isShared(functionNode: SyntaxNode | undefined, { kind, name }: PhpSymbol): boolean {

@@ -1,7 +1,7 @@
-import { isPhpPath, type UnprovenReason } from '../../../../src/protocol/language';
+import type { UnprovenReason } from '../../../../src/protocol/language';
 import type { SymbolGroup } from '../../declarations/declaration';
 import type { SourceFile } from '../../declarations/source-file';
-import { isTemplatePath } from '../../index/project-paths';
+import { isParsedAsPhp, isTemplatePath } from '../../index/project-paths';
 import { getCalledFunctionName } from '../../syntax/expressions';
 import { getTextAfter, getTextBefore } from '../../syntax/identifiers';
 import { STRING_TEXT_TYPES } from '../../syntax/node-types';
@@ -30,7 +30,7 @@ export function getUnparsedTextKind({ path }: SourceFile, node: SyntaxNode): Unp
   if (STRING_TEXT_TYPES.has(node.type)) return isCompactArgument(node) ? 'compact' : 'string';
   if (node.type !== 'text') return undefined;
   if (isTemplatePath(path)) return 'template';
-  return isPhpPath(path) ? undefined : 'configuration';
+  return isParsedAsPhp(path) ? undefined : 'configuration';
 }
 
 export function isCompactArgument(node: SyntaxNode): boolean {

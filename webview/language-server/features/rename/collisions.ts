@@ -3,8 +3,7 @@ import { findImport, getNamespace, joinName } from '../../declarations/name-scop
 import type { FileAnalysis } from '../../inference/file-analysis';
 import { findVariableOwner } from '../../syntax/expressions';
 import { findWords } from '../../syntax/identifiers';
-import { CLOSURE_TYPES } from '../../syntax/node-types';
-import { containsOffset } from '../../syntax/syntax-node';
+import { containsOffset, type SyntaxNode, type TextSpan } from '../../syntax/syntax-node';
 import { isMember } from '../../types/declared-types';
 import type { Match } from '../references/file-matches';
 import { getQualifiedDisplayName, getSymbolId, type PhpSymbol } from '../references/php-symbol';
@@ -70,32 +69,30 @@ function findVariableCollision(
   matches: Match[],
   newName: string,
 ): string | undefined {
-  const variableName = `$${newName}`;
-  const rivals = findWords(file.text, [newName])
-    .map(({ start }) => file.root.getNodeAt(start))
-    .filter(
-      ({ text, parent }) =>
-        text === variableName && !parent?.type.match(/^(property_element|scoped_property)/),
-    );
-  const isColliding = matches
-    .map(({ start }) => file.root.getNodeAt(start))
-    .filter(({ type }) => type === 'variable_name')
-    .some((node) => {
-      const owner = findVariableOwner(node, node.text);
-      return rivals.some((rival) => {
-        const rivalOwner = findVariableOwner(rival, variableName);
-        // The renamed parameter of an arrow function would also capture a variable from outside it.
-        const capturesRival =
-          owner &&
-          CLOSURE_TYPES.has(owner.type) &&
-          containsOffset(owner, rival.start) &&
-          (rivalOwner?.start ?? 0) < owner.start;
-        const isCapturedByRival =
-          rivalOwner && containsOffset(rivalOwner, node.start) && rivalOwner.start > (owner?.start ?? 0);
-        return rivalOwner === owner || capturesRival || isCapturedByRival;
-      });
-    });
-  return isColliding ? variableName : undefined;
+  const listVariables = (spans: TextSpan[]): SyntaxNode[] =>
+    spans.map(({ start }) => file.root.getNodeAt(start)).filter(isVariable);
+  const variables = listVariables(matches);
+  return listVariables(findWords(file.text, [newName])).find(
+    (rival) => rival.text === `$${newName}` && variables.some((variable) => wouldMerge(variable, rival)),
+  )?.text;
+}
+
+/** The names of declared and static properties have the node type of a variable. */
+function isVariable({ type, field, parent }: SyntaxNode): boolean {
+  const isPropertyName = field === 'name' && /^(property_element|scoped_property)/.test(parent?.type ?? '');
+  return type === 'variable_name' && !isPropertyName;
+}
+
+/** Whether two variables would become one if they had the same name, or one would hide the other in a closure. */
+function wouldMerge(first: SyntaxNode, second: SyntaxNode): boolean {
+  const firstOwner = findVariableOwner(first, first.text);
+  const secondOwner = findVariableOwner(second, second.text);
+  const isFirstInner = (firstOwner?.start ?? -1) > (secondOwner?.start ?? -1);
+  const [innerOwner, outerVariable] = isFirstInner ? [firstOwner, second] : [secondOwner, first];
+  return (
+    firstOwner === secondOwner ||
+    (innerOwner !== undefined && containsOffset(innerOwner, outerVariable.start))
+  );
 }
 
 /** A class can also create a property by assigning it. */

@@ -11,7 +11,8 @@ const KEYWORDS = [...STATEMENT_KEYWORDS, ...MEMBER_KEYWORDS, 'callable', '__halt
 );
 
 /** Returns why `target` cannot have any other name. */
-export function checkTarget({ group, name, symbol, symbols }: SearchTarget): RenameRefusal | undefined {
+export function checkTarget(target: SearchTarget): RenameRefusal | undefined {
+  const { group, name, symbol, symbols, missingSupertypeName } = target;
   if (!isIdentifier(name)) return { reason: 'noSymbol' };
   const external = symbols.find((other) => !isOwnPath(getSymbolPath(other)));
   if (external) {
@@ -21,6 +22,7 @@ export function checkTarget({ group, name, symbol, symbols }: SearchTarget): Ren
       name: getQualifiedDisplayName(external.kind === 'parameter' ? external.callable : external),
     };
   }
+  if (missingSupertypeName) return { reason: 'missingSupertype', name: missingSupertypeName };
   const hasMeaningToPhp = (group === 'method' || group === 'variable') && isReserved(group, name);
   return hasMeaningToPhp ? { reason: 'builtIn', name: getQualifiedDisplayName(symbol) } : undefined;
 }

@@ -153,8 +153,23 @@ describe('unproven matches', () => {
       'class A { function m‸() {} function f($name) { $this->$name(); } }',
       ['dynamicName'],
     ],
+    [
+      'the method of a facade',
+      'class A { function m‸() {} } /** @method static int m() */ class F {} F::m();',
+      ['ambiguousType', 'ambiguousType'],
+    ],
     ['extract()', 'function f($data) { extract($data); echo $a‸; }', ['dynamicName']],
     ['a Blade template', { ...CLASS_FILE, 'a.blade.php': '<p>total {{ $a->total() }}</p>' }, ['template']],
+    [
+      'an XML file',
+      { ...CLASS_FILE, 'a.xml': '<?xml version="1.0"?><call method="total"/>' },
+      ['configuration'],
+    ],
+    [
+      'a supertype that derives a text from the class name',
+      'class Model { function getTable() { return class_basename($this); } } class User‸ extends Model {}',
+      ['classNameRead'],
+    ],
     ['a Twig template', { ...CLASS_FILE, 'a.twig': '<p>total {{ a.total }}</p>' }, ['template']],
     [
       'a configuration file',
@@ -231,6 +246,12 @@ describe('refusals', () => {
       'fresh',
       'builtIn',
     ],
+    [
+      'a method whose parent class is not installed',
+      'class A extends Base { function boot‸() {} }',
+      'fresh',
+      'missingSupertype',
+    ],
     ['a magic method', 'class A { function __get‸($name) {} }', 'fresh', 'builtIn'],
     [
       'an affected file that does not parse',
@@ -245,6 +266,10 @@ describe('refusals', () => {
       assert.equal((await planRename(source, newName)).reason, expectedReason);
     });
   }
+
+  test('accepts the name of a global variable for a property', async () => {
+    assert.equal((await planRename('class A { public $a‸; } $b = 1;', 'b')).edits.length, 1);
+  });
 
   test('accepts a change of letter case', async () => {
     assert.equal((await planRename('class html‸ {} new html;', 'Html')).edits.length, 2);

@@ -18,6 +18,7 @@ import {
 } from '../references/find-usages';
 import type { SearchTarget } from '../references/search-target';
 import { findNamespacePrefixUses, isIncludedFileName, planFileMove } from './class-file';
+import { findClassNameReads } from './class-name-reads';
 import { findDeclarationCollision, findUseCollision } from './collisions';
 import { checkNewName, checkTarget } from './name-rules';
 
@@ -61,6 +62,7 @@ export async function planRename(
     if (fileRefusal) return fileRefusal;
     edits.push(createEdits(target, result, newName, isFileNameUnique));
   }
+  edits.push(...(await findClassNameReads(workspace, file, target)).map(toUsages));
   const unsearchedPaths = isLocalVariable(target)
     ? []
     : paths.filter((path) => isOwnPath(path) && isPhpPath(path) && workspace.isTooLarge(path));

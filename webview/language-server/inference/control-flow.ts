@@ -39,3 +39,19 @@ export function isTerminating(analysis: FileAnalysis, node: SyntaxNode | undefin
   const [callable] = node.getField('arguments') ? resolveCallees(analysis, node).callables : [];
   return callable !== undefined && getDeclaredType(analysis.hierarchy, callable) === NEVER;
 }
+
+export function isMultiwayBranch({ type }: SyntaxNode): boolean {
+  return type === 'switch_statement' || type === 'match_expression';
+}
+
+/** Returns the tests that lead into an arm of `match`, or into a `case` together with the empty cases above it. */
+export function listArmConditions(condition: SyntaxNode): SyntaxNode[] {
+  if (condition.type === 'match_condition_list') return condition.children;
+  let tests: SyntaxNode[] = [];
+  for (const { children } of condition.parent?.parent?.children ?? []) {
+    tests.push(...children.slice(0, 1));
+    if (children[0] === condition) break;
+    if (children.length > 1) tests = [];
+  }
+  return tests;
+}
