@@ -19,13 +19,6 @@ test('quality @both', async ({ app, inspectScreen }) => {
   await expect(app.getText('PHPStan failed')).toBeVisible();
   await inspectScreen('quality-failed');
 
-  await app.openTab('Editor');
-  await app.openFile('tests/CartTest.php');
-  await app.tapButton('Run');
-  await app.tapButton('Create and run');
-  await expect(app.getText('The tests of tests/CartTest.php')).toBeVisible(SLOW_STEP);
-  await inspectScreen('quality-tests');
-
   await app.tapButton('Back');
   await runToolWithNewConfig(app, 'PHP_CodeSniffer');
   await inspectScreen('quality');
@@ -35,4 +28,11 @@ test('quality @both', async ({ app, inspectScreen }) => {
   await app.tapButton('Preview fixes');
   await expect(app.getButton('Apply to 1 file')).toBeEnabled(SLOW_STEP);
   await inspectScreen('quality-diff');
+
+  await app.openTab('Editor');
+  await app.openFile('tests/CartTest.php');
+  await app.tapButton('Run');
+  await app.tapButton('Create and run');
+  await expect(app.getText('The tests of tests/CartTest.php')).toBeVisible(SLOW_STEP);
+  await inspectScreen('quality-tests');
 });

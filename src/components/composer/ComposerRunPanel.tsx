@@ -1,13 +1,14 @@
 import { router } from 'expo-router';
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { ScrollView, View } from 'react-native';
 import { useStore } from 'zustand';
 import { isActive } from '../../lib/sessions/run-session';
 import { SCREEN_PADDING } from '../../theme';
 import { SESSION_STATE_COLORS } from '../sessions/session-colors';
 import { StopButton } from '../sessions/StopButton';
-import { TerminalOutput } from '../terminal/TerminalOutput';
+import { CommandOutput } from '../tools/CommandOutput';
 import { useToolWorkspace } from '../tools/use-tool-workspace';
+import { Button } from '../ui/Button';
 import { IconButton } from '../ui/IconButton';
 import { StatusDot } from '../ui/StatusDot';
 import { Text } from '../ui/Text';
@@ -19,6 +20,7 @@ export function ComposerRunPanel(): ReactElement | null {
   const styles = useStyles();
   const { composer, terminal } = useToolWorkspace();
   const { run, failure, isBusy } = useStore(composer.store);
+  const [revealedSessionId, setRevealedSessionId] = useState<string>();
   if (!run) return null;
 
   const { session } = run;
@@ -26,14 +28,17 @@ export function ComposerRunPanel(): ReactElement | null {
     terminal.selectTab(session.id);
     router.navigate('/terminal');
   };
-  const hasBanner = failure !== undefined && !isBusy;
+  const hasBanner = failure !== undefined && !isBusy && revealedSessionId !== session.id;
   return (
-    <View style={[styles.panel, hasBanner && styles.tallPanel]}>
+    <View style={hasBanner ? styles.bannerPanel : styles.outputPanel}>
       <View style={styles.header}>
         <StatusDot color={SESSION_STATE_COLORS[session.state]} />
         <Text variant="detail" role="heading" numberOfLines={1} style={styles.command}>
           {session.command}
         </Text>
+        {hasBanner && (
+          <Button label="Output" variant="link" onPress={() => setRevealedSessionId(session.id)} />
+        )}
         {isActive(session) ? (
           <>
             <IconButton icon="terminal" accessibilityLabel="Show in the Terminal" onPress={showTerminal} />
@@ -43,23 +48,20 @@ export function ComposerRunPanel(): ReactElement | null {
           <IconButton icon="x" accessibilityLabel="Close the output" onPress={() => composer.dismissRun()} />
         )}
       </View>
-      {hasBanner && (
-        <ScrollView
-          style={styles.bannerArea}
-          contentContainerStyle={styles.banner}
-          alwaysBounceVertical={false}
-        >
+      {hasBanner ? (
+        <ScrollView contentContainerStyle={styles.banner} alwaysBounceVertical={false}>
           <FailureBanner failure={failure} />
         </ScrollView>
+      ) : (
+        <CommandOutput run={run} />
       )}
-      <TerminalOutput key={run.session.id} buffer={run.buffer} session={run.session} />
     </View>
   );
 }
 
 const useStyles = createStylesHook(({ colors }) => ({
-  panel: { height: '45%', backgroundColor: colors.background },
-  tallPanel: { height: '60%' },
+  outputPanel: { height: '45%' },
+  bannerPanel: { maxHeight: '60%' },
   header: {
     flexDirection: 'row',
     alignItems: 'center',
@@ -73,6 +75,5 @@ const useStyles = createStylesHook(({ colors }) => ({
     backgroundColor: colors.surface,
   },
   command: { flex: 1 },
-  bannerArea: { flexGrow: 0 },
-  banner: { paddingTop: 12, paddingBottom: 4, paddingHorizontal: SCREEN_PADDING },
+  banner: { paddingVertical: 12, paddingHorizontal: SCREEN_PADDING },
 }));

@@ -12,6 +12,8 @@ export function FailureBanner({ failure }: { failure: ComposerFailure }): ReactE
     void composer.retryAction(assumedExtensionNames).catch(toasts.showError);
   const retryButton = { label: 'Try again', onPress: (): void => retryAction() };
 
+  if (failure.type === 'exception')
+    return <Banner tone="error" title="Composer failed" message={failure.message} />;
   if (failure.type === 'offline') {
     return (
       <Banner

@@ -25,7 +25,12 @@ export function PackageRow({ composerPackage, isFirst, isLast, isDisabled }: Pac
   const isDirect = constraint !== undefined;
   return (
     <View style={[styles.row, isFirst && styles.firstRow, isLast && styles.lastRow]}>
-      <View accessible style={[styles.texts, isDirect && styles.textsBesideButton]}>
+      <View
+        accessible
+        role="group"
+        aria-label={`${name}, ${version ?? 'not installed'}${isDev ? ', for development' : ''}`}
+        style={[styles.texts, isDirect && styles.textsBesideButton]}
+      >
         <Text
           variant="code"
           color={isDirect ? 'textPrimary' : 'textSecondary'}

@@ -1,19 +1,17 @@
 import { type ReactElement, useState } from 'react';
-import { View } from 'react-native';
 import type { QualityTool } from '../../lib/quality/quality-tool';
 import type { ToolReport } from '../../lib/quality/reports/tool-report';
 import type { ToolRun } from '../../lib/quality/tool-run';
 import { formatCount } from '../../lib/text/format';
 import { DiffView } from '../diff/DiffView';
-import { TerminalOutput } from '../terminal/TerminalOutput';
+import { CommandOutput } from '../tools/CommandOutput';
 import { useToolWorkspace } from '../tools/use-tool-workspace';
-import { Banner } from '../ui/Banner';
 import { Divider } from '../ui/Divider';
 import { Segments } from '../ui/Segments';
 import { FindingList } from './FindingList';
+import { PinnedBanner } from './PinnedBanner';
 import { TestResultList } from './TestResultList';
 import { type ToolAction, ToolActionBar } from './ToolActionBar';
-import { BANNER_AREA_STYLE } from './ToolOutput';
 
 const SEGMENTS = [
   { value: 'results', label: 'Results' },
@@ -63,13 +61,11 @@ export function ReportView({ tool, run, report, isComplete }: ReportViewProps): 
       />
       <Divider />
       {!isComplete && (
-        <View style={BANNER_AREA_STYLE}>
-          <Banner
-            tone="warning"
-            title="This report may be incomplete"
-            message={`${tool.name} also met an error. See Output.`}
-          />
-        </View>
+        <PinnedBanner
+          tone="warning"
+          title="This report may be incomplete"
+          message={`${tool.name} also met an error. See Output.`}
+        />
       )}
       {segment === 'results' &&
         (tests ? (
@@ -78,9 +74,7 @@ export function ReportView({ tool, run, report, isComplete }: ReportViewProps): 
           <FindingList tool={tool} findings={findings} />
         ))}
       {segment === 'diff' && <DiffView files={fixes} hasFileHeaders />}
-      {segment === 'output' && (
-        <TerminalOutput key={run.session.id} buffer={run.buffer} session={run.session} />
-      )}
+      {segment === 'output' && <CommandOutput run={run} />}
       <ToolActionBar tool={tool} mainAction={getMainAction()} />
     </>
   );

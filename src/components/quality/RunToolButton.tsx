@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useStore } from 'zustand';
-import type { QualityTool } from '../../lib/quality/quality-tool';
+import { isTestRunner, type QualityTool } from '../../lib/quality/quality-tool';
 import { isActive } from '../../lib/sessions/run-session';
 import { useServices } from '../app/app-context';
 import { useToolWorkspace } from '../tools/use-tool-workspace';
@@ -32,7 +32,7 @@ export function RunToolButton({
   }
   return (
     <Button
-      label="Run"
+      label={isSecondary && isTestRunner(tool) ? 'Run all' : 'Run'}
       accessibilityLabel={`Run ${tool.name}`}
       icon="play"
       variant={canRun && !isSecondary ? 'primary' : 'secondary'}

@@ -1,11 +1,9 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
 import { describeError } from '../../lib/errors/describe-error';
 import type { QualityTool } from '../../lib/quality/quality-tool';
 import type { ToolRun } from '../../lib/quality/tool-run';
-import { SCREEN_PADDING } from '../../theme';
-import { TerminalOutput } from '../terminal/TerminalOutput';
-import { Banner } from '../ui/Banner';
+import { CommandOutput } from '../tools/CommandOutput';
+import { PinnedBanner } from './PinnedBanner';
 
 /** A run that has no report: it is under way, was stopped, or has failed. */
 export function ToolOutput({ tool, run }: { tool: QualityTool; run: ToolRun }): ReactElement {
@@ -13,21 +11,15 @@ export function ToolOutput({ tool, run }: { tool: QualityTool; run: ToolRun }): 
   return (
     <>
       {outcome.status === 'failed' && (
-        <View style={BANNER_AREA_STYLE}>
-          <Banner
-            tone="error"
-            title={`${tool.name} failed`}
-            message={
-              outcome.error ? describeError(outcome.error) : 'It gave no usable result. Its output is below.'
-            }
-          />
-        </View>
+        <PinnedBanner
+          tone="error"
+          title={`${tool.name} failed`}
+          message={
+            outcome.error ? describeError(outcome.error) : 'It gave no usable result. Its output is below.'
+          }
+        />
       )}
-      <TerminalOutput key={run.session.id} buffer={run.buffer} session={run.session} />
+      <CommandOutput run={run} />
     </>
   );
 }
-
-export const { bannerArea: BANNER_AREA_STYLE } = StyleSheet.create({
-  bannerArea: { paddingTop: SCREEN_PADDING, paddingHorizontal: SCREEN_PADDING, paddingBottom: 4 },
-});

@@ -1,13 +1,16 @@
-/** A cause of failure for which the app can offer a next step. */
+/** A cause of failure that the screen shows in place of the output. */
 export type ComposerFailure =
   | { type: 'offline' }
   | { type: 'missingExtensions'; extensionNames: string[] }
-  | { type: 'blockedPlugin'; pluginName: string };
+  | { type: 'blockedPlugin'; pluginName: string }
+  /** Composer follows an exception with the command's usage, which fills a phone's screen. */
+  | { type: 'exception'; message: string };
 
 const COLOR_SEQUENCE_PATTERN = new RegExp(`${'\u001b'}\\[[\\d;]*m`, 'g');
 /** Composer breaks the text of an exception at the terminal's width, even inside a word, and pads each line. */
 const EXCEPTION_LINE_BREAK_PATTERN = / {2}\r?\n {2}/g;
 
+const EXCEPTION_PATTERN = /^In \S+ line \d+:\s+(.+)/m;
 const MISSING_EXTENSION_PATTERN = /\bext-([\w-]+) .{0,60}?\b(?:is missing|is not present)/g;
 const BLOCKED_PLUGIN_PATTERN = /([\w.-]+\/[\w.-]+) contains a Composer plugin which is blocked/;
 /** The libcurl codes for a name that does not resolve, and for a connection that fails, stalls or is cut. */
@@ -24,7 +27,8 @@ export function diagnoseFailure(output: string): ComposerFailure | undefined {
   const extensionNames = new Set(
     Array.from(text.matchAll(MISSING_EXTENSION_PATTERN), ([, name = '']) => name),
   );
-  return extensionNames.size > 0
-    ? { type: 'missingExtensions', extensionNames: [...extensionNames] }
-    : undefined;
+  if (extensionNames.size > 0) return { type: 'missingExtensions', extensionNames: [...extensionNames] };
+
+  const message = EXCEPTION_PATTERN.exec(text)?.[1]?.replace(/\s+/g, ' ').trim();
+  return message ? { type: 'exception', message } : undefined;
 }

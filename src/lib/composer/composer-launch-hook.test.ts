@@ -55,6 +55,13 @@ test('a script that fails after the installation leaves the new manifest', async
   assert.equal(await readManifest(), 'changed');
 });
 
+test('a kill keeps the composer.json that create-project has extracted', async () => {
+  const { writeFile, kill, readManifest } = await launchComposer('composer create-project a/b .');
+  await writeFile('composer.json', 'extracted');
+  await kill();
+  assert.equal(await readManifest(), 'extracted');
+});
+
 test('a kill keeps what the user has saved during the run', async () => {
   const { writeFile, kill, readManifest } = await launchComposer('composer require a/b');
   await writeFile('composer.json', 'changed');

@@ -34,9 +34,8 @@ export function createComposerLaunchHook({
     if (!(await readComposerVersion(assets))) throw new ComposerMissingError();
 
     const composerLaunch = { ...launch, command, env: { ...DEFAULT_ENVIRONMENT, ...launch.env } };
-    return isDownloadingCommand(command.slice(scriptIndex + 1))
-      ? addRollback(composerLaunch, volume, network)
-      : composerLaunch;
+    const commandName = findDownloadingCommand(command.slice(scriptIndex + 1));
+    return commandName ? addRollback(composerLaunch, commandName, volume, network) : composerLaunch;
   };
 }
 
@@ -45,13 +44,18 @@ function expandComposerCommand(command: string[]): string[] {
   return removeSystemDirectory(name) === 'composer' ? ['php', COMPOSER_PATH, ...commandArguments] : command;
 }
 
-function isDownloadingCommand(composerArguments: string[]): boolean {
-  const commandName = composerArguments.find((argument) => /^\w/.test(argument));
-  return commandName !== undefined && DOWNLOADING_COMMANDS.some((name) => name.startsWith(commandName));
+function findDownloadingCommand(composerArguments: string[]): string | undefined {
+  const typedName = composerArguments.find((argument) => /^\w/.test(argument));
+  return typedName && DOWNLOADING_COMMANDS.find((name) => name.startsWith(typedName));
 }
 
 /** Composer writes the manifests before it downloads, and cannot revert them when it is killed. */
-async function addRollback(launch: Launch, volume: Volume, network: Network): Promise<Launch> {
+async function addRollback(
+  launch: Launch,
+  commandName: string,
+  volume: Volume,
+  network: Network,
+): Promise<Launch> {
   const wasOnline = await network.isOnline();
   const transaction = await PackageTransaction.begin(volume, launch.cwd);
   return {
@@ -63,7 +67,8 @@ async function addRollback(launch: Launch, volume: Volume, network: Network): Pr
       // When only a script has failed, vendor/ matches the new manifests.
       if (hasExitedItself && (exitCode === 0 || transaction.hasInstalledPackages)) return;
 
-      await transaction.restoreManifests();
+      // A new project needs its composer.json, so that Install can complete it.
+      if (commandName !== 'create-project') await transaction.restoreManifests();
       if (!hasExitedItself) await transaction.removeChangedPackages();
       else if (!wasOnline || !(await network.isOnline())) throw new OfflineError();
     },

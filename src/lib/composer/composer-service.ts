@@ -11,8 +11,8 @@ interface ComposerRequest {
   composerArguments: string[];
   /** A plugin to trust without asking. */
   trustedPluginName?: string;
-  /** Whether the command may ask questions, which the user answers in the Terminal. */
-  isInteractive?: boolean;
+  /** A script may ask questions, which the user answers in the Terminal, and its failure is not Composer's. */
+  isScript?: boolean;
 }
 
 export interface ComposerState {
@@ -71,7 +71,7 @@ export class ComposerService {
 
   runScript(name: string): Promise<boolean> {
     const separator = name.startsWith('-') ? ['--'] : [];
-    return this.runAction({ composerArguments: ['run', ...separator, name], isInteractive: true });
+    return this.runAction({ composerArguments: ['run', ...separator, name], isScript: true });
   }
 
   /** Repeats the last action, as if the project's PHP had `assumedExtensionNames`. */
@@ -102,18 +102,18 @@ export class ComposerService {
     }
   }
 
-  private async runComposer({ composerArguments, isInteractive }: ComposerRequest): Promise<boolean> {
+  private async runComposer({ composerArguments, isScript }: ComposerRequest): Promise<boolean> {
     this.store.setState({ failure: undefined });
     const { session, capturedText } = await this.runner.runCommand(
       ['composer', ...composerArguments],
       'composer',
       {
-        env: isInteractive ? {} : { COMPOSER_NO_INTERACTION: '1' },
+        env: isScript ? {} : { COMPOSER_NO_INTERACTION: '1' },
         capturedStream: 'stderr',
         onChange: (run) => this.store.setState({ run }),
       },
     );
-    if (session.state === 'failed') {
+    if (session.state === 'failed' && !isScript) {
       this.store.setState({
         failure: session.error instanceof OfflineError ? { type: 'offline' } : diagnoseFailure(capturedText),
       });

@@ -150,10 +150,14 @@ export class QualityService {
 
   private async countChangedPaths(paths: string[], changeSequence: number): Promise<number> {
     const { changes } = await this.dependencies.volume.getChangesSince(changeSequence, WRITER_ID);
+    if (changes === 'unknown') return paths.length;
+    const changedPaths = new Set(changes.map(({ path }) => path));
+    const movedDirectories = changes.filter(
+      ({ isRelinked, status }) => isRelinked && status?.type === 'directory',
+    );
     return paths.filter(
       (path) =>
-        changes === 'unknown' ||
-        changes.some((change) => (change.isRelinked ? isWithin(path, change.path) : path === change.path)),
+        changedPaths.has(path) || movedDirectories.some((directory) => isWithin(path, directory.path)),
     ).length;
   }
 

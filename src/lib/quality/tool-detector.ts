@@ -22,14 +22,10 @@ export class ToolDetector {
   /** Returns a function that stops watching. */
   watchVolume(reportError: (error: unknown) => void): () => void {
     const throttle = createThrottle(() => void this.detectTools().catch(reportError), REFRESH_DELAY_MS);
-    const unsubscribe = this.volume.subscribe((records) => {
+    return this.volume.subscribe((records) => {
       if (records.some(({ path }) => isWithin(path, BIN_PATH) || isWithin(BIN_PATH, path)))
         throttle.schedule();
     });
-    return () => {
-      unsubscribe();
-      throttle.flush();
-    };
   }
 
   async detectTools(): Promise<void> {

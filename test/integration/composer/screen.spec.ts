@@ -27,7 +27,7 @@ test('acceptance 6: Require adds the package to composer.json and creates vendor
   await requirePackage(app, 'acme/greeter');
   await waitForSuccess(app);
 
-  await expect(app.getText('2.0.0')).toBeVisible();
+  await expect(app.page.getByRole('group', { name: 'acme/greeter, 2.0.0' })).toBeVisible();
   expect((await readManifest(app)).require).toEqual({ 'acme/greeter': '^2.0' });
   expect(existsSync(path.join(directory, 'vendor/acme/greeter/src/Greeter.php'))).toBe(true);
 });
@@ -63,5 +63,5 @@ test('Install anyway gets past an extension that PHP lacks', async ({ app }) => 
   await openComposer(app, { require: { 'ext-gmp': '*', 'acme/greeter': '^1.0' } });
   await app.tapButton('Install');
   await app.tapButton('Install anyway');
-  await expect(app.getText('1.0.0')).toBeVisible(SLOW_STEP);
+  await expect(app.page.getByRole('group', { name: 'acme/greeter, 1.0.0' })).toBeVisible(SLOW_STEP);
 });
