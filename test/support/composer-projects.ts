@@ -34,7 +34,7 @@ export function createLaravelProject(directory = createTemporaryDirectory()) {
 
 /** Copies the project with known faults into `directory`, with the quality tools of `packageNames` installed. */
 export function createFaultyProject(packageNames: string[], directory = createTemporaryDirectory()) {
-  const { 'composer.json': manifest, ...sourceFiles } = readFixtureDirectory('quality/project');
+  const { 'composer.json': manifest = '', ...sourceFiles } = readFixtureDirectory('quality/project');
   writeFiles(directory, sourceFiles);
   return copyCachedProject(packageNames.join('+').replaceAll('/', '-'), directory, (cacheDirectory) => {
     writeFiles(cacheDirectory, { 'composer.json': manifest });
