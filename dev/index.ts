@@ -2,9 +2,11 @@
 import '@expo/metro-runtime';
 import { registerRootComponent } from 'expo';
 import { createRootComponent } from '../src/create-root-component';
+import { parseExtraVersions } from '../src/lib/runtimes/runtime-sources';
 import { createPreviewPlatform } from './preview/preview-platform';
 
 // Without the variable, the host itself serves this page.
 const hostUrl = process.env.EXPO_PUBLIC_HOWDAH_HOST_URL ?? `ws://${location.host}`;
+const extraVersions = parseExtraVersions(process.env.EXPO_PUBLIC_EXTRA_RUNTIMES);
 
-registerRootComponent(createRootComponent(createPreviewPlatform(hostUrl)));
+registerRootComponent(createRootComponent(createPreviewPlatform(hostUrl, extraVersions)));

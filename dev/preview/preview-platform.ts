@@ -1,13 +1,12 @@
 import { version } from '../../package.json';
 import type { Platform } from '../../src/lib/platform/platform';
-import { parseExtraVersions } from '../../src/lib/runtimes/runtime-sources';
 import { createBrowserPickers, downloadFile } from './file-dialogs';
 import { createIframePreviewView } from './iframe-preview-view';
 import { createIframeWebView } from './iframe-web-view';
 import { connectRemoteDevice } from './remote-device';
 
 /** The stand-ins of the browser preview, backed by the Node host at `hostUrl`. */
-export function createPreviewPlatform(hostUrl: string): Platform {
+export function createPreviewPlatform(hostUrl: string, extraVersions: string[] = []): Platform {
   const socket = new WebSocket(hostUrl);
   socket.addEventListener('close', () => {
     document.body.textContent =
@@ -20,7 +19,7 @@ export function createPreviewPlatform(hostUrl: string): Platform {
     appVersion: version,
     runtimeSources: {
       manifestUrl: `http://127.0.0.1:${new URL(hostUrl).port}/runtimes/manifest.json`,
-      extraVersions: parseExtraVersions(process.env.EXPO_PUBLIC_EXTRA_RUNTIMES),
+      extraVersions,
     },
     network: { isOnline: async () => navigator.onLine, fetch },
     pickers: createBrowserPickers(remoteDevice.files),
