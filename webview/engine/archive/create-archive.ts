@@ -1,9 +1,9 @@
 import { concatBytes } from '@noble/hashes/utils.js';
 import { Reader, Uint8ArrayReader, ZipWriter } from '@zip.js/zip.js/lib/zip-core-native.js';
-import { fromByteArray } from 'base64-js';
 import type { ArchiveAppFunctions, ExportOptions } from '../../../src/protocol/archive';
 import { FileError } from '../../../src/protocol/files';
 import { PROJECT_DIRECTORY, toProjectPath } from '../../../src/protocol/paths';
+import { encodeBase64 } from '../../bridge/encode-base64';
 import { type Entry, getEntryPath } from '../files/entry';
 import type { PathFileSystem } from '../files/path-file-system';
 import { FILE_TYPE_BITS } from '../php/abi';
@@ -82,7 +82,7 @@ function createOutputStream({ appendOutput }: ExportJob): WritableStream<Uint8Ar
   const flushChunks = async (): Promise<void> => {
     await leaveStreamCallback();
     byteCount = 0;
-    return appendOutput(fromByteArray(concatBytes(...chunks.splice(0))));
+    return appendOutput(encodeBase64(concatBytes(...chunks.splice(0))));
   };
   return new WritableStream({
     write: async (chunk): Promise<void> => {

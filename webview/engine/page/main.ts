@@ -1,9 +1,9 @@
 // The hidden engine page. It starts and ends workers, and relays their operations to the app.
-import { fromByteArray } from 'base64-js';
 import { BUNDLED_RUNTIME_VERSION } from '../../../src/protocol/assets';
 import type { EngineCommand, EngineMessage, Operation } from '../../../src/protocol/engine';
 import { createDefaultConfiguration } from '../../../src/protocol/runtimes';
 import { listenToApp, postToApp } from '../../bridge/app-bridge';
+import { encodeBase64 } from '../../bridge/encode-base64';
 import type { WorkerOperation } from '../process/worker-messages';
 import { RuntimeCache } from '../runtimes/runtime-cache';
 import { WorkerPool } from './worker-pool';
@@ -11,7 +11,7 @@ import { WorkerPool } from './worker-pool';
 const sendMessage: (message: EngineMessage) => void = postToApp;
 
 function encodeOperation(operation: WorkerOperation): Operation {
-  return 'data' in operation ? { ...operation, data: fromByteArray(operation.data) } : operation;
+  return 'data' in operation ? { ...operation, data: encodeBase64(operation.data) } : operation;
 }
 
 async function startEngine(): Promise<void> {
