@@ -34,7 +34,10 @@
       }
       .key-row {
         display: none;
+        flex: none;
+        height: 46px;
         padding: 2px;
+        contain: strict;
         border-top: 1px solid var(--border);
         background: var(--surface);
         -webkit-user-select: none;
