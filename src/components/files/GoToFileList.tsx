@@ -1,4 +1,4 @@
-import { type ReactElement, type Ref, useCallback, useImperativeHandle, useState } from 'react';
+import { type ReactElement, type Ref, useCallback, useImperativeHandle, useMemo, useState } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import { describeError } from '../../lib/errors/describe-error';
 import { parseFileQuery } from '../../lib/search/file-query';
@@ -29,7 +29,7 @@ export function GoToFileList({
   onOpenFile,
 }: GoToFileListProps): ReactElement {
   const { toasts } = useServices();
-  const { pattern, position } = parseFileQuery(fileQuery);
+  const { pattern, position } = useMemo(() => parseFileQuery(fileQuery), [fileQuery]);
   const findPaths = useCallback(() => search.findFiles(pattern), [search, pattern]);
   const result = useAsyncValue(findPaths);
   // The previous list stays until the next one arrives, so that typing does not make it blink.

@@ -37,7 +37,7 @@ const LONE_SURROGATE_PATTERN = /[\ud800-\udfff]/u;
 export function decodeContent(data: Base64, encoding: Encoding): string {
   if (encoding === 'UTF-8') return decodeUtf8(data);
   const content = iconv.decode(Buffer.from(data, 'base64'), encoding, { stripBOM: false });
-  if (encodeBytes(iconv.encode(content, encoding)) !== data) throw new UndecodableFileError(encoding);
+  if (encodeWithIconv(content, encoding) !== data) throw new UndecodableFileError(encoding);
   return content;
 }
 
@@ -45,7 +45,12 @@ export function decodeContent(data: Base64, encoding: Encoding): string {
 export function encodeContent(content: string, encoding: Encoding): Base64 {
   const character = findUnencodableCharacter(content, encoding);
   if (character !== undefined) throw new UnencodableTextError(character, encoding);
-  return encoding === 'UTF-8' ? encodeText(content) : encodeBytes(iconv.encode(content, encoding));
+  return encoding === 'UTF-8' ? encodeText(content) : encodeWithIconv(content, encoding);
+}
+
+/** iconv-lite declares its result as Node's `Buffer`, a type that the app does not have. */
+function encodeWithIconv(content: string, encoding: Encoding): Base64 {
+  return encodeBytes(iconv.encode(content, encoding) as Uint8Array);
 }
 
 function findUnencodableCharacter(content: string, encoding: Encoding): string | undefined {

@@ -1,6 +1,6 @@
 import { readFileSync } from 'node:fs';
 import { expect, test } from '../../support/app-fixture';
-import { expectCode, focusCodeEnd, getKey, getLines, runMenuAction } from './editor-steps';
+import { expectCode, focusCodeEnd, getKey, runMenuAction } from './editor-steps';
 
 test('a new block is closed and indented with the tabs and line endings of its file', async ({
   app,
