@@ -11,6 +11,7 @@ export function getLines(app: AppDriver) {
 
 /** Unlike `toHaveText`, it compares white space exactly. */
 export async function expectCode(app: AppDriver, text: string) {
+  await expect(app.code).toBeVisible();
   await expect.poll(async () => (await getLines(app).allTextContents()).join('\n')).toBe(text);
 }
 
