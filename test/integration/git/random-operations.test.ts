@@ -28,7 +28,7 @@ const step = fc.oneof(
       isExecutable: fc.constantFrom(false, false, false, true),
     }),
   },
-  { weight: 3, arbitrary: createCommand('commit -am change') },
+  { weight: 3, arbitrary: createCommand('commit -am MESSAGE') },
   { weight: 3, arbitrary: createCommand('switch', branch) },
   {
     weight: 3,
@@ -39,13 +39,18 @@ const step = fc.oneof(
   },
   fc.record({ removedPath: path }),
   ...['add', 'restore', 'restore --staged', 'rm'].map((name) => createCommand(name, path)),
-  ...['add --all', 'commit -m change', 'stash', 'stash pop', 'pull --ff-only'].map((name) =>
+  ...['add --all', 'commit -m MESSAGE', 'stash -m MESSAGE', 'stash pop', 'pull --ff-only'].map((name) =>
     createCommand(name),
   ),
 );
 
-/** Howdah refuses these during a merge, where Git would abandon the merge or keep it half done. */
-const REFUSED_DURING_MERGE_PATTERN = /^stash/;
+async function runCommand(both: GitComparison, command: string, stepIndex: number) {
+  // Howdah refuses to stash during a merge, where Git would abandon the merge.
+  if (command.startsWith('stash') && (await both.reference.runGit('rev-parse MERGE_HEAD')).exitCode === 0)
+    return;
+  // The message keeps two commits of the same content apart, whether or not they fall in the same second.
+  await both.tryGit(command.replace('MESSAGE', `step${stepIndex}`));
+}
 
 async function runStep(
   both: GitComparison,
@@ -53,18 +58,7 @@ async function runStep(
   stepIndex: number,
 ) {
   if (removedPath) return both.editFiles({ [removedPath]: null });
-  if (command) {
-    const isMerging = (await both.reference.runGit('rev-parse MERGE_HEAD')).exitCode === 0;
-    // The message keeps two commits of the same content apart, whether or not they fall in the same second.
-    return isMerging && REFUSED_DURING_MERGE_PATTERN.test(command)
-      ? undefined
-      : both.tryGit(
-          command.replace(
-            /change$|^stash$/,
-            (text) => `${text === 'stash' ? 'stash -m ' : ''}step${stepIndex}`,
-          ),
-        );
-  }
+  if (command) return runCommand(both, command, stepIndex);
   const text =
     (await both.reference.readWorkTree())[editedPath]?.replace(/^\w+: |^[<=>]{7,}\n/gm, '') ??
     createLines(editedPath);

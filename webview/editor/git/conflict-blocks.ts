@@ -18,10 +18,12 @@ export function findConflictBlocks(text: Text): ConflictBlock[] {
   for (const line of text.iterLines()) {
     lineNumber += 1;
     const { startLine, oursEndLine, separatorLine } = open;
-    if (line.startsWith('<<<<<<< ')) open = { startLine: lineNumber };
+    // It is as long as the first marker, which tells it from the underline of a heading.
+    const separator = startLine && '='.repeat(text.line(startLine).text.indexOf(' '));
+    if (/^<{7,} /.test(line)) open = { startLine: lineNumber };
     else if (line.startsWith('|||||||')) open = { oursEndLine: lineNumber, ...open };
-    else if (line === '=======') open = { oursEndLine: lineNumber, separatorLine: lineNumber, ...open };
-    else if (line.startsWith('>>>>>>> ') && startLine && oursEndLine && separatorLine) {
+    else if (line === separator) open = { oursEndLine: lineNumber, separatorLine: lineNumber, ...open };
+    else if (/^>{7,} /.test(line) && startLine && oursEndLine && separatorLine) {
       blocks.push({ startLine, oursEndLine, separatorLine, endLine: lineNumber });
       open = {};
     }

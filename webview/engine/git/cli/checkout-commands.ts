@@ -87,6 +87,10 @@ export const restoreCommand = defineCommand(
     };
     await runTransaction(repository, () => {
       const source = readSource();
+      const unmergedPath = [...repository.readIndex().conflicts.keys()].find(
+        (path) => includesPath(path) && !source.has(path),
+      );
+      if (unmergedPath !== undefined) throw new GitError(`path '${unmergedPath}' is unmerged`);
       assertPathspecsMatch(pathspecs, [...source.keys(), ...listIndexPaths(repository.readIndex())]);
       return planRestore(repository, {
         source,

@@ -52,6 +52,7 @@ export function mergeFile(
     splitLines(ourContent),
     splitLines(theirContent),
     {
+      ...labels,
       ours: encodeLabel(labels.ours),
       theirs: encodeLabel(labels.theirs),
     },

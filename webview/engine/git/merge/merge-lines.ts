@@ -4,6 +4,8 @@ import { applyEdits, findLineEdits, type LineEdit } from '../diff/line-edits';
 export interface MergeLabels {
   ours: string;
   theirs: string;
+  /** Makes the markers one character longer, for a result that is merged again. */
+  isNested?: boolean;
 }
 
 type Segment =
@@ -19,6 +21,7 @@ interface Region {
   theirs: LineEdit[];
 }
 
+const MARKER_LENGTH = 7;
 /** As in Git, two conflicts with no more than this between them become one. */
 const MAX_JOINED_GAP_LINE_COUNT = 3;
 
@@ -117,12 +120,13 @@ function addSegment(segments: Segment[], segment: Segment): void {
 
 function formatSegment(segment: Segment, labels: MergeLabels, lineBreak: string): string {
   if (segment.type !== 'conflict') return segment.lines.join('');
+  const markerLength = labels.isNested ? MARKER_LENGTH + 1 : MARKER_LENGTH;
   return [
-    `<<<<<<< ${labels.ours}`,
+    `${'<'.repeat(markerLength)} ${labels.ours}`,
     ...segment.ourLines,
-    '=======',
+    '='.repeat(markerLength),
     ...segment.theirLines,
-    `>>>>>>> ${labels.theirs}`,
+    `${'>'.repeat(markerLength)} ${labels.theirs}`,
   ]
     .map((line) => (line.endsWith('\n') ? line : line + lineBreak))
     .join('');
@@ -130,8 +134,8 @@ function formatSegment(segment: Segment, labels: MergeLabels, lineBreak: string)
 
 /** Returns the number of each block's first line. A block that has lost that marker counts by its last one. */
 export function findConflictLines(text: string): number[] {
-  const findMarkers = (marker: string): number[] =>
-    text.split('\n').flatMap((line, index) => (line.startsWith(marker) ? index + 1 : []));
-  const startLines = findMarkers('<<<<<<< ');
-  return startLines.length > 0 ? startLines : findMarkers('>>>>>>> ');
+  const findMarkers = (pattern: RegExp): number[] =>
+    text.split('\n').flatMap((line, index) => (pattern.test(line) ? index + 1 : []));
+  const startLines = findMarkers(/^<{7,} /);
+  return startLines.length > 0 ? startLines : findMarkers(/^>{7,} /);
 }

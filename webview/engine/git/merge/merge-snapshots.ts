@@ -9,6 +9,7 @@ import {
   type Snapshot,
 } from '../storage/snapshot';
 import { mergeFile, type MergeOptions } from './merge-file';
+import type { MergeLabels } from './merge-lines';
 
 export interface MergeResult {
   /** What the work tree gets, with markers in the conflicted files. */
@@ -17,6 +18,14 @@ export interface MergeResult {
 }
 
 type MergeInput = Record<keyof MergeSides, Snapshot>;
+
+interface AlignedFiles {
+  sidesByPath: Map<string, MergeSides>;
+  /** The markers in a renamed file also name its path on each side. */
+  labelsByPath: Map<string, MergeLabels>;
+  /** Where the renames themselves disagree. */
+  conflictedPaths: Set<string>;
+}
 
 const VIRTUAL_MERGE_OPTIONS = {
   labels: { ours: 'Temporary merge branch 1', theirs: 'Temporary merge branch 2' },
@@ -29,12 +38,12 @@ export function mergeSnapshots(
   input: MergeInput,
   options: MergeOptions,
 ): MergeResult {
-  const { sidesByPath, conflictedPaths } = alignRenamedFiles(repository, input, options);
+  const { sidesByPath, labelsByPath, conflictedPaths } = alignRenamedFiles(repository, input, options);
   const result: MergeResult = { files: new Map(), conflicts: new Map() };
   for (const [path, sides] of sidesByPath) {
     const { version, hasConflict } = conflictedPaths.has(path)
       ? { version: sides.ours ?? sides.theirs, hasConflict: true }
-      : mergeFile(repository, path, sides, options);
+      : mergeFile(repository, path, sides, { ...options, labels: labelsByPath.get(path) ?? options.labels });
     if (version) result.files.set(path, version);
     if (hasConflict) result.conflicts.set(path, sides);
   }
@@ -65,12 +74,12 @@ export function readMergeBase(repository: Repository, mergeBaseOids: string[]): 
   return mergeSnapshots(repository, input, VIRTUAL_MERGE_OPTIONS).files;
 }
 
-/** Brings the three versions of each renamed file to its new path. `conflictedPaths` are where renames disagree. */
+/** Brings the three versions of each renamed file to its new path. */
 function alignRenamedFiles(
   repository: Repository,
   { base, ours, theirs }: MergeInput,
   options: MergeOptions,
-): { sidesByPath: Map<string, MergeSides>; conflictedPaths: Set<string> } {
+): AlignedFiles {
   const sidesByPath = new Map<string, MergeSides>();
   for (const path of new Set([...base.keys(), ...ours.keys(), ...theirs.keys()]))
     sidesByPath.set(path, { base: base.get(path), ours: ours.get(path), theirs: theirs.get(path) });
@@ -85,6 +94,7 @@ function alignRenamedFiles(
     );
   const renames = { ours: findSideRenames(ours, theirs), theirs: findSideRenames(theirs, ours) };
 
+  const labelsByPath = new Map<string, MergeLabels>();
   const conflictedPaths = new Set<string>();
   for (const oldPath of new Set([...renames.ours.keys(), ...renames.theirs.keys()])) {
     const paths = {
@@ -92,6 +102,10 @@ function alignRenamedFiles(
       theirs: renames.theirs.get(oldPath) ?? oldPath,
     };
     const sides = { base: base.get(oldPath), ours: ours.get(paths.ours), theirs: theirs.get(paths.theirs) };
+    const labels = {
+      ours: `${options.labels.ours}:${paths.ours}`,
+      theirs: `${options.labels.theirs}:${paths.theirs}`,
+    };
     const hasTwoNewNames = new Set([oldPath, paths.ours, paths.theirs]).size === 3;
     if (hasTwoNewNames) conflictedPaths.add(oldPath);
     else sidesByPath.delete(oldPath);
@@ -102,12 +116,14 @@ function alignRenamedFiles(
       const isTaken = paths[otherSide] !== newPath && sidesByPath.get(newPath)?.[otherSide] !== undefined;
       if (!isTaken && (hasTwoNewNames || !sides[otherSide])) conflictedPaths.add(newPath);
       if (isTaken || hasTwoNewNames) {
-        const version = mergeFile(repository, newPath, sides, options).version ?? sides[side];
+        const nestedOptions = { ...options, labels: { ...labels, isNested: true } };
+        const version = mergeFile(repository, newPath, sides, nestedOptions).version ?? sides[side];
         sidesByPath.set(newPath, { ...sidesByPath.get(newPath), [side]: version });
       } else {
         sidesByPath.set(newPath, sides);
+        labelsByPath.set(newPath, labels);
       }
     }
   }
-  return { sidesByPath, conflictedPaths };
+  return { sidesByPath, labelsByPath, conflictedPaths };
 }

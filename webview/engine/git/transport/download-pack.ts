@@ -4,7 +4,7 @@ import { concatenateBytes } from '../storage/bytes';
 import { type Connection, selectCapabilities } from './connection';
 import { encodePackets } from './packets';
 
-/** A pack is indexed in memory, which takes two to three times its size. */
+/** A pack is indexed in memory, which takes several times its size. */
 const MAX_PACK_MEGABYTES = 200;
 
 interface PackRequest {
