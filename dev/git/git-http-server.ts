@@ -26,6 +26,8 @@ export async function startGitServer({
   interceptRequest,
 }: GitServerOptions): Promise<GitServer> {
   const server = createServer((request, response) => {
+    // A test that blocks the event loop would let an idle connection time out just as it is reused.
+    response.setHeader('Connection', 'close');
     if (interceptRequest?.(request, response)) return;
     if (/private|git-receive-pack/.test(request.url ?? '') && !hasTestToken(request))
       response.writeHead(401, { 'WWW-Authenticate': 'Basic realm="Git"' }).end();

@@ -48,7 +48,7 @@ export async function startComparison(subject: Sandbox, origin: Origin) {
     });
   }
 
-  assert.equal((await subject.runGit(['clone', origin.url, '.'])).exitCode, 0);
+  assert.equal((await subject.runGit(['clone', origin.url, '.'])).stderr, '');
   await reference.runGit(['clone', origin.bareDirectory, '.']);
   await assertSameState();
   return {

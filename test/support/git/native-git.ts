@@ -80,8 +80,6 @@ export function createNativeRepository(files: FileEdits) {
   return { directory, runGit, commitFiles, commitOnBranch };
 }
 
-export type NativeRepository = ReturnType<typeof createNativeRepository>;
-
 /** Returns numbered lines that start with `name`. `replacements` gives other text for some line numbers. */
 export function createLines(name: string, replacements: Record<number, string> = {}, lineBreak = '\n') {
   return Array.from(
