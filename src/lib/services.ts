@@ -1,6 +1,7 @@
 import { CredentialService } from './credentials/credential-service';
 import { createKeyProgram } from './credentials/key-program';
 import { createComposerLaunchHook } from './composer/composer-launch-hook';
+import { extractWithoutShell } from './composer/extraction-launch-hook';
 import { AppDatabase } from './database/app-database';
 import { eraseDeletedPasswords } from './databases/connection-store';
 import { DebugService } from './debug/debug-service';
@@ -61,6 +62,7 @@ export async function startServices(device: Device): Promise<Services> {
     debuggers.takeRequestIniLines(rootPath),
   );
   engine.registerLaunchHook(createComposerLaunchHook(device));
+  engine.registerLaunchHook(extractWithoutShell);
   engine.registerLaunchHook(runToolInSingleProcess);
   const volumeDisposal = new VolumeDisposal(database, files, engine);
   volumeDisposal.disposeRecordedVolumes().catch(toasts.showError);

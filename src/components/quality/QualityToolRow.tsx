@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { View } from 'react-native';
 import { useStore } from 'zustand';
 import { countProblems } from '../../lib/problems/problem';
 import { describeAvailability, QUALITY_TOOLS } from '../../lib/quality/quality-tools';
@@ -6,10 +7,12 @@ import { formatCount } from '../../lib/text/format';
 import { DetailLinkRow } from '../app/DetailLinkRow';
 import { useToolWorkspace } from '../tools/use-tool-workspace';
 import { Tag } from '../ui/Tag';
+import { createStylesHook } from '../ui/theme-context';
 
 const TOOL_NAMES = QUALITY_TOOLS.map(({ name }) => name);
 
 export function QualityToolRow(): ReactElement {
+  const styles = useStyles();
   const workspace = useToolWorkspace();
   const { availableTools } = useStore(workspace.quality.detector.store);
   const errorCount = useStore(workspace.problems.store, ({ problems }) =>
@@ -25,7 +28,18 @@ export function QualityToolRow(): ReactElement {
       color="type"
       title="Quality"
       detail={describeAvailability(availableTools)}
-      trailing={errorCount > 0 && <Tag label={formatCount(errorCount, 'error')} color="error" />}
+      trailing={
+        errorCount > 0 && (
+          <View style={styles.tagBackground}>
+            <Tag label={formatCount(errorCount, 'error')} color="error" />
+          </View>
+        )
+      }
     />
   );
 }
+
+const useStyles = createStylesHook(({ colors }) => ({
+  // On the tint of a selected row, the tag would fall below a contrast of 4.5.
+  tagBackground: { borderRadius: 4, backgroundColor: colors.surface },
+}));

@@ -124,7 +124,8 @@ export class Engine implements SpawnFactory {
 
   /** Rejects when the process cannot start. */
   private async runProcess(process: EngineProcess, { project }: ProcessRequest): Promise<void> {
-    const { command, cwd, env } = await process.launch;
+    const { command, cwd, env, isComplete } = await process.launch;
+    if (isComplete) return process.stop({ exitCode: 0 });
     const volume = await process.volume;
     const program = findProgram(command);
     const phpConfiguration = this.getPhpConfiguration(project);

@@ -7,6 +7,8 @@ export interface Launch {
   command: string[];
   cwd: string;
   env: Record<string, string>;
+  /** Set by a hook that has done the command's work. The process then exits with code 0, without a worker. */
+  isComplete?: boolean;
   /** Runs when the process has ended, however it ended. A rejection becomes the `error` of the process. */
   finish?: (exitCode: number, hasExitedItself: boolean) => Promise<void>;
 }

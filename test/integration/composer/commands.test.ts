@@ -51,6 +51,19 @@ test('Composer installs a package on the oldest PHP', async (context) => {
   assert.equal(await project.getGreeting(), 'Hello from 2.0.0');
 });
 
+test('extracting a package starts no shell', async (context) => {
+  const project = await createProject(context);
+  const { mock } = context.mock.method(engine.getApp().services.engine.page, 'sendCommand');
+  await project.installPackages('require', 'acme/greeter');
+
+  const commands = mock.calls.map(({ arguments: [{ description }] }) => description?.command ?? []);
+  const vendorCommands = commands.filter((command) => command.join().includes('/vendor/'));
+  assert.deepEqual(
+    vendorCommands.map(([name]) => name),
+    ['unzip'],
+  );
+});
+
 test('on a terminal, Composer asks before it runs a plugin', async (context) => {
   const project = await createProject(context);
   const command = project.startCommand(['sh', '-c', 'composer require acme/plugin'], {
