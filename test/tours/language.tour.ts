@@ -57,6 +57,20 @@ test('completion and navigation', async ({ app, inspectScreen }) => {
   await inspectScreen('language-outline');
 });
 
+test('nothing to show', async ({ app, inspectScreen }) => {
+  await app.seedProject('shop-api', {
+    'index.php': '<?php\nclass User extends Model\n{\n  function boot() {}\n}\n$row->title;\n',
+  });
+  await previewRename(app, 'boot', 'start');
+  await expect(app.getText('This cannot be renamed')).toBeVisible();
+  await inspectScreen('language-rename-refused');
+  await app.tapButton('Close');
+
+  await openSymbolSheet(app, 'title');
+  await expect(app.getText('No known symbol here')).toBeVisible();
+  await inspectScreen('language-no-symbol');
+});
+
 test('outline and hover @tablet', async ({ app, inspectScreen }) => {
   await app.openDemo();
   await app.openFile('src/Cart/Cart.php');
