@@ -1,9 +1,10 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useContext } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import type { ColorToken } from '../../theme';
 import { Button, type ButtonProps } from './Button';
 import type { IconName } from './Icon';
 import { IconTile } from './IconTile';
+import { IsInSheetContext } from './sheet-context';
 import { Text } from './Text';
 
 interface EmptyStateProps {
@@ -22,8 +23,12 @@ export function EmptyState({
   message,
   action,
 }: EmptyStateProps): ReactElement {
+  const isInSheet = useContext(IsInSheetContext);
   return (
-    <ScrollView contentContainerStyle={styles.container} alwaysBounceVertical={false}>
+    <ScrollView
+      contentContainerStyle={[styles.container, isInSheet && styles.topAligned]}
+      alwaysBounceVertical={false}
+    >
       <IconTile icon={icon} color={color} />
       <Text variant="title" role="heading" style={[styles.text, styles.title]}>
         {title}
@@ -38,6 +43,7 @@ export function EmptyState({
 
 const styles = StyleSheet.create({
   container: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: 8, padding: 24 },
+  topAligned: { justifyContent: 'flex-start' },
   text: { maxWidth: 300, textAlign: 'center' },
   title: { marginTop: 8 },
   action: { minWidth: 180, maxWidth: '100%', marginTop: 12 },

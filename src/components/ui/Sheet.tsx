@@ -5,6 +5,7 @@ import { KeyboardController } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { MAX_CONTENT_WIDTH, SCREEN_PADDING } from '../../theme';
 import { IconButton } from './IconButton';
+import { IsInSheetContext } from './sheet-context';
 import { Text } from './Text';
 import { createStylesHook } from './theme-context';
 import { useBackButton } from './use-back-button';
@@ -64,7 +65,7 @@ export function Sheet({ title, height = '55%', headerAction, onClose, children }
           {headerAction}
           <IconButton icon="x" accessibilityLabel={`Close ${title}`} onPress={dismissSheet} />
         </View>
-        {children}
+        <IsInSheetContext value>{children}</IsInSheetContext>
       </View>
     </BottomSheetModal>
   );
