@@ -87,7 +87,10 @@ export interface EmscriptenFs {
   hashAddNode: (node: FsNode) => void;
   open: (path: string, flags: number, mode?: number) => FsStream;
   mkdir: (path: string, mode?: number) => FsNode;
-  lookupPath: (path: string, options?: { follow?: boolean }) => { path: string; node: FsNode };
+  lookupPath: (
+    path: string,
+    options?: { follow?: boolean; parent?: boolean },
+  ) => { path: string; node: FsNode };
   rename: (path: string, targetPath: string) => void;
   analyzePath(path: string): { exists: boolean };
   stat(path: string): FsAttributes;

@@ -33,6 +33,8 @@ export function mountVolume(
     if (!backend.findEntry(node)) hashAddNode(node);
   };
   fs.lookupPath = (path, options): ReturnType<typeof lookupPath> => {
+    const node = options?.parent ? undefined : backend.findCachedNode(path);
+    if (node) return { path, node };
     files.lookUpAhead([resolvePath(fs.cwd(), path)]);
     return lookupPath(path, options);
   };

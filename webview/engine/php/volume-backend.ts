@@ -1,5 +1,5 @@
 import { FileError } from '../../../src/protocol/files';
-import { type Entry, findEntryPath } from '../files/entry';
+import { type Entry, findEntryPath, isChildUnknown } from '../files/entry';
 import type { LazyFileSystem } from '../files/lazy-file-system';
 import { ERRNO, FILE_TYPE_BITS, OPEN_FLAGS, PERMISSION_BITS, SEEK_ORIGINS, WASM_PAGE_BYTES } from './abi';
 import {
@@ -21,6 +21,7 @@ export interface VolumeObserver {
 }
 
 export const DEFAULT_UMASK = 0o022;
+const SEARCH_PERMISSION_BITS = 0o111;
 const PROT_WRITE = 2;
 const MAP_SHARED = 1;
 const VOLUME_DEVICE_ID = 2;
@@ -53,6 +54,24 @@ export class VolumeBackend {
   findPath(node: FsNode): string | undefined {
     const entry = this.findEntry(node);
     return entry && findEntryPath(entry);
+  }
+
+  /**
+   * Resolves an absolute, normalised path that is cached and holds no symlink, as most paths are. Emscripten
+   * normalises the whole path again at each level.
+   */
+  findCachedNode(path: string): FsNode | undefined {
+    if (!path.startsWith('/')) return undefined;
+    let node = this.php.fs.root;
+    let entry = this.files.tree.root;
+    for (const name of path.slice(1).split('/')) {
+      if (isChildUnknown(entry, name) || !(entry.status.mode & SEARCH_PERMISSION_BITS)) return undefined;
+      const child = this.files.lookUpChild(entry, name);
+      if (!child || child.status.type === 'symlink') return undefined;
+      node = this.getNode(node, child);
+      entry = child;
+    }
+    return node;
   }
 
   getNode(parent: FsNode, entry: Entry): FsNode {
