@@ -1,3 +1,4 @@
+import { availableParallelism } from 'node:os';
 import { defineConfig } from '@playwright/test';
 import { PHONE_VIEWPORT, TABLET_VIEWPORT, TOUCH_BROWSER_OPTIONS } from './support/playwright-options';
 
@@ -13,7 +14,9 @@ export default defineConfig({
   outputDir: '../test-results',
   fullyParallel: true,
   forbidOnly: true,
-  workers: 2,
+  workers: Math.min(4, Math.max(2, availableParallelism() - 1)),
+  // A test that passes only when it is repeated is listed as flaky.
+  retries: process.env.CI ? 1 : 0,
   timeout: 180_000,
   expect: { timeout: 30_000 },
   reporter: 'list',

@@ -32,5 +32,7 @@ jest.mock('expo-constants', () => ({
 
 // Only Metro has `require.context`.
 jest.mock('../../src/route-context', () => ({
-  routeContext: jest.requireActual('expo-router/build/testing-library/context-stubs').requireContext(`${process.cwd()}/app`),
+  routeContext: jest
+    .requireActual('expo-router/build/testing-library/context-stubs')
+    .requireContext(`${process.cwd()}/app`),
 }));

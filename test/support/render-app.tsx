@@ -1,4 +1,4 @@
-import { act, render, screen, userEvent } from '@testing-library/react-native';
+import { render, screen, userEvent } from '@testing-library/react-native';
 import { useEffect } from 'react';
 import { View } from 'react-native';
 import { createNodeDevice } from '../../dev/node/node-device';
@@ -13,7 +13,7 @@ for (const routeKey of routeContext.keys()) routeContext(routeKey);
 
 function FakeWebView({ accessibilityLabel, onMessage }) {
   useEffect(() => onMessage('{"type":"ready"}'), [onMessage]);
-  return <View accessibilityLabel={accessibilityLabel} onMessage={onMessage} />;
+  return <View accessibilityLabel={accessibilityLabel} />;
 }
 
 /** Renders the whole app with native components, real storage and a scripted `spawn`. */
@@ -35,10 +35,4 @@ export async function renderApp(getScript?: (command: string[]) => ScriptedRun) 
 
 export async function pressControl(role: 'button' | 'tab', name: string | RegExp) {
   await userEvent.press(await screen.findByRole(role, { name, disabled: false }));
-}
-
-/** Sends a message as the editor's page would. */
-export async function sendEditorMessage(message: object) {
-  const webView = await screen.findByLabelText('Code editor');
-  await act(async () => webView.props.onMessage(JSON.stringify(message)));
 }
