@@ -87,6 +87,8 @@ test('debug while the script runs', async ({ app, inspectScreen }) => {
 
 test('debug on a runtime without Xdebug', async ({ app, inspectScreen }) => {
   await app.seedProject('shop-api', SHOP_FILES);
+  // The running app shares this connection, so a write could join one of its transactions.
+  await app.page.goto('about:blank');
   const database = await app.preview.device.openDatabase();
   await database.executeScript(`
     REPLACE INTO runtimes (version, state, sizeBytes, installPath) VALUES ('8.2', 'installed', 1, 'runtimes/8.2');
