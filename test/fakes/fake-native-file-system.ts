@@ -42,8 +42,9 @@ class FileSystemFile extends FileSystemPath {
     return describePath(this.uri).isDirectory === false;
   }
 
+  /** As on iOS, this does not follow a symlink. */
   info() {
-    const status = fs.statSync(toFilePath(this.uri), { throwIfNoEntry: false });
+    const status = fs.lstatSync(toFilePath(this.uri), { throwIfNoEntry: false });
     return status
       ? { exists: true, size: status.size, modificationTime: Math.floor(status.mtimeMs) }
       : { exists: false };
@@ -62,6 +63,7 @@ class FileSystemFile extends FileSystemPath {
     const descriptor = fs.openSync(toFilePath(this.uri), mode === 'r' ? O_RDONLY : O_RDWR | O_CREAT);
     return {
       offset: 0,
+      size: fs.fstatSync(descriptor).size,
       readBytes(length: number) {
         const bytes = new Uint8Array(length);
         const readCount = fs.readSync(descriptor, bytes, 0, length, this.offset);

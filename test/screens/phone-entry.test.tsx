@@ -1,4 +1,5 @@
 // The real phone entry and the real native adapters, with only the libraries' native halves replaced.
+import { readdirSync, symlinkSync } from 'node:fs';
 import { render, screen } from '@testing-library/react-native';
 import { AppRegistry, AppState, NativeModules, Platform } from 'react-native';
 import { defineFileStoreContract } from '../contracts/file-store-contract';
@@ -6,6 +7,7 @@ import { defineSecretStoreContract } from '../contracts/secret-store-contract';
 import { defineSocketsContract } from '../contracts/sockets-contract';
 import { defineSqlContract } from '../contracts/sql-contract';
 import { fakeNativeSockets } from '../fakes/fake-native-sockets';
+import { createTemporaryDirectory } from '../support/temporary-files';
 
 jest.unmock('expo-file-system');
 jest.mock('../../node_modules/expo-file-system/src/ExpoFileSystem', () =>
@@ -53,6 +55,31 @@ test('only iOS, which decomposes file names, has them composed in a listing', as
   const [{ name }] = await files.listDirectory('names');
 
   expect(name).toBe(Platform.OS === 'ios' ? '\u00e9.php' : 'e\u0301.php');
+});
+
+test('the symlinks of an imported folder are removed, whatever they point to', async () => {
+  const { Directory } = jest.requireActual('expo-file-system');
+  const { removeSymlinks } = jest.requireActual('../../src/native/remove-symlinks');
+  const directory = createTemporaryDirectory({ 'howdah.db': 'private', 'project/src/a.php': '<?php' });
+  for (const [name, target] of Object.entries({
+    file: '../../howdah.db',
+    directory: '../..',
+    dangling: 'none',
+  })) {
+    symlinkSync(target, `${directory}/project/src/${name}`);
+  }
+
+  await removeSymlinks(
+    new Directory(`file://${directory}/project`),
+    new Directory(`file://${directory}/trash`),
+  );
+
+  expect(readdirSync(directory, { recursive: true }).sort()).toEqual([
+    'howdah.db',
+    'project',
+    'project/src',
+    'project/src/a.php',
+  ]);
 });
 
 describe('native file store', () => defineFileStoreContract(test, () => createPlatform().files));
