@@ -131,6 +131,16 @@ test('fifty classes of one directory take one read request', async () => {
   assert.equal(gatewayCalls.filter(({ request }) => request.method === 'readFiles').length, 1);
 });
 
+test('a scan of fifty directories takes one read request', async () => {
+  const files = Object.fromEntries(
+    Array.from({ length: 50 }, (_, index) => [`src/Module${index}/Service.php`, '<?php']),
+  );
+
+  await createProject(files).runPhp('foreach (glob("src/*/*.php") as $path) file_get_contents($path);');
+
+  assert.equal(gatewayCalls.filter(({ request }) => request.method === 'readFiles').length, 1);
+});
+
 test('a repeated run takes its files from the cache of the previous worker', async () => {
   const project = createProject({ 'a.php': '<?php echo 1;' });
 

@@ -8,12 +8,10 @@ import {
   truncateBlocks,
   writeToBlocks,
 } from './blocks';
-import { type Entry, getBlocks, getEntryPath, getKnownChildren } from './entry';
+import { type Entry, getBlocks, getEntryPath } from './entry';
 import type { EntryTree } from './entry-tree';
+import { isUnreadSmallFile, SCAN_BUDGET, selectPrefetchedFiles } from './prefetch-selection';
 
-const PREFETCH_BUDGET_BYTES = 256 * 1024;
-const MAX_PREFETCHED_FILE_COUNT = 64;
-const MAX_BATCH_FILE_COUNT = 256;
 const MAX_CACHED_BYTES = 96 * 1024 * 1024;
 
 /** Reads and writes the content of files through the block cache. */
@@ -25,6 +23,7 @@ export class FileContents {
   constructor(
     private readonly host: HostConnection,
     private readonly tree: EntryTree,
+    private readonly enumeratedDirectories: WeakSet<Entry>,
   ) {}
 
   /** Returns the number of bytes copied into `target`. */
@@ -95,7 +94,7 @@ export class FileContents {
     for (const entry of entries) {
       batch.push(entry);
       if (isUnreadSmallFile(entry)) batchByteCount += entry.status.size;
-      if (batchByteCount < MAX_WHOLE_FILE_BYTES && batch.length < MAX_BATCH_FILE_COUNT) continue;
+      if (batchByteCount < SCAN_BUDGET.byteCount && batch.length < SCAN_BUDGET.fileCount) continue;
       yield* this.fetchBatch(batch);
       batch = [];
       batchByteCount = 0;
@@ -117,7 +116,7 @@ export class FileContents {
   private fetchBlock(entry: Entry, offset: number): void {
     if (entry.isUnlinked) getBlocks(entry).set(getBlockIndex(offset), new Uint8Array());
     else if (entry.status.size > MAX_WHOLE_FILE_BYTES) this.fetchRange(entry, offset);
-    else this.fetchWholeFile(entry, selectPrefetchedSiblings(entry));
+    else this.fetchWholeFile(entry, selectPrefetchedFiles(entry, this.enumeratedDirectories));
   }
 
   private fetchWholeFile(entry: Entry, prefetchedEntries: Entry[]): void {
@@ -165,26 +164,7 @@ export class FileContents {
   }
 }
 
-function isUnreadSmallFile({ status, blocks }: Entry): boolean {
-  return status.type === 'file' && status.size <= MAX_WHOLE_FILE_BYTES && !blocks;
-}
-
 function setSize(entry: Entry, size: number): void {
   entry.status.size = size;
   entry.status.modifiedAtMs = Date.now();
-}
-
-/** An autoloader that needs one class of a directory usually needs its neighbours soon. */
-function selectPrefetchedSiblings(entry: Entry): Entry[] {
-  if (!entry.parent || !entry.name.endsWith('.php')) return [];
-  const siblings: Entry[] = [];
-  let remainingBytes = PREFETCH_BUDGET_BYTES;
-  for (const sibling of getKnownChildren(entry.parent)) {
-    const { size } = sibling.status;
-    const isUnreadPhpFile = sibling !== entry && isUnreadSmallFile(sibling) && sibling.name.endsWith('.php');
-    if (!isUnreadPhpFile || size > Math.min(remainingBytes, BLOCK_BYTES)) continue;
-    remainingBytes -= size;
-    if (siblings.push(sibling) === MAX_PREFETCHED_FILE_COUNT) break;
-  }
-  return siblings;
 }

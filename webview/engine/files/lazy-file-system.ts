@@ -25,7 +25,7 @@ export class LazyFileSystem {
     private readonly host: HostConnection,
     readonly tree: EntryTree,
   ) {
-    this.contents = new FileContents(host, tree);
+    this.contents = new FileContents(host, tree, this.enumeratedDirectories);
   }
 
   lookUpChild(directory: Entry, name: string): Entry | undefined {
