@@ -8,7 +8,7 @@ import { PACKAGE_SCHEMA, type PackageValues } from '../../lib/composer/package-f
 import { useServices } from '../app/app-context';
 import { useToolWorkspace } from '../tools/use-tool-workspace';
 import { Button } from '../ui/Button';
-import { Field } from '../ui/Field';
+import { FormField } from '../ui/FormField';
 import { DevCheckbox } from './DevCheckbox';
 
 interface PackageFormProps {
@@ -44,37 +44,17 @@ export function PackageForm({ packages, isDisabled }: PackageFormProps): ReactEl
 
   return (
     <View style={styles.form}>
-      <Controller
+      <FormField
         control={control}
         name="name"
-        render={({ field, fieldState }) => (
-          <Field
-            label="Package"
-            placeholder="vendor/package"
-            inputMode="url"
-            isMonospaced
-            value={field.value}
-            onChangeText={field.onChange}
-            errorMessage={fieldState.error?.message}
-          />
-        )}
+        label="Package"
+        placeholder="vendor/package"
+        inputMode="url"
+        isMonospaced
       />
       <View style={styles.row}>
         <View style={styles.fill}>
-          <Controller
-            control={control}
-            name="constraint"
-            render={({ field, fieldState }) => (
-              <Field
-                label="Version"
-                placeholder="newest"
-                isMonospaced
-                value={field.value}
-                onChangeText={field.onChange}
-                errorMessage={fieldState.error?.message}
-              />
-            )}
-          />
+          <FormField control={control} name="constraint" label="Version" placeholder="newest" isMonospaced />
         </View>
         <Controller
           control={control}
