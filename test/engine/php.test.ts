@@ -60,6 +60,16 @@ test('endless recursion through a built-in function ends with a readable message
   );
 });
 
+test('recursion that needs 2 MB of C stack throws a catchable Error, and PHP still works', async () => {
+  const { stdout } = await createProject().runPhp(`
+    class Endless { function __toString() { return "$this"; } }
+    try { echo new Endless; } catch (Error) {}
+    echo get_resource_type(STDIN);
+  `);
+
+  assert.equal(stdout, 'stream');
+});
+
 test('an allocation beyond the memory of WebAssembly is a fatal error', async () => {
   const { exitCode, stdout } = await createProject().runPhp(
     `ini_set('memory_limit', '-1'); str_repeat('x', 2_140_000_000);`,

@@ -1,3 +1,4 @@
+import { switchStack } from './c-stack';
 import type { PhpExports, WasmImport } from './emscripten';
 import type { Heap } from './heap';
 
@@ -23,7 +24,6 @@ type GetInstance = () => { exports: PhpExports; heap: Heap };
 /** `uc_stack.ss_sp` and `uc_stack.ss_size` in `ucontext_t`. */
 const STACK_ADDRESS_OFFSET = 8;
 const STACK_SIZE_OFFSET = 16;
-const STACK_ALIGNMENT_BYTES = 16;
 const UNSUPPORTED_MESSAGE =
   'Fibers are not available on this device. They need iOS 27 or Android System WebView 137.';
 
@@ -52,13 +52,13 @@ function createJspiFibers({ Suspending, promising }: Jspi, getInstance: GetInsta
 
   function makeContext(context: number, functionIndex: number): void {
     const { exports, heap } = getInstance();
-    const stackEnd =
-      heap.readInt32(context + STACK_ADDRESS_OFFSET) + heap.readInt32(context + STACK_SIZE_OFFSET);
+    const stackAddress = heap.readInt32(context + STACK_ADDRESS_OFFSET);
+    const stackByteCount = heap.readInt32(context + STACK_SIZE_OFFSET);
     // A finished fiber stays suspended in its last switch. Its engine stack is freed when PHP reuses the address.
     continuationByContext.get(context)?.unwind?.(unwindReason);
     continuationByContext.set(context, {
       resume: () => {
-        exports._emscripten_stack_restore(stackEnd - (stackEnd % STACK_ALIGNMENT_BYTES));
+        switchStack(exports, stackAddress, stackByteCount);
         promising(exports.__indirect_function_table.get(functionIndex))().catch((error: unknown) => {
           if (error !== unwindReason) failEntryPoint(error);
         });

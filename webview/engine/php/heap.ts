@@ -53,9 +53,15 @@ export class Heap {
   }
 
   allocateBytes(bytes: Uint8Array): number {
-    const address = this.exports.malloc(bytes.length);
-    if (address === 0) throw new Error(`Out of memory: could not allocate ${bytes.length} bytes`);
+    const address = this.allocateRegion(bytes.length);
     this.viewBytes(address).set(bytes);
+    return address;
+  }
+
+  /** The region is not initialised. */
+  allocateRegion(byteCount: number): number {
+    const address = this.exports.malloc(byteCount);
+    if (address === 0) throw new Error(`Out of memory: could not allocate ${byteCount} bytes`);
     return address;
   }
 

@@ -1,6 +1,7 @@
 import { getRuntimeFileUrl } from '../../../src/protocol/runtimes';
 import { createAllocationImports, getRuntimeEnvironment } from '../runtimes/extensions';
 import type { LoadedRuntime } from '../runtimes/loaded-runtime';
+import { enlargeMainStack } from './c-stack';
 import type { EmscriptenFs, EmscriptenModule, PhpExports, PhpLoader, WasmImport } from './emscripten';
 import { reserveEnvironment } from './environment';
 import { createFiberSupport } from './fibers';
@@ -65,6 +66,7 @@ export async function createPhpInstance(loadedRuntime: LoadedRuntime): Promise<P
     });
   });
 
+  enlargeMainStack(exports, heap);
   const zend = new ZendApi(exports, heap);
   return {
     version,
