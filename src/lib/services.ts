@@ -2,11 +2,13 @@ import { CredentialService } from './credentials/credential-service';
 import { createKeyProgram } from './credentials/key-program';
 import { createComposerLaunchHook } from './composer/composer-launch-hook';
 import { extractWithoutShell } from './composer/extraction-launch-hook';
+import { rollBackInterruptedCommands } from './composer/undo-log';
 import { AppDatabase } from './database/app-database';
 import { eraseDeletedPasswords } from './databases/connection-store';
 import { DebugService } from './debug/debug-service';
 import { Engine } from './engine/engine';
 import type { SpawnTarget } from './engine/spawn';
+import { ignoreFullDisk } from './errors/full-disk';
 import { PromptService } from './feedback/prompt-service';
 import { ToastService } from './feedback/toast-service';
 import { FileService } from './files/file-service';
@@ -40,12 +42,14 @@ export interface Services extends WorkspaceDependencies {
 /** The composition root: every entry point starts the app with this. The caller then hosts `engine.page`. */
 export async function startServices(device: Device): Promise<Services> {
   const database = await AppDatabase.open(await device.openDatabase());
-  await closeStoredSessions(database);
+  await closeStoredSessions(database).catch(ignoreFullDisk);
   const settings = await SettingsService.load(database);
   const runtimes = await RuntimeService.load(device, database, settings);
-  const files = new FileService(device.files, database);
-
   const toasts = new ToastService();
+  const files = new FileService(device.files, database, (volume) =>
+    rollBackInterruptedCommands(volume).catch(toasts.showError),
+  );
+
   const prompts = new PromptService();
   const gateway = await Gateway.start(device, runtimes);
   const engine = new Engine(

@@ -3,21 +3,32 @@ import { test } from 'node:test';
 import { createStoredProject, readText } from '../../../test/support/storage-fixture';
 import { encodeText } from '../encoding/base64';
 import { createComposerLaunchHook } from './composer-launch-hook';
+import { rollBackInterruptedCommands } from './undo-log';
 
 const PROCESS_ID = 101;
 
 async function launchComposer(commandLine, { isOnline = true, version = '2.11.4' } = {}) {
-  const { volume } = await createStoredProject({
+  const { volume, store, reopenVolume } = await createStoredProject({
     'composer.json': 'original',
     'vendor/composer/installed.json': '',
+    'vendor/a/checkout/.git/HEAD': '',
+    'vendor/a/checkout/old.php': '',
   });
   const hook = createComposerLaunchHook({
     assets: { readAsset: async () => encodeText(version) },
+    createUuid: () => 'id',
     network: { isOnline: async () => isOnline },
   });
   const launch = await hook({ command: commandLine.split(' '), cwd: '/project', env: {} }, volume);
   return {
     volume,
+    store,
+    /** Returns composer.json as the next launch shows it. */
+    relaunchApp: async () => {
+      const reopenedVolume = await reopenVolume();
+      await rollBackInterruptedCommands(reopenedVolume);
+      return readText(reopenedVolume, '/project/composer.json');
+    },
     exit: async (exitCode) => launch.finish?.(exitCode, true),
     kill: () => launch.finish(137, false),
     writeFile: (file, text, writerId = PROCESS_ID) =>
@@ -68,6 +79,44 @@ test('a kill keeps what the user has saved during the run', async () => {
   await writeFile('composer.json', 'saved', 'editor');
   await kill();
   assert.equal(await readManifest(), 'saved');
+});
+
+test('a kill keeps a package that is a Git checkout', async () => {
+  const { volume, kill } = await launchComposer('composer update');
+  await volume.applyOperation({ type: 'remove', path: '/project/vendor/a/checkout/old.php' }, PROCESS_ID);
+  await kill();
+  assert.equal((await volume.getStatus('/project/vendor/a/checkout/.git')).type, 'directory');
+});
+
+test('a rollback needs no free space', async (context) => {
+  const { store, writeFile, kill, readManifest } = await launchComposer('composer require a/b');
+  await writeFile('composer.json', 'changed');
+  for (const method of ['writeFile', 'appendFile', 'createDirectory'])
+    context.mock.method(store, method, () => Promise.reject(new Error('ENOSPC')));
+  await kill();
+  assert.equal(await readManifest(), 'original');
+});
+
+test('the launch after a kill of the app restores composer.json', async () => {
+  const { writeFile, relaunchApp } = await launchComposer('composer require a/b');
+  await writeFile('composer.json', 'changed');
+  assert.equal(await relaunchApp(), 'original');
+});
+
+test('the launch after a kill of the app keeps what the user has saved during the run', async () => {
+  const { writeFile, relaunchApp } = await launchComposer('composer require a/b');
+  await writeFile('composer.json', 'changed');
+  await writeFile('composer.json', 'saved', 'editor');
+  assert.equal(await relaunchApp(), 'saved');
+});
+
+test('a rollback that the next launch repeats keeps what a later process has written', async (context) => {
+  const { store, writeFile, kill, relaunchApp } = await launchComposer('composer require a/b');
+  await writeFile('composer.json', 'changed');
+  context.mock.method(store, 'remove', () => Promise.reject(new Error('EIO')), { times: 1 });
+  await assert.rejects(kill(), /EIO/);
+  await writeFile('composer.json', 'pulled', PROCESS_ID + 1);
+  assert.equal(await relaunchApp(), 'pulled');
 });
 
 test('offline, a failed update is a network error', async () => {

@@ -2,9 +2,11 @@ import { COMPOSER_PATH, removeSystemDirectory } from '../../protocol/commands';
 import type { Launch, LaunchHook } from '../engine/launch-hook';
 import type { Volume } from '../files/volume';
 import { OfflineError } from '../platform/offline-error';
-import type { Device, Network } from '../platform/platform';
+import type { Device } from '../platform/platform';
 import { ComposerMissingError, readComposerVersion } from './bundled-composer';
 import { PackageTransaction } from './package-transaction';
+
+type ComposerDevice = Pick<Device, 'assets' | 'createUuid' | 'network'>;
 
 /** Composer also accepts a prefix of each. */
 const DOWNLOADING_COMMANDS = [
@@ -23,19 +25,16 @@ const DOWNLOADING_COMMANDS = [
 const DEFAULT_ENVIRONMENT = { COMPOSER_MAX_PARALLEL_PROCESSES: '3' };
 
 /** Runs `composer` as the PHP script that it is, and rolls back a change of packages that does not finish. */
-export function createComposerLaunchHook({
-  assets,
-  network,
-}: Pick<Device, 'assets' | 'network'>): LaunchHook {
+export function createComposerLaunchHook(device: ComposerDevice): LaunchHook {
   return async (launch, volume) => {
     const command = expandComposerCommand(launch.command);
     const scriptIndex = command.indexOf(COMPOSER_PATH);
     if (scriptIndex < 0) return launch;
-    if (!(await readComposerVersion(assets))) throw new ComposerMissingError();
+    if (!(await readComposerVersion(device.assets))) throw new ComposerMissingError();
 
     const composerLaunch = { ...launch, command, env: { ...DEFAULT_ENVIRONMENT, ...launch.env } };
     const commandName = findDownloadingCommand(command.slice(scriptIndex + 1));
-    return commandName ? addRollback(composerLaunch, commandName, volume, network) : composerLaunch;
+    return commandName ? addRollback(composerLaunch, commandName, volume, device) : composerLaunch;
   };
 }
 
@@ -54,23 +53,26 @@ async function addRollback(
   launch: Launch,
   commandName: string,
   volume: Volume,
-  network: Network,
+  { createUuid, network }: ComposerDevice,
 ): Promise<Launch> {
   const wasOnline = await network.isOnline();
-  const transaction = await PackageTransaction.begin(volume, launch.cwd);
+  const transaction = await PackageTransaction.begin(volume, {
+    id: createUuid(),
+    directory: launch.cwd,
+    // A new project needs its composer.json, so that Install can complete it.
+    includesManifests: commandName !== 'create-project',
+  });
   return {
     ...launch,
     // Composer then works from its cache, and fails at once when that is not enough.
     env: wasOnline ? launch.env : { ...launch.env, COMPOSER_DISABLE_NETWORK: '1' },
     finish: async (exitCode, hasExitedItself) => {
-      transaction.stopRecording();
+      if (!hasExitedItself) return transaction.rollBackChanges();
       // When only a script has failed, vendor/ matches the new manifests.
-      if (hasExitedItself && (exitCode === 0 || transaction.hasInstalledPackages)) return;
+      if (exitCode === 0 || transaction.hasInstalledPackages) return transaction.commitChanges();
 
-      // A new project needs its composer.json, so that Install can complete it.
-      if (commandName !== 'create-project') await transaction.restoreManifests();
-      if (!hasExitedItself) await transaction.removeChangedPackages();
-      else if (!wasOnline || !(await network.isOnline())) throw new OfflineError();
+      await transaction.rollBackManifests();
+      if (!wasOnline || !(await network.isOnline())) throw new OfflineError();
     },
   };
 }

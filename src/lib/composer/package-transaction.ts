@@ -1,9 +1,7 @@
-import type { Base64 } from '../../protocol/files';
+import type { FileOperation } from '../../protocol/files';
 import { isWithin, resolvePath, splitPath } from '../../protocol/paths';
-import { decodeText } from '../encoding/base64';
-import { applyWrite } from '../files/apply-write';
-import type { ChangeRecord } from '../files/change-log';
-import type { Volume } from '../files/volume';
+import { readOptionalText } from '../files/read-optional-text';
+import { getOperationPaths, type Volume } from '../files/volume';
 import {
   getVendorPath,
   INSTALLED_FILE_SUFFIX,
@@ -11,76 +9,86 @@ import {
   MANIFEST_FILE,
   MAX_MANIFEST_BYTES,
 } from './composer-project';
+import { UndoLog } from './undo-log';
 
-const WRITER_ID = 'composer';
-const DOWNLOAD_PREFIX = '/composer/tmp-';
+interface TransactionRequest {
+  id: string;
+  /** Holds composer.json. */
+  directory: string;
+  /** Whether a rollback restores composer.json and composer.lock. */
+  includesManifests: boolean;
+}
 
-/** Records what one Composer command changes, so that it can be rolled back. */
+/**
+ * Decides what to record before each write of one Composer command. The autoloader, vendor/bin and Composer's downloads
+ * have the depth of a package, so one rule covers them all: at that depth a file is backed up, and a directory is not.
+ */
 export class PackageTransaction {
   hasInstalledPackages = false;
-  readonly stopRecording: () => void;
-  private readonly changedManifestPaths = new Set<string>();
-  private readonly changedPackagePaths = new Set<string>();
+  private readonly removeWriteHook: () => void;
+  /** Composer's children write at the same time, and each must wait for the one record of a path. */
+  private readonly recordingsByPath = new Map<string, Promise<void>>();
 
   private constructor(
-    private readonly volume: Volume,
-    /** The content of each manifest by its path, or undefined when it did not exist. */
-    private readonly manifestBackups: Map<string, Base64 | undefined>,
+    volume: Volume,
+    private readonly log: UndoLog,
+    private readonly manifestPaths: string[],
     private readonly vendorPath: string,
   ) {
-    this.stopRecording = volume.subscribe((records) =>
-      records.forEach((record) => this.recordChange(record)),
+    this.removeWriteHook = volume.addWriteHook(async (operation, writerId) => {
+      if (typeof writerId !== 'number') return;
+      for (const path of getOperationPaths(operation)) await this.prepareWrite(path, operation.type);
+    });
+  }
+
+  static async begin(volume: Volume, request: TransactionRequest): Promise<PackageTransaction> {
+    const { id, directory, includesManifests } = request;
+    const manifestPath = `${directory}/${MANIFEST_FILE}`;
+    const manifestText = await readOptionalText(volume, manifestPath, MAX_MANIFEST_BYTES);
+    return new PackageTransaction(
+      volume,
+      new UndoLog(volume, `${Date.now()}-${id}`),
+      includesManifests ? [manifestPath, `${directory}/${LOCK_FILE}`] : [],
+      resolvePath(directory, getVendorPath(manifestText)),
     );
   }
 
-  static async begin(volume: Volume, directory: string): Promise<PackageTransaction> {
-    const manifestPath = `${directory}/${MANIFEST_FILE}`;
-    const backups = new Map<string, Base64 | undefined>();
-    for (const path of [manifestPath, `${directory}/${LOCK_FILE}`]) {
-      const status = await volume.getStatus(path);
-      backups.set(path, status && (await volume.readFile(path, MAX_MANIFEST_BYTES)));
-    }
-    const vendorPath = getVendorPath(decodeText(backups.get(manifestPath) ?? ''));
-    return new PackageTransaction(volume, backups, resolvePath(directory, vendorPath));
+  commitChanges(): Promise<void> {
+    this.removeWriteHook();
+    return this.log.discardSteps();
   }
 
-  /** A manifest that the user has saved during the command is left as it is. */
-  async restoreManifests(): Promise<void> {
-    for (const [path, data] of this.manifestBackups) {
-      if (!this.changedManifestPaths.has(path)) continue;
-      if (data === undefined) await this.removePath(path);
-      else await applyWrite(this.volume, { type: 'replaceFile', path, data }, WRITER_ID);
-    }
+  /** For a command that has failed by itself, and has therefore cleaned up vendor/. */
+  rollBackManifests(): Promise<void> {
+    this.removeWriteHook();
+    return this.log.rollBack((path) => this.manifestPaths.includes(path));
   }
 
-  /**
-   * `composer install` takes any existing directory for an installed package, even one that a kill has left empty.
-   * A Git checkout stays, because it may hold the user's work.
-   */
-  async removeChangedPackages(): Promise<void> {
-    for (const path of this.changedPackagePaths) {
-      const isDownload = path.startsWith(this.vendorPath + DOWNLOAD_PREFIX);
-      const isDirectory = (await this.volume.getStatus(path))?.type === 'directory';
-      if (isDownload || (isDirectory && !(await this.volume.getStatus(`${path}/.git`))))
-        await this.removePath(path);
-    }
+  rollBackChanges(): Promise<void> {
+    this.removeWriteHook();
+    return this.log.rollBack();
   }
 
-  private recordChange({ path, writerId, isRelinked }: ChangeRecord): void {
-    const { vendorPath } = this;
-    if (typeof writerId !== 'number') return void this.manifestBackups.delete(path);
-    if (this.manifestBackups.has(path)) this.changedManifestPaths.add(path);
-    if (!isWithin(path, vendorPath)) return;
+  private async prepareWrite(path: string, operationType: FileOperation['type']): Promise<void> {
+    if (this.manifestPaths.includes(path)) return this.recordOriginal(path);
+    if (!isWithin(path, this.vendorPath)) return;
 
-    this.hasInstalledPackages ||= path === vendorPath + INSTALLED_FILE_SUFFIX;
-    // Composer's downloads and extraction directories, in vendor/composer/, have the depth of a package too.
-    const [vendorName, packageName, childName] = splitPath(path.slice(vendorPath.length));
-    if (packageName !== undefined && (childName === undefined || isRelinked)) {
-      this.changedPackagePaths.add(`${vendorPath}/${vendorName}/${packageName}`);
-    }
+    this.hasInstalledPackages ||= path === this.vendorPath + INSTALLED_FILE_SUFFIX;
+    const [vendorName, packageName] = splitPath(path.slice(this.vendorPath.length));
+    await this.recordOriginal(this.vendorPath);
+    if (vendorName !== undefined) await this.recordOriginal(`${this.vendorPath}/${vendorName}`);
+    if (packageName === undefined) return;
+
+    const packagePath = `${this.vendorPath}/${vendorName}/${packageName}`;
+    await this.recordOriginal(packagePath);
+    // `composer install` takes any existing directory for an installed package, even one that is half removed.
+    if (operationType === 'remove' || operationType === 'rename')
+      await this.log.recordDisposable(packagePath);
   }
 
-  private removePath(path: string): Promise<void> {
-    return applyWrite(this.volume, { type: 'remove', path, isRecursive: true }, WRITER_ID);
+  private recordOriginal(path: string): Promise<void> {
+    const recording = this.recordingsByPath.get(path) ?? this.log.recordOriginal(path);
+    this.recordingsByPath.set(path, recording);
+    return recording;
   }
 }

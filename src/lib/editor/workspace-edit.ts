@@ -1,8 +1,10 @@
 import { ChangeSet, type Text } from '@codemirror/state';
 import { MAX_EDITABLE_BYTES, type TextEdit } from '../../protocol/editor';
-import { FileError, type FileOperation } from '../../protocol/files';
+import type { Base64 } from '../../protocol/files';
 import { getParentPath, toVolumePath } from '../../protocol/paths';
 import { applyWrite } from '../files/apply-write';
+import type { AtomicEdit } from '../files/atomic-edit';
+import { WriteFailedError } from '../files/errors';
 import type { Volume } from '../files/volume';
 import type { EditorService } from './editor-service';
 import { getDocument } from './editor-tab';
@@ -121,41 +123,50 @@ function applyEdits({ path, file: { text }, isEncodingKnown }: SourceFile, edits
 }
 
 async function commitRewrites(
-  { volume, editor }: Dependencies,
+  dependencies: Dependencies,
   rewrites: FileRewrite[],
   renames: FileRename[],
 ): Promise<void> {
-  const writeOperation = (operation: FileOperation): Promise<void> =>
-    applyWrite(volume, operation, WRITER_ID);
-  const hasChanged = async ({ path, file, isUnsaved, modifiedAtMs }: SourceFile): Promise<boolean> =>
-    isUnsaved
-      ? getDocument(editor.findTab(path))?.text !== file.text
-      : (await volume.getStatus(toVolumePath(path)))?.modifiedAtMs !== modifiedAtMs;
-  const storeFile = async ({ path, isUnsaved }: SourceFile, file: TextFile): Promise<void> => {
-    if (isUnsaved) editor.replaceBufferText(path, file.text);
-    else await writeOperation({ type: 'replaceFile', path: toVolumePath(path), data: encodeTextFile(file) });
+  const { volume, editor } = dependencies;
+  const bufferRewrites = rewrites.filter(({ isUnsaved }) => isUnsaved);
+  const edit: AtomicEdit = {
+    replacements: rewrites
+      .filter(({ isUnsaved }) => !isUnsaved)
+      .map(({ path, newFile }) => ({ path: toVolumePath(path), data: encodeNewFile(path, newFile) })),
+    renames: renames.map(({ path, targetPath }) => ({
+      path: toVolumePath(path),
+      targetPath: toVolumePath(targetPath),
+    })),
   };
-  const renameFile = async (path: string, targetPath: string): Promise<void> => {
-    if (await volume.getStatus(targetPath)) throw new FileError('EEXIST', targetPath);
-    await writeOperation({ type: 'createDirectory', path: getParentPath(targetPath) });
-    await writeOperation({ type: 'rename', path, targetPath });
-  };
+  for (const { targetPath } of edit.renames)
+    await applyWrite(volume, { type: 'createDirectory', path: getParentPath(targetPath) }, WRITER_ID);
+  await assertUnchanged(dependencies, rewrites);
 
-  const rollbackSteps: (() => Promise<void>)[] = [];
+  for (const { path, newFile } of bufferRewrites) editor.replaceBufferText(path, newFile.text);
   try {
-    for (const rewrite of rewrites) {
-      if (await hasChanged(rewrite)) throw new EditRefusedError('staleText', rewrite.path);
-      await storeFile(rewrite, rewrite.newFile);
-      rollbackSteps.push(() => storeFile(rewrite, rewrite.file));
-    }
-    for (const { path, targetPath } of renames) {
-      await renameFile(toVolumePath(path), toVolumePath(targetPath));
-      rollbackSteps.push(() => renameFile(toVolumePath(targetPath), toVolumePath(path)));
-    }
+    await volume.applyEdit(edit, WRITER_ID);
   } catch (error) {
-    for (const rollBack of rollbackSteps.reverse()) await rollBack();
+    for (const { path, file } of bufferRewrites) editor.replaceBufferText(path, file.text);
     throw error;
   } finally {
     await editor.refreshTabs();
   }
+}
+
+function encodeNewFile(path: string, file: TextFile): Base64 {
+  try {
+    return encodeTextFile(file);
+  } catch (cause) {
+    throw new WriteFailedError(toVolumePath(path), cause);
+  }
+}
+
+async function assertUnchanged({ volume, editor }: Dependencies, sources: SourceFile[]): Promise<void> {
+  const statuses = await Promise.all(sources.map(({ path }) => volume.getStatus(toVolumePath(path))));
+  const changedSource = sources.find(({ path, file, isUnsaved, modifiedAtMs }, index) =>
+    isUnsaved
+      ? getDocument(editor.findTab(path))?.text !== file.text
+      : statuses[index]?.modifiedAtMs !== modifiedAtMs,
+  );
+  if (changedSource) throw new EditRefusedError('staleText', changedSource.path);
 }

@@ -3,6 +3,7 @@ import type { CrashCause, EngineFailure } from '../../protocol/engine';
 import { FileError, type FileErrorCode } from '../../protocol/files';
 import { toProjectPath } from '../../protocol/paths';
 import { describeCredentialError } from '../credentials/describe-credential-error';
+import { NewerDatabaseError } from '../database/app-database';
 import { describeDatabaseError } from '../databases/describe-database-error';
 import { describeEditorError } from '../editor/describe-editor-error';
 import {
@@ -18,6 +19,7 @@ import { LintFailedError } from '../problems/php-lint';
 import { describeArchiveError } from '../projects/describe-archive-error';
 import { describeDownloadError, DownloadError } from '../runtimes/download-error';
 import { describeServerError } from '../server/describe-server-error';
+import { isFullDiskError } from './full-disk';
 import { toError } from './to-error';
 
 const FILE_ERROR_PREDICATES: Record<FileErrorCode, string> = {
@@ -45,9 +47,6 @@ const ENGINE_FAILURE_MESSAGES: Record<EngineFailure, string> = {
     'Lockdown Mode stops PHP from running. You can still edit. To run code, exclude Howdah in Settings › Privacy & Security › Lockdown Mode.',
   loadFailed: 'PHP could not start. You can still edit.',
 };
-
-/** What Android, iOS and SQLite say about a full disk. */
-const FULL_DISK_PATTERN = /ENOSPC|no space left|enough space|out of space|disk is full/i;
 
 /** Each returns undefined for an error that is not its feature's. */
 const FEATURE_DESCRIBERS = [
@@ -79,10 +78,10 @@ export function describeError(error: unknown): string {
     return 'The system closed PHP, probably to free memory. PHP has restarted, and your edits are safe.';
   }
 
-  const { message } = toError(error);
-  return FULL_DISK_PATTERN.test(message)
-    ? 'This device has no free storage. Free some space and try again.'
-    : message;
+  if (error instanceof NewerDatabaseError)
+    return 'A newer version of Howdah has stored them. Update the app to open them.';
+  if (isFullDiskError(error)) return 'This device has no free storage. Free some space and try again.';
+  return toError(error).message;
 }
 
 function quotePath(volumePath: string): string {

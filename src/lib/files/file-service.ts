@@ -20,11 +20,13 @@ export class FileService {
   constructor(
     private readonly store: FileStore,
     private readonly database: AppDatabase,
+    /** Repairs what a kill has left in a volume, before anything else uses it. */
+    private readonly recoverVolume: (volume: Volume) => Promise<void>,
   ) {}
 
   async openVolume(rootPath: string): Promise<Volume> {
     if (this.deletedRootPaths.has(rootPath)) throw new FileError('ESTALE', PROJECT_DIRECTORY);
-    const volume = this.volumes.get(rootPath) ?? Volume.open(this.store, this.database, rootPath);
+    const volume = this.volumes.get(rootPath) ?? this.loadVolume(rootPath);
     this.volumes.set(rootPath, volume);
     try {
       return await volume;
@@ -42,5 +44,11 @@ export class FileService {
       { sql: 'DELETE FROM fileMetadata WHERE rootPath = ?', parameters: [rootPath] },
       { sql: 'DELETE FROM readHistory WHERE rootPath = ?', parameters: [rootPath] },
     );
+  }
+
+  private async loadVolume(rootPath: string): Promise<Volume> {
+    const volume = await Volume.open(this.store, this.database, rootPath);
+    await this.recoverVolume(volume);
+    return volume;
   }
 }

@@ -1,9 +1,10 @@
 import { decodeText, encodeText } from '../encoding/base64';
+import { emptyDirectory } from '../platform/empty-directory';
 import type { FileStore } from '../platform/file-store';
 import type { MetadataTable, MetadataUpdate } from './metadata-table';
 
 /** `sourcePath` and `targetPath` are `FileStore` paths. */
-interface MoveIntent {
+export interface MoveIntent {
   sourcePath: string;
   targetPath: string;
   metadataUpdate: MetadataUpdate;
@@ -39,8 +40,7 @@ export class MoveJournal {
   /** Completes the move that a kill interrupted, and empties the staging directory. */
   async recover(): Promise<void> {
     await this.replayIntent();
-    if (await this.store.exists(this.stagingDirectory)) await this.store.remove(this.stagingDirectory);
-    await this.store.createDirectory(this.stagingDirectory);
+    await emptyDirectory(this.store, this.stagingDirectory);
   }
 
   /** Completes a move that failed halfway. Returns whether there was one. */
@@ -55,26 +55,37 @@ export class MoveJournal {
     if (!hasTarget && intent.metadataUpdate.length === 0) {
       return this.store.move(intent.sourcePath, intent.targetPath);
     }
-    this.hasUnfinishedMove = true;
-    await this.store.writeFile(this.intentPath, encodeText(JSON.stringify(intent) + RECORD_TERMINATOR));
+    await this.recordIntents([intent]);
     await this.executeIntent(intent, true, hasTarget);
+    await this.store.remove(this.intentPath);
     this.hasUnfinishedMove = false;
+  }
+
+  /** Makes all of the moves or none. No target may be the source of an earlier move, which a replay would repeat. */
+  async moveAll(intents: MoveIntent[]): Promise<void> {
+    await this.recordIntents(intents);
+    await this.completeUnfinishedMove();
+  }
+
+  private recordIntents(intents: MoveIntent[]): Promise<void> {
+    this.hasUnfinishedMove = true;
+    return this.store.writeFile(this.intentPath, encodeText(JSON.stringify(intents) + RECORD_TERMINATOR));
   }
 
   private async replayIntent(): Promise<void> {
     if (!(await this.store.exists(this.intentPath))) return;
     const record = decodeText(await this.store.readFile(this.intentPath));
-    if (!record.endsWith(RECORD_TERMINATOR)) return this.store.remove(this.intentPath);
-
-    const intent = JSON.parse(record) as MoveIntent;
-    const hasSource = await this.store.exists(intent.sourcePath);
-    await this.executeIntent(intent, hasSource, await this.store.exists(intent.targetPath));
+    const intents = record.endsWith(RECORD_TERMINATOR) ? (JSON.parse(record) as MoveIntent[]) : [];
+    for (const intent of intents) {
+      const hasSource = await this.store.exists(intent.sourcePath);
+      await this.executeIntent(intent, hasSource, await this.store.exists(intent.targetPath));
+    }
+    await this.store.remove(this.intentPath);
   }
 
   private async executeIntent(intent: MoveIntent, hasSource: boolean, hasTarget: boolean): Promise<void> {
     if (hasSource && hasTarget) await this.store.remove(intent.targetPath);
     if (hasSource) await this.store.move(intent.sourcePath, intent.targetPath);
     await this.metadata.applyUpdate(intent.metadataUpdate);
-    await this.store.remove(this.intentPath);
   }
 }

@@ -97,7 +97,11 @@ export class VolumeWriter {
     const previous = [...this.stagedFiles].find((file) => file.writerId === writerId && file.path === path);
     if (previous) this.stagedFiles.delete(previous);
     const stagingPath = previous?.stagingPath ?? this.journal.allocateStagingPath();
-    await this.store.appendFile(stagingPath, data);
+    await this.store.appendFile(stagingPath, data).catch(async (error: unknown) => {
+      // On a full disk, this file may hold all the space that was left.
+      await Promise.allSettled([this.store.remove(stagingPath)]);
+      throw error;
+    });
     return { stagingPath, size: (previous?.size ?? 0) + getByteLength(data) };
   }
 

@@ -12,7 +12,9 @@ import { getParentPath, isVolumePath, VOLUME_DIRECTORIES } from '../../protocol/
 import { TaskQueue } from '../async/task-queue';
 import { createThrottle } from '../async/throttle';
 import type { AppDatabase } from '../database/app-database';
+import { ignoreFullDisk } from '../errors/full-disk';
 import type { FileStore } from '../platform/file-store';
+import { applyAtomicEdit, type AtomicEdit } from './atomic-edit';
 import { ChangeLog, type ChangeRecord, type WriterId } from './change-log';
 import { LockTable } from './lock-table';
 import { MetadataTable } from './metadata-table';
@@ -24,7 +26,14 @@ import { VolumeWriter } from './volume-writer';
 /** Receives the records of one operation. */
 export type ChangeListener = (records: ChangeRecord[]) => void;
 
+/** Runs before an operation, which waits for it and fails with it. */
+type WriteHook = (operation: FileOperation, writerId: WriterId) => Promise<void>;
+
 const METADATA_DELAY_MS = 1000;
+
+export function getOperationPaths(operation: FileOperation): string[] {
+  return operation.type === 'rename' ? [operation.path, operation.targetPath] : [operation.path];
+}
 
 /**
  * One project's files, with its temporary and home directories. The editor and every process read and write
@@ -36,6 +45,7 @@ export class Volume {
   private readonly queue = new TaskQueue();
   private readonly changeLog = new ChangeLog();
   private readonly listeners = new Set<ChangeListener>();
+  private readonly writeHooks = new Set<WriteHook>();
   private readonly cache: StatusCache;
   private readonly writer: VolumeWriter;
   /** After a failure the metadata stays deferred, so the end of its process tries again and reports the error. */
@@ -96,12 +106,17 @@ export class Volume {
     );
   }
 
-  applyOperation(operation: FileOperation, writerId: WriterId): Promise<void> {
-    const paths = operation.type === 'rename' ? [operation.path, operation.targetPath] : [operation.path];
+  async applyOperation(operation: FileOperation, writerId: WriterId): Promise<void> {
+    for (const hook of this.writeHooks) await hook(operation, writerId);
+    const paths = getOperationPaths(operation);
     return this.runTask(paths, async () => {
       const isRelinking = operation.type === 'rename' || operation.type === 'remove';
       const mountPath = paths.find((path) => VOLUME_DIRECTORIES.includes(path));
       if (isRelinking && mountPath) throw new FileError('EACCES', mountPath);
+      if (operation.type !== 'remove') await this.completeUnfinishedMove();
+      // A process commits its work with a rename, as Git does with its index, so its modes must survive a kill too.
+      if (operation.type === 'rename' && typeof writerId === 'number')
+        await this.metadata.storeDeferredMetadata();
 
       try {
         const changes = await this.writer.applyOperation(operation, writerId);
@@ -115,6 +130,33 @@ export class Volume {
         throw error;
       }
     });
+  }
+
+  /** Applies all of `edit` or none of it, also across a kill or a full disk. */
+  async applyEdit(edit: AtomicEdit, writerId: WriterId): Promise<void> {
+    const operations = [
+      ...edit.replacements.map((replacement): FileOperation => ({ type: 'replaceFile', ...replacement })),
+      ...edit.renames.map((rename): FileOperation => ({ type: 'rename', ...rename })),
+    ];
+    for (const hook of this.writeHooks) for (const operation of operations) await hook(operation, writerId);
+    const paths = operations.flatMap(getOperationPaths);
+    return this.runTask(paths, async () => {
+      await this.completeUnfinishedMove();
+      const { store, rootPath, cache, metadata, journal } = this;
+      try {
+        const changes = await applyAtomicEdit({ store, rootPath, cache, metadata, journal }, edit);
+        this.publishRecords(changes.map((change) => ({ ...change, writerId })));
+      } catch (error) {
+        if (!(error instanceof FileError)) this.invalidatePaths(paths);
+        throw error;
+      }
+    });
+  }
+
+  /** Returns a function that removes the hook. */
+  addWriteHook(hook: WriteHook): () => void {
+    this.writeHooks.add(hook);
+    return () => this.writeHooks.delete(hook);
   }
 
   /** The modes and times that processes set are otherwise stored within `METADATA_DELAY_MS`. */
@@ -168,9 +210,14 @@ export class Volume {
     return this.queue.enqueue(async () => {
       const foreignPath = paths.find((path) => !isVolumePath(path));
       if (foreignPath !== undefined) throw new FileError('EACCES', foreignPath);
-      if (await this.journal.completeUnfinishedMove()) this.cache.clear();
+      // A full disk holds back only the metadata of a move, and must not stop a read or a removal.
+      await this.completeUnfinishedMove().catch(ignoreFullDisk);
       return task();
     });
+  }
+
+  private async completeUnfinishedMove(): Promise<void> {
+    if (await this.journal.completeUnfinishedMove()) this.cache.clear();
   }
 
   private async getFileSize(path: string): Promise<number> {
