@@ -1,7 +1,8 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { setUpEngine } from '../support/engine-fixture';
-import { findUnusedPort, startServer } from '../support/server-fixture';
+import { findUnusedPort } from '../support/find-unused-port';
+import { startServer } from '../support/server-fixture';
 
 const { createProject, getApp } = setUpEngine();
 

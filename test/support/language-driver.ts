@@ -50,7 +50,7 @@ export async function openSymbolSheet(app: AppDriver, name: string) {
   // The backdrop of a sheet that is still closing would take the tap.
   await expect(app.page.getByRole('dialog')).toHaveCount(0);
   const line = app.code.locator('.cm-line', { hasText: name }).last();
-  const column = (await line.textContent()).lastIndexOf(name) + 2;
+  const column = String(await line.textContent()).lastIndexOf(name) + 2;
   await line.tap({ position: { x: column * CHARACTER_WIDTH, y: 8 } });
   await app.editorFrame.getByRole('button', { name: `About ${name}` }).tap();
 }

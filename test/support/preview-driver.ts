@@ -1,6 +1,6 @@
 import { expect } from '@playwright/test';
 import type { AppDriver } from './app-driver';
-import { findUnusedPort } from './server-fixture';
+import { findUnusedPort } from './find-unused-port';
 
 export function getPreviewFrame(app: AppDriver) {
   return app.page.frameLocator('iframe[title="Preview"]');

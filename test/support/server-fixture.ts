@@ -1,14 +1,6 @@
-import { once } from 'node:events';
 import net from 'node:net';
 import { buffer } from 'node:stream/consumers';
-import { listenOnLoopback } from '../../dev/node/node-sockets';
-
-export async function findUnusedPort() {
-  const server = net.createServer();
-  const port = await listenOnLoopback(server, 0);
-  await once(server.close(), 'close');
-  return port;
-}
+import { findUnusedPort } from './find-unused-port';
 
 /** Sends the request byte for byte: an HTTP client would normalise its target and refuse some of its headers. */
 export async function sendRequest(port, target, { method = 'GET', headers = {}, body = '' } = {}) {

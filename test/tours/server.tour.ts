@@ -1,5 +1,5 @@
 import { enterAddress, getPreviewFrame, openServerScreen } from '../support/preview-driver';
-import { findUnusedPort } from '../support/server-fixture';
+import { findUnusedPort } from '../support/find-unused-port';
 import { expect, test } from '../support/tour-fixture';
 
 test('server @both', async ({ app, inspectScreen }) => {

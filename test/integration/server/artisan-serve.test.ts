@@ -2,7 +2,8 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { createLaravelProject } from '../../support/composer-projects';
 import { setUpEngine } from '../../support/engine-fixture';
-import { findUnusedPort, sendRequest } from '../../support/server-fixture';
+import { findUnusedPort } from '../../support/find-unused-port';
+import { sendRequest } from '../../support/server-fixture';
 import { waitUntil } from '../../support/wait-until';
 
 const { createProject, getApp } = setUpEngine();

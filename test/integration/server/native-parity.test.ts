@@ -3,7 +3,8 @@ import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { test } from 'node:test';
 import { setUpEngine } from '../../support/engine-fixture';
-import { findUnusedPort, sendRequest, startServer } from '../../support/server-fixture';
+import { findUnusedPort } from '../../support/find-unused-port';
+import { sendRequest, startServer } from '../../support/server-fixture';
 import { createTemporaryDirectory } from '../../support/temporary-files';
 import { REQUESTS, ROUTER_REQUESTS, SITE_FILES } from './parity-site';
 
