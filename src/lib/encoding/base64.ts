@@ -1,21 +1,32 @@
-import { fromByteArray, toByteArray } from 'base64-js';
-import { Buffer } from 'buffer';
+// Hermes has no JIT, but implements `btoa`, `atob` and `TextEncoder` natively. `Buffer` is plain JavaScript there.
 import type { Base64 } from '../../protocol/files';
 
+/** Each argument of a call takes a slot on the stack. */
+const MAX_ARGUMENT_COUNT = 8192;
+
 export function encodeBytes(bytes: Uint8Array): Base64 {
-  return fromByteArray(bytes);
+  const parts: string[] = [];
+  for (let start = 0; start < bytes.length; start += MAX_ARGUMENT_COUNT) {
+    parts.push(
+      Reflect.apply(String.fromCharCode, null, bytes.subarray(start, start + MAX_ARGUMENT_COUNT)) as string,
+    );
+  }
+  return btoa(parts.join(''));
 }
 
 export function decodeBytes(data: Base64): Uint8Array<ArrayBuffer> {
-  return toByteArray(data) as Uint8Array<ArrayBuffer>;
+  const binaryText = atob(data);
+  const bytes = new Uint8Array(binaryText.length);
+  for (let index = 0; index < binaryText.length; index++) bytes[index] = binaryText.charCodeAt(index);
+  return bytes;
 }
 
 export function encodeText(text: string): Base64 {
-  return Buffer.from(text, 'utf8').toString('base64');
+  return encodeBytes(new TextEncoder().encode(text));
 }
 
 export function decodeText(data: Base64): string {
-  return Buffer.from(data, 'base64').toString('utf8');
+  return new TextDecoder('utf-8', { ignoreBOM: true }).decode(decodeBytes(data));
 }
 
 function countPadding(data: Base64): number {

@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import http from 'node:http';
 import { test } from 'node:test';
 import { createNodeDevice } from '../../../dev/node/node-device';
+import { measureSlices } from '../../../test/support/slice-meter';
 import { createTemporaryDirectory } from '../../../test/support/temporary-files';
 import { Gateway, MAX_CLIENT_COUNT } from './gateway';
 
@@ -75,10 +76,26 @@ test('every token is void after another app has taken a port', async (context) =
   await gateway.closeListeners();
   const otherApp = await device.sockets.listen(
     Number(new URL(gateway.getPageUrl('engine.html')).port),
-    () => {},
+    (socket) => socket.close(),
   );
   context.after(() => otherApp.close());
 
   assert.equal(await gateway.reopenListeners(), false);
   assert.equal(await requestStatus(client.url, POST), 403);
+});
+
+test('a response under way is finished when the listeners turn out to be alive', async (context) => {
+  const { gateway } = await startGateway(context);
+  const client = gateway.registerClient(() => gateway.reopenListeners().then(() => ''));
+
+  assert.equal(await requestStatus(client.url, POST), 200);
+});
+
+test('of a response of 3 MB, only the head is transcoded', async (context) => {
+  const { gateway } = await startGateway(context);
+  const client = gateway.registerClient(async () => 'A'.repeat(4_000_000));
+
+  const { maxByteCount } = await measureSlices(() => requestStatus(client.url, POST));
+
+  assert.ok(maxByteCount < 1024, `${maxByteCount} bytes in one slice`);
 });

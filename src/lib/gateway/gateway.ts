@@ -4,12 +4,11 @@ import type { GatewayRequest } from '../../protocol/gateway';
 import { splitPath } from '../../protocol/paths';
 import { RUNTIMES_DIRECTORY } from '../../protocol/runtimes';
 import { TaskQueue } from '../async/task-queue';
-import { encodeText } from '../encoding/base64';
+import { decodeText, encodeText } from '../encoding/base64';
 import { LoopbackServer } from '../http/loopback-server';
 import type { ParsedRequest } from '../http/request-parser';
 import type { BufferedResponse } from '../http/response-encoding';
 import type { Device } from '../platform/platform';
-import { PortInUseError } from '../platform/sockets';
 import type { RuntimeService } from '../runtimes/runtime-service';
 import { serveRuntimeFile } from '../runtimes/serve-runtime-file';
 
@@ -82,12 +81,13 @@ export class Gateway {
   }
 
   /**
-   * iOS closes listeners while the app is suspended, without an event. Returns false when another app has taken one
-   * of the ports meanwhile: every URL handed out is then void, and its token may be known to that app.
+   * Replaces the listeners that iOS has closed, without an event, while the app was suspended. Returns false when
+   * another app has taken a port meanwhile: every URL handed out is then void, as its token may be known to that app.
    */
   reopenListeners(): Promise<boolean> {
     return this.listenerQueue.enqueue(async () => {
-      const havePortsSurvived = (await Promise.all(this.servers.map(reopenServer))).every(Boolean);
+      const results = await Promise.all(this.servers.map((server) => server.ensureListening()));
+      const havePortsSurvived = results.every(Boolean);
       if (!havePortsSurvived) {
         this.pageToken = this.device.createUuid();
         this.clientsByToken.clear();
@@ -110,7 +110,7 @@ export class Gateway {
     const [token = '', assetName = '', ...runtimePath] = splitPath(target);
     const client = this.clientsByToken.get(token);
     if (method === 'POST' && client) {
-      const responseBody = await client.handleRequest(JSON.parse(body.toString('utf8')) as GatewayRequest);
+      const responseBody = await client.handleRequest(JSON.parse(decodeText(body)) as GatewayRequest);
       const headers = { ...CROSS_ORIGIN_HEADERS, 'Content-Type': 'application/octet-stream' };
       return { statusCode: 200, headers, body: responseBody };
     }
@@ -121,19 +121,6 @@ export class Gateway {
     if (!isAssetName(assetName)) return { statusCode: 404 };
     const headers = { 'Content-Type': ASSET_MEDIA_TYPES[assetName] };
     return { statusCode: 200, headers, body: await this.device.assets.readAsset(assetName) };
-  }
-}
-
-/** Returns whether `server` has kept its port. */
-async function reopenServer(server: LoopbackServer): Promise<boolean> {
-  await server.close();
-  try {
-    await server.open();
-    return true;
-  } catch (error) {
-    if (!(error instanceof PortInUseError)) throw error;
-    await server.open(0);
-    return false;
   }
 }
 

@@ -1,6 +1,7 @@
 import { Buffer } from 'buffer';
 import { HTTPParser } from 'http-parser-js';
 import type { Base64 } from '../../protocol/files';
+import { decodeBytes, encodeBytes } from '../encoding/base64';
 
 type Header = [name: string, value: string];
 
@@ -12,7 +13,7 @@ export interface ParsedRequest {
   headers: Map<string, string>;
   /** The same headers, with the names as the client spelled them. */
   rawHeaders: Header[];
-  body: Buffer;
+  body: Base64;
 }
 
 const MAX_HEAD_BYTES = 64 * 1024;
@@ -58,7 +59,7 @@ export class RequestParser {
 
   /** Returns the requests that `data` completes. After a `MalformedRequestError`, close the connection. */
   parseData(data: Base64): ParsedRequest[] {
-    const result = this.parser.execute(Buffer.from(data, 'base64'));
+    const result = this.parser.execute(Buffer.from(decodeBytes(data).buffer));
     if (result instanceof Error) {
       throw result.message.includes('header size')
         ? createHeadSizeError()
@@ -67,17 +68,23 @@ export class RequestParser {
     return this.completedRequests.splice(0);
   }
 
+  /** Encodes the body as it arrives, so that a large upload is never transcoded in one step. */
   private readBody(head: Omit<ParsedRequest, 'body'>): void {
-    const chunks: Uint8Array[] = [];
+    const encodedChunks: Base64[] = [];
+    let unencodedBytes: Uint8Array = new Uint8Array();
     let byteCount = 0;
     this.assertBodySize(Number(head.headers.get('content-length') ?? 0));
     this.parser[HTTPParser.kOnBody] = (chunk: Uint8Array): void => {
       byteCount += chunk.length;
       this.assertBodySize(byteCount);
-      chunks.push(chunk);
+      const bytes = Buffer.concat([unencodedBytes, chunk]);
+      // Only the base64 of a multiple of three bytes can be concatenated.
+      const alignedLength = bytes.length - (bytes.length % 3);
+      encodedChunks.push(encodeBytes(bytes.subarray(0, alignedLength)));
+      unencodedBytes = bytes.subarray(alignedLength);
     };
     this.parser[HTTPParser.kOnMessageComplete] = (): void => {
-      this.completedRequests.push({ ...head, body: Buffer.concat(chunks) });
+      this.completedRequests.push({ ...head, body: encodedChunks.join('') + encodeBytes(unencodedBytes) });
     };
   }
 

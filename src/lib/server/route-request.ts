@@ -37,7 +37,7 @@ export async function routeRequest(
       method: request.method,
       target: request.target,
       headers: request.rawHeaders,
-      body: request.body.toString('base64'),
+      body: request.body,
       serverVariables: createServerVariables(site, { ...request, path, resolvedTarget }),
       scriptPath: isScript ? resolvedTarget.file.path : undefined,
       routerPath: site.routerPath,
