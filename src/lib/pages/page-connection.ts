@@ -41,7 +41,8 @@ export class PageConnection<Message, Command> {
   };
 
   readonly receiveText = (text: string): void => {
-    this.observer.onMessage(JSON.parse(text) as Message);
+    // A page that is about to be replaced must not report itself ready and be given work.
+    if (this.restartTimer === undefined) this.observer.onMessage(JSON.parse(text) as Message);
   };
 
   readonly restartPage = (): void => {
@@ -49,6 +50,7 @@ export class PageConnection<Message, Command> {
     clearTimeout(this.restartTimer);
     this.restartTimer = setTimeout(
       () => {
+        this.restartTimer = undefined;
         this.restartedAtMs = Date.now();
         this.store.setState(({ generation }) => ({ url: this.getUrl(), generation: generation + 1 }));
       },
