@@ -2,6 +2,7 @@ import { type ReactElement, useImperativeHandle, useRef } from 'react';
 import { StyleSheet } from 'react-native';
 import { WebView } from 'react-native-webview';
 import type { BridgedWebViewProps } from '../lib/platform/web-view';
+import { COMMON_WEB_VIEW_PROPS } from './web-view-props';
 
 export function NativeBridgedWebView({
   ref,
@@ -19,12 +20,11 @@ export function NativeBridgedWebView({
 
   return (
     <WebView<object>
+      {...COMMON_WEB_VIEW_PROPS}
       ref={webViewRef}
       source={{ uri: url }}
       accessibilityLabel={accessibilityLabel}
       style={styles.webView}
-      // A URL that the whitelist rejects opens in the system browser, so the handler below decides alone.
-      originWhitelist={['*']}
       onShouldStartLoadWithRequest={(request) => request.url === url}
       setSupportMultipleWindows={false}
       onMessage={({ nativeEvent }) => onMessage(nativeEvent.data)}
@@ -37,7 +37,6 @@ export function NativeBridgedWebView({
       automaticallyAdjustContentInsets={false}
       scrollEnabled={false}
       overScrollMode="never"
-      allowsLinkPreview={false}
       setBuiltInZoomControls={false}
       textZoom={100}
       webviewDebuggingEnabled={__DEV__}

@@ -1,6 +1,7 @@
 import { type ReactElement, useImperativeHandle, useRef, useState } from 'react';
 import { WebView, type WebViewNavigation } from 'react-native-webview';
 import type { PreviewWebViewProps } from '../lib/platform/web-view';
+import { COMMON_WEB_VIEW_PROPS } from './web-view-props';
 
 /** What a page's own frames load without contacting anyone. */
 const INLINE_FRAME_PATTERN = /^(about|blob|data):/;
@@ -30,12 +31,12 @@ export function NativePreviewWebView(props: PreviewWebViewProps): ReactElement {
 
   return (
     <WebView<object>
+      {...COMMON_WEB_VIEW_PROPS}
       ref={webViewRef}
       source={source}
       accessibilityLabel="Preview"
       // Cookies ignore ports, so all projects would share them. This keeps them only while the view is mounted.
       incognito
-      originWhitelist={['*']}
       onShouldStartLoadWithRequest={({ url, isTopFrame }) => {
         if (isAllowedUrl(url) || INLINE_FRAME_PATTERN.test(url)) return true;
         // Android does not set `isTopFrame`.
@@ -52,7 +53,6 @@ export function NativePreviewWebView(props: PreviewWebViewProps): ReactElement {
       onRenderProcessGone={() => onLoadFailure('The system closed the page.')}
       allowsBackForwardNavigationGestures
       allowsInlineMediaPlayback
-      allowsLinkPreview={false}
     />
   );
 }

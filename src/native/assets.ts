@@ -12,8 +12,8 @@ import editorScript from '../../generated/editor-page.js.bin';
 import editorHtml from '../../generated/editor.html.bin';
 import engineScript from '../../generated/engine-page.js.bin';
 import engineHtml from '../../generated/engine.html.bin';
-import intlExtension from '../../generated/intl.so.bin';
 import gitWorker from '../../generated/git-worker.js.bin';
+import intlExtension from '../../generated/intl.so.bin';
 import languageWorker from '../../generated/language-worker.js.bin';
 import licenses from '../../generated/licenses.json.bin';
 import phpLoader from '../../generated/php-loader.js.bin';
@@ -27,11 +27,11 @@ import shellUtilities from '../../generated/shell-utilities.js.bin';
 import shellWorker from '../../generated/shell-worker.js.bin';
 import sshClientWorker from '../../generated/ssh-client-worker.js.bin';
 import templates from '../../generated/templates.json.bin';
-import xdebugExtension from '../../generated/xdebug.so.bin';
-import type { Assets } from '../lib/platform/platform';
-import unzipWorker from '../../generated/unzip-worker.js.bin';
 import parserGrammar from '../../generated/tree-sitter-php.wasm.bin';
 import parserRuntime from '../../generated/tree-sitter.wasm.bin';
+import unzipWorker from '../../generated/unzip-worker.js.bin';
+import xdebugExtension from '../../generated/xdebug.so.bin';
+import type { Assets } from '../lib/platform/platform';
 import type { AssetName } from '../protocol/assets';
 import type { Base64 } from '../protocol/files';
 import { getExtraRuntimeAssetId } from './extra-runtimes';
@@ -78,8 +78,11 @@ export function createNativeAssets(): Assets {
 }
 
 async function readAssetById(assetId: number): Promise<Base64> {
-  // In a release build this needs no network: on Android it copies the asset from the package to the cache.
-  const { localUri, name } = await Asset.fromModule(assetId).downloadAsync();
+  const asset = Asset.fromModule(assetId);
+  // Android keeps its copy in the cache directory, which it may empty while the app runs.
+  if (asset.localUri && !new File(asset.localUri).exists) asset.downloaded = false;
+  // In a release build this needs no network: the asset comes from the app's package.
+  const { localUri, name } = await asset.downloadAsync();
   if (!localUri) throw new Error(`Asset ${name} has no local file`);
   return new File(localUri).base64();
 }

@@ -1,9 +1,10 @@
 import { getDocumentAsync } from 'expo-document-picker';
 import { Directory, File } from 'expo-file-system';
 import { Platform } from 'react-native';
-import type { Pickers } from '../lib/platform/platform';
-import { removeSymlinks } from './remove-symlinks';
+import type { PickedDirectory, Pickers } from '../lib/platform/platform';
+import { copyWithoutSymlinks } from './copy-without-symlinks';
 import { toStorageUri } from './storage-uri';
+import { createTimeSlicer } from './time-slice';
 
 export function createNativePickers(): Pickers {
   return {
@@ -15,27 +16,30 @@ export function createNativePickers(): Pickers {
 
     pickDirectory: async () => {
       const directory = await Directory.pickDirectoryAsync().catch(ignoreCancellation);
-      return (
-        directory && {
-          // Android's document id, such as "primary:shop", begins with its storage volume.
-          name: directory.name.slice(directory.name.lastIndexOf(':') + 1),
-          // Such an id may also be opaque. Only a native copy gets the real names, so each child is copied whole.
-          items: directory.list().map((child) => ({
-            copyInto: (directoryPath) => copyWithoutSymlinks(child, directoryPath),
-          })),
-        }
-      );
+      if (!directory) return undefined;
+      return Platform.OS === 'ios' ? describeIosDirectory(directory) : describeAndroidDirectory(directory);
     },
   };
 }
 
-async function copyWithoutSymlinks(source: File | Directory, directoryPath: string): Promise<void> {
-  const directory = new Directory(toStorageUri(directoryPath));
-  await source.copy(directory);
-  // Android copies only content.
-  if (Platform.OS !== 'ios') return;
-  const copy = directory.list().find(({ name }) => name.normalize() === source.name.normalize());
-  await removeSymlinks(copy ?? directory, new Directory(toStorageUri(`${directoryPath}.symlinks`)));
+function describeIosDirectory(directory: Directory): PickedDirectory {
+  const callNative = createTimeSlicer();
+  return {
+    name: directory.name,
+    items: directory.list().map((child) => ({
+      copyInto: (directoryPath) => copyWithoutSymlinks(child, directoryPath, callNative),
+    })),
+  };
+}
+
+/** Android's names are document ids, such as "primary:shop", and may be opaque. Only a native copy gets the real ones. */
+function describeAndroidDirectory(directory: Directory): PickedDirectory {
+  return {
+    name: directory.name.slice(directory.name.lastIndexOf(':') + 1),
+    items: directory.list().map((child) => ({
+      copyInto: (directoryPath) => child.copy(new Directory(toStorageUri(directoryPath))),
+    })),
+  };
 }
 
 /** The codes are ERR_FILE_PICKING_CANCELLED on iOS and ERR_PICKER_CANCELLED on Android. */

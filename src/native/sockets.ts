@@ -1,5 +1,4 @@
-// patches/react-native-tcp-socket+6.4.7.patch keeps Android from crashing on a call that races with a close, reports
-// its read errors, and passes inbound base64 through without decoding it.
+// This relies on patches/react-native-tcp-socket+6.4.7.patch, which docs/development.md describes.
 import TcpSockets from 'react-native-tcp-socket';
 import {
   classifyListenError,

@@ -1,24 +1,24 @@
 import { AppState } from 'react-native';
+import { SLICE_DURATION_MS } from '../lib/encoding/base64-slices';
 
-const SLICE_DURATION_MS = 8;
+export type TimeSlicer = <Result>(runCall: () => Result) => Promise<Awaited<Result>>;
 
 /**
  * expo-file-system blocks the JavaScript thread, which also runs the screens and the gateway. The returned function
- * lets them run when it has been called for a whole slice without a break.
+ * makes such a call, but first lets them run when its calls have filled a slice without a break.
  */
-export function createTimeSlicer(): () => Promise<void> {
-  let sliceStartedAtMs = 0;
-  let sliceEnded: Promise<void> | undefined;
+export function createTimeSlicer(): TimeSlicer {
+  let slice: { startedAtMs: number; ended: Promise<unknown> } | undefined;
+  // Android pauses timers in the background, where a write must still finish.
+  const isActive = (): boolean => AppState.currentState === 'active';
 
-  return async () => {
-    // Android pauses timers in the background, where a write must still finish.
-    if (AppState.currentState !== 'active') return;
-    if (sliceEnded && Date.now() - sliceStartedAtMs >= SLICE_DURATION_MS) await sliceEnded;
-    if (sliceEnded) return;
-    sliceStartedAtMs = Date.now();
-    sliceEnded = waitForEventLoop().then(() => {
-      sliceEnded = undefined;
-    });
+  return async <Result>(runCall: () => Result): Promise<Awaited<Result>> => {
+    while (isActive()) {
+      slice ??= { startedAtMs: Date.now(), ended: waitForEventLoop().then(() => (slice = undefined)) };
+      if (Date.now() - slice.startedAtMs < SLICE_DURATION_MS) break;
+      await slice.ended;
+    }
+    return await runCall();
   };
 }
 

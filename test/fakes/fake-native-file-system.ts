@@ -1,11 +1,25 @@
-// The native half of expo-file-system 57 on Node's file system, following its Android source.
+// The native half of expo-file-system 57 on Node's file system. Where iOS and Android differ, it follows the stricter.
+import { EventEmitter } from 'node:events';
 import fs from 'node:fs';
 import path from 'node:path';
+import { Platform } from 'react-native';
 import { createTemporaryDirectory } from '../support/temporary-files';
 
-function toFilePath(uri: string) {
+export const STORAGE_DIRECTORY = createTemporaryDirectory();
+
+/** Emits `call` each time that the JavaScript thread waits for the file system. */
+export const blockingCalls = new EventEmitter();
+
+const MAX_INT32 = 2 ** 31 - 1;
+
+function parseUri(uri: string) {
   if (/[[\]|^ ]/.test(uri)) throw new Error(`java.net.URISyntaxException: Illegal character in path: ${uri}`);
   return decodeURIComponent(uri.slice('file://'.length));
+}
+
+function toFilePath(uri: string) {
+  blockingCalls.emit('call');
+  return parseUri(uri);
 }
 
 function toUri(filePath: string) {
@@ -24,8 +38,9 @@ class FileSystemPath {
     toFilePath(this.uri);
   }
 
-  delete() {
-    fs.rmSync(toFilePath(this.uri), { recursive: true });
+  /** As on iOS, this keeps a symlink. */
+  async copy(destination: FileSystemPath) {
+    fs.cpSync(parseUri(this.uri), parseUri(destination.uri), { verbatimSymlinks: true });
   }
 
   moveSync(destination: FileSystemPath) {
@@ -50,11 +65,19 @@ class FileSystemFile extends FileSystemPath {
       : { exists: false };
   }
 
-  async base64() {
-    return fs.readFileSync(toFilePath(this.uri), 'base64');
+  get size() {
+    return this.info().size ?? null;
   }
 
-  write(content: string, { encoding, append }) {
+  async base64() {
+    return fs.readFileSync(parseUri(this.uri), 'base64');
+  }
+
+  write(content: string | Uint8Array, { encoding, append } = {}) {
+    if (nativeModule.availableDiskSpace === 0) {
+      const isCrash = Platform.OS === 'ios' && append && this.exists;
+      throw new Error(isCrash ? 'Uncaught NSFileHandleOperationException' : 'write failed: ENOSPC');
+    }
     fs.writeFileSync(toFilePath(this.uri), content, { encoding, flag: append ? 'a' : 'w' });
   }
 
@@ -71,6 +94,7 @@ class FileSystemFile extends FileSystemPath {
         return bytes.slice(0, readCount);
       },
       writeBytes(bytes: Uint8Array) {
+        blockingCalls.emit('call');
         this.offset += fs.writeSync(descriptor, bytes, 0, bytes.length, this.offset);
       },
       close: () => fs.closeSync(descriptor),
@@ -92,9 +116,29 @@ class FileSystemDirectory extends FileSystemPath {
   }
 }
 
-export default {
+const nativeModule = {
   FileSystemFile,
   FileSystemDirectory,
-  documentDirectory: `${toUri(createTemporaryDirectory())}/`,
+  documentDirectory: `${toUri(STORAGE_DIRECTORY)}/`,
+  availableDiskSpace: Number.MAX_SAFE_INTEGER,
   info: describePath,
+};
+
+export default nativeModule;
+
+/** The native half of `expo-file-system/legacy`, which works on another thread. */
+export const legacyModule = {
+  readDirectoryAsync: (uri: string) => fs.promises.readdir(parseUri(uri)),
+  deleteAsync: (uri: string) => fs.promises.rm(parseUri(uri), { recursive: true }),
+  async readAsStringAsync(uri: string, { encoding, position, length }) {
+    const file = await fs.promises.open(parseUri(uri));
+    const { buffer, bytesRead } = await file.read(
+      Buffer.alloc(length),
+      0,
+      length,
+      Math.min(position, MAX_INT32),
+    );
+    await file.close();
+    return buffer.toString(encoding, 0, bytesRead);
+  },
 };

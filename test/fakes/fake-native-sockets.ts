@@ -10,6 +10,9 @@ let lastAcceptedId = 0;
 
 const emitEvent = (name, event) => DeviceEventEmitter.emit(name, event);
 
+/** Avoids `Buffer.from`, so that a test can tell whether the library's JavaScript half has decoded anything. */
+const decodeNatively = (data) => Buffer.alloc(Buffer.byteLength(data, 'base64'), data, 'base64');
+
 function registerSocket(id, socket) {
   resources.set(id, socket);
   socket.on('data', (data) => emitEvent('data', { id, data: data.toString('base64') }));
@@ -48,7 +51,7 @@ export const fakeNativeSockets = {
     );
   },
   write: (id, data, msgId) =>
-    resources.get(id).write(data, 'base64', (error) => error || emitEvent('written', { id, msgId })),
+    resources.get(id).write(decodeNatively(data), (error) => error || emitEvent('written', { id, msgId })),
   end: (id) => resources.get(id).destroy(),
   destroy: (id) => resources.get(id).destroy(),
   setNoDelay: (id, isEnabled) => resources.get(id).setNoDelay(isEnabled),

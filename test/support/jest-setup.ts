@@ -15,6 +15,8 @@ jest.mock('@gorhom/bottom-sheet', () => ({
   useBottomSheetScrollableCreator: () => undefined,
 }));
 
+jest.mock('react-native-webview', () => jest.requireActual('../fakes/fake-web-view'));
+
 // Nothing is laid out under Jest, so a list is told its size.
 jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
   ...jest.requireActual('@shopify/flash-list/dist/recyclerview/utils/measureLayout'),

@@ -1,20 +1,14 @@
 import { render, screen, userEvent } from '@testing-library/react-native';
-import { useEffect } from 'react';
-import { View } from 'react-native';
 import { createNodeDevice } from '../../dev/node/node-device';
 import { createRootComponent } from '../../src/create-root-component';
 import { Engine } from '../../src/lib/engine/engine';
+import { NativeBridgedWebView } from '../../src/native/NativeBridgedWebView';
 import { routeContext } from '../../src/route-context';
 import { createFakeSpawn, type ScriptedRun } from '../fakes/fake-spawn';
 import { createTemporaryDirectory } from './temporary-files';
 
 // A route that fails to load during a render only unmounts the tree. Here it fails with its error.
 for (const routeKey of routeContext.keys()) routeContext(routeKey);
-
-function FakeWebView({ accessibilityLabel, onMessage }) {
-  useEffect(() => onMessage('{"type":"ready"}'), [onMessage]);
-  return <View accessibilityLabel={accessibilityLabel} />;
-}
 
 /** Renders the whole app with native components, real storage and a scripted `spawn`. */
 export async function renderApp(getScript?: (command: string[]) => ScriptedRun) {
@@ -25,7 +19,7 @@ export async function renderApp(getScript?: (command: string[]) => ScriptedRun) 
     playSuccessHaptic: jest.fn(() => Promise.resolve()),
     applySystemAppearance: jest.fn(),
     setKeepAwake: jest.fn(() => Promise.resolve()),
-    BridgedWebView: FakeWebView,
+    BridgedWebView: NativeBridgedWebView,
   };
   const Root = createRootComponent(platform);
   render(<Root />);
