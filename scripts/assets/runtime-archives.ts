@@ -2,6 +2,7 @@ import { createHash } from 'node:crypto';
 import { mkdirSync } from 'node:fs';
 import path from 'node:path';
 import { Uint8ArrayReader, Uint8ArrayWriter, ZipWriter } from '@zip.js/zip.js';
+import { RUNTIME_ABI_VERSION } from '../../src/lib/runtimes/runtime';
 import type { RuntimeManifest } from '../../src/lib/runtimes/runtime-manifest';
 import { BUNDLED_RUNTIME_VERSION } from '../../src/protocol/assets';
 import { getRuntimeFileNames, ICU_DATA_VERSION, RUNTIME_VERSIONS } from '../../src/protocol/runtimes';
@@ -35,7 +36,13 @@ export async function buildRuntimeArchives(
     const fileName = version === ICU_DATA_VERSION ? `${version}.zip` : `php-${version}.zip`;
     const sha256 = createHash('sha256').update(archive).digest('hex');
     writeAtomically(path.join(outputDirectory, fileName), archive);
-    manifest.runtimes.push({ version, url: fileName, sizeBytes: archive.length, sha256 });
+    manifest.runtimes.push({
+      version,
+      abiVersion: RUNTIME_ABI_VERSION,
+      url: fileName,
+      sizeBytes: archive.length,
+      sha256,
+    });
     writeManifest();
   }
 }

@@ -1,3 +1,6 @@
+import { describeError } from '../errors/describe-error';
+import { OfflineError } from '../platform/offline-error';
+
 /** A cause of failure that the screen shows in place of the output. */
 export type ComposerFailure =
   | { type: 'offline' }
@@ -16,8 +19,11 @@ const BLOCKED_PLUGIN_PATTERN = /([\w.-]+\/[\w.-]+) contains a Composer plugin wh
 /** The libcurl codes for a name that does not resolve, and for a connection that fails, stalls or is cut. */
 const CONNECTION_ERROR_PATTERN = /curl error (6|7|18|28|52|55|56) while downloading/;
 
-/** `output` is what a failed Composer command wrote to a terminal. */
-export function diagnoseFailure(output: string): ComposerFailure | undefined {
+/** `output` is what a failed Composer command wrote to a terminal, and `processError` is why the app ended it. */
+export function diagnoseFailure(output: string, processError?: Error): ComposerFailure | undefined {
+  if (processError instanceof OfflineError) return { type: 'offline' };
+  if (processError) return { type: 'exception', message: describeError(processError) };
+
   const text = output.replace(COLOR_SEQUENCE_PATTERN, '').replace(EXCEPTION_LINE_BREAK_PATTERN, '');
 
   const pluginName = BLOCKED_PLUGIN_PATTERN.exec(text)?.[1];

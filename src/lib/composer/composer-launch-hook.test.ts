@@ -10,7 +10,7 @@ const PROCESS_ID = 101;
 async function launchComposer(commandLine, { isOnline = true, version = '2.11.4' } = {}) {
   const { volume, store, reopenVolume } = await createStoredProject({
     'composer.json': 'original',
-    'vendor/composer/installed.json': '',
+    'vendor/composer/installed.json': '{"packages": [{"install-path": "../a/checkout"}]}',
     'vendor/a/checkout/.git/HEAD': '',
     'vendor/a/checkout/old.php': '',
   });

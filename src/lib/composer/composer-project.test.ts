@@ -51,6 +51,16 @@ test('lists the requirements, then the other packages of the vendor directory', 
   ]);
 });
 
+test('a package whose directory is missing is not installed', async () => {
+  const { packages } = await readProject({
+    'composer.json': { require: { 'z/app': '^2' } },
+    'vendor/composer/installed.json': {
+      packages: [{ name: 'z/app', version: '2.1.0', 'install-path': '../z/app' }],
+    },
+  });
+  assert.deepEqual(packages, [{ name: 'z/app', version: undefined, constraint: '^2', isDev: false }]);
+});
+
 test('a syntax error makes the manifest malformed', async () => {
   assert.equal((await readProject({ 'composer.json': '{,}' })).manifestStatus, 'malformed');
 });

@@ -1,4 +1,4 @@
-import { toVolumePath } from '../../protocol/paths';
+import { isVolumePath, resolvePath, toVolumePath } from '../../protocol/paths';
 import { readOptionalText } from '../files/read-optional-text';
 import type { Volume } from '../files/volume';
 
@@ -32,6 +32,11 @@ export interface ComposerProject {
   autoloadPaths: string[];
 }
 
+interface InstalledPackage extends ComposerPackage {
+  /** A volume path. Absent for a metapackage. */
+  directory?: string;
+}
+
 type JsonObject = Record<string, unknown>;
 
 /** Composer runs these scripts itself, and `run-script` refuses most of them. */
@@ -51,14 +56,32 @@ export async function readComposerProject(volume: Volume): Promise<ComposerProje
     return { manifestStatus, scripts: [], packages: [], autoloadPaths: [] };
   }
 
-  const installedPath = toVolumePath(getVendorPath(manifestText)) + INSTALLED_FILE_SUFFIX;
-  const installed = parseObject(await readOptionalText(volume, installedPath, MAX_MANIFEST_BYTES));
+  const installedPackages = await readInstalledPackages(volume, toVolumePath(getVendorPath(manifestText)));
   return {
     manifestStatus: 'parsed',
     scripts: listScripts(manifest),
-    packages: listPackages(manifest, installed ?? {}),
+    packages: listPackages(manifest, installedPackages),
     autoloadPaths: listProjectPaths(Object.values(toObject(toObject(manifest.autoload)['psr-4'])).flat()),
   };
+}
+
+/** As for Composer, a package of installed.json whose directory is missing is not installed. */
+export async function readInstalledPackages(volume: Volume, vendorPath: string): Promise<InstalledPackage[]> {
+  const installed = parseObject(
+    await readOptionalText(volume, vendorPath + INSTALLED_FILE_SUFFIX, MAX_MANIFEST_BYTES),
+  );
+  const entries = Array.isArray(installed?.packages) ? installed.packages.map(toObject) : [];
+  const devNames = toStrings(installed?.['dev-package-names']);
+  const packages: InstalledPackage[] = [];
+  for (const entry of entries) {
+    const [installPath] = toStrings(entry['install-path']);
+    const directory = installPath && resolvePath(`${vendorPath}/composer`, installPath);
+    if (directory && !(isVolumePath(directory) && (await volume.getStatus(directory)))) continue;
+    const name = String(entry.name);
+    const version = String(entry.version).replace(/^v(?=\d)/, '');
+    packages.push({ name, version, isDev: devNames.includes(name), directory });
+  }
+  return packages;
 }
 
 /** Returns the vendor directory, relative to that of the manifest. */
@@ -76,22 +99,20 @@ function listScripts(manifest: JsonObject): ComposerScript[] {
     }));
 }
 
-function listPackages(manifest: JsonObject, installed: JsonObject): ComposerPackage[] {
-  const installedEntries = Array.isArray(installed.packages) ? installed.packages.map(toObject) : [];
-  const versions = new Map(installedEntries.map(({ name, version }) => [String(name), String(version)]));
+function listPackages(manifest: JsonObject, installedPackages: InstalledPackage[]): ComposerPackage[] {
+  const installedByName = new Map(installedPackages.map((installed) => [installed.name, installed]));
   const requirements = toObject(manifest.require);
   const constraints = new Map(Object.entries({ ...requirements, ...toObject(manifest['require-dev']) }));
-  const devNames = toStrings(installed['dev-package-names']);
 
   // A name without a slash is PHP or an extension.
-  const names = [...new Set([...constraints.keys(), ...versions.keys()])].filter((name) =>
+  const names = [...new Set([...constraints.keys(), ...installedByName.keys()])].filter((name) =>
     name.includes('/'),
   );
   return names.map((name) => ({
     name,
-    version: versions.get(name)?.replace(/^v(?=\d)/, ''),
+    version: installedByName.get(name)?.version,
     constraint: toStrings(constraints.get(name))[0],
-    isDev: constraints.has(name) ? !(name in requirements) : devNames.includes(name),
+    isDev: constraints.has(name) ? !(name in requirements) : installedByName.get(name)?.isDev === true,
   }));
 }
 

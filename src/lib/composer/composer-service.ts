@@ -1,6 +1,5 @@
 import { createStore } from 'zustand/vanilla';
 import type { PromptService } from '../feedback/prompt-service';
-import { OfflineError } from '../platform/offline-error';
 import type { CommandRun, CommandRunner } from '../workspace/command-runner';
 import { type ComposerFailure, diagnoseFailure } from './composer-failure';
 import { VALIDATE_ARGUMENTS } from './manifest-check';
@@ -115,7 +114,7 @@ export class ComposerService {
     );
     if (session.state === 'failed' && !isScript) {
       this.store.setState({
-        failure: session.error instanceof OfflineError ? { type: 'offline' } : diagnoseFailure(capturedText),
+        failure: diagnoseFailure(capturedText, session.error),
       });
     }
     return session.state === 'exited';

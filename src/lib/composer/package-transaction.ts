@@ -8,6 +8,7 @@ import {
   LOCK_FILE,
   MANIFEST_FILE,
   MAX_MANIFEST_BYTES,
+  readInstalledPackages,
 } from './composer-project';
 import { UndoLog } from './undo-log';
 
@@ -34,6 +35,7 @@ export class PackageTransaction {
     private readonly log: UndoLog,
     private readonly manifestPaths: string[],
     private readonly vendorPath: string,
+    private readonly installedPackagePaths: string[],
   ) {
     this.removeWriteHook = volume.addWriteHook(async (operation, writerId) => {
       if (typeof writerId !== 'number') return;
@@ -45,11 +47,14 @@ export class PackageTransaction {
     const { id, directory, includesManifests } = request;
     const manifestPath = `${directory}/${MANIFEST_FILE}`;
     const manifestText = await readOptionalText(volume, manifestPath, MAX_MANIFEST_BYTES);
+    const vendorPath = resolvePath(directory, getVendorPath(manifestText));
+    const installedPackages = await readInstalledPackages(volume, vendorPath);
     return new PackageTransaction(
       volume,
       new UndoLog(volume, `${Date.now()}-${id}`),
       includesManifests ? [manifestPath, `${directory}/${LOCK_FILE}`] : [],
-      resolvePath(directory, getVendorPath(manifestText)),
+      vendorPath,
+      installedPackages.flatMap((installed) => installed.directory ?? []),
     );
   }
 
@@ -82,7 +87,8 @@ export class PackageTransaction {
     const packagePath = `${this.vendorPath}/${vendorName}/${packageName}`;
     await this.recordOriginal(packagePath);
     // `composer install` takes any existing directory for an installed package, even one that is half removed.
-    if (operationType === 'remove' || operationType === 'rename')
+    const isRemoval = operationType === 'remove' || operationType === 'rename';
+    if (isRemoval && this.installedPackagePaths.includes(packagePath))
       await this.log.recordDisposable(packagePath);
   }
 

@@ -236,4 +236,7 @@ export const MIGRATIONS: readonly string[] = [
     watches TEXT NOT NULL
   );
   `,
+
+  // 11: the engine that each downloaded runtime was built for.
+  'ALTER TABLE runtimes ADD COLUMN abiVersion INTEGER NOT NULL DEFAULT 1',
 ];

@@ -1,4 +1,5 @@
 import type { AppDatabase } from '../database/app-database';
+import { ignoreFullDisk } from '../errors/full-disk';
 import type { Project } from '../projects/project';
 import type { RuntimeService } from '../runtimes/runtime-service';
 
@@ -8,9 +9,11 @@ export async function detectXdebug(
   project: Pick<Project, 'id' | 'runtimeVersion'>,
 ): Promise<boolean> {
   const isAvailable = await runtimes.hasExtension(project.runtimeVersion, 'xdebug');
-  await database.execute({
-    sql: "REPLACE INTO toolStatuses (projectId, tool, available) VALUES (?, 'xdebug', ?)",
-    parameters: [project.id, Number(isAvailable)],
-  });
+  await database
+    .execute({
+      sql: "REPLACE INTO toolStatuses (projectId, tool, available) VALUES (?, 'xdebug', ?)",
+      parameters: [project.id, Number(isAvailable)],
+    })
+    .catch(ignoreFullDisk);
   return isAvailable;
 }

@@ -7,7 +7,7 @@ import { type DiskConflict, getDocument } from './editor-tab';
 import { storeEditor } from './editor-tables';
 
 export interface EditorAutosave {
-  /** Starts the pending write now, without a timer. */
+  /** Starts the pending or failed write now, without a timer. */
   flush: () => void;
   /** Also flushes. */
   stop: () => void;
@@ -65,9 +65,13 @@ export function startAutosave(
     if (isDraftObsolete) throttle.flush();
   });
 
-  const stop = (): void => {
-    unsubscribe();
+  const flush = (): void => {
+    if (isFailing) throttle.schedule();
     throttle.flush();
   };
-  return { flush: throttle.flush, stop };
+  const stop = (): void => {
+    unsubscribe();
+    flush();
+  };
+  return { flush, stop };
 }

@@ -6,6 +6,7 @@ import type { CredentialService } from '../credentials/credential-service';
 import { getTokenHost } from '../credentials/token-host';
 import { encodeText } from '../encoding/base64';
 import type { PromptService } from '../feedback/prompt-service';
+import { assertOnline } from '../platform/offline-error';
 import type { HttpResponse, Network } from '../platform/platform';
 import { storeUrlLogin } from './remote-credentials';
 
@@ -58,7 +59,7 @@ export class RemoteAccess {
     };
     const response = await this.dependencies.network
       .fetch({ ...request, headers })
-      .catch(() => Promise.reject(createUnreachableError(host)));
+      .catch(() => this.rejectAsUnreachable(host));
     this.openResponse = { host, response };
     if (this.isClosed) {
       await this.cancelResponse();
@@ -72,12 +73,17 @@ export class RemoteAccess {
   async readHttpChunk(): Promise<Base64 | null> {
     if (!this.openResponse) return null;
     const { host, response } = this.openResponse;
-    return (await response.readChunk().catch(() => Promise.reject(createUnreachableError(host)))) ?? null;
+    return (await response.readChunk().catch(() => this.rejectAsUnreachable(host))) ?? null;
   }
 
   async close(): Promise<void> {
     this.isClosed = true;
     await this.cancelResponse();
+  }
+
+  private async rejectAsUnreachable(host: string): Promise<never> {
+    await assertOnline(this.dependencies.network);
+    throw createUnreachableError(host);
   }
 
   /** Cancelling fails only for a response that has failed already. */

@@ -7,6 +7,7 @@ import { TaskQueue } from '../async/task-queue';
 import type { AppDatabase } from '../database/app-database';
 import { RuntimeMissingError } from '../engine/errors';
 import type { SpawnTarget } from '../engine/spawn';
+import { ignoreFullDisk, isFullDiskError } from '../errors/full-disk';
 import { type FileService, getVolumeRootPath } from '../files/file-service';
 import type { Device } from '../platform/platform';
 import type { RuntimeService } from '../runtimes/runtime-service';
@@ -140,7 +141,7 @@ export class ProjectService {
   }
 
   markOpened(projectId: string): Promise<void> {
-    return this.updateProject(projectId, { lastOpenedAt: Date.now() });
+    return this.updateProject(projectId, { lastOpenedAt: Date.now() }).catch(ignoreFullDisk);
   }
 
   /** Rejects with a `ValidationError`, whose message is for the user, when the name is invalid or taken. */
@@ -158,7 +159,12 @@ export class ProjectService {
 
   /** Removes the project's rows, processes and files. The rows go first, so a listed project has all of its files. */
   async removeProject(project: Project): Promise<void> {
-    await deleteProjectRows(this.database, project);
+    await deleteProjectRows(this.database, project).catch(async (error: unknown) => {
+      if (!isFullDiskError(error)) throw error;
+      // The database needs space even to delete a row, and only the project's files can provide it.
+      await this.volumeDisposal.disposeVolume(project.rootPath);
+      await deleteProjectRows(this.database, project);
+    });
     try {
       await this.volumeDisposal.disposeVolume(project.rootPath);
     } finally {

@@ -1,6 +1,6 @@
+import { emptyDirectory } from '../platform/empty-directory';
 import type { FileStore } from '../platform/file-store';
 import type { Device } from '../platform/platform';
-import { removeIfPresent } from '../platform/remove-if-present';
 
 /** Holds the files that are being imported or were shared. Each launch empties it. */
 export const TRANSFERS_DIRECTORY = 'transfers';
@@ -12,7 +12,6 @@ export async function createTransferDirectory(device: Pick<Device, 'files' | 'cr
   return path;
 }
 
-export async function removeTransferFiles(store: FileStore): Promise<void> {
-  await removeIfPresent(store, TRANSFERS_DIRECTORY);
-  await store.createDirectory(TRANSFERS_DIRECTORY);
+export function removeTransferFiles(store: FileStore): Promise<void> {
+  return emptyDirectory(store, TRANSFERS_DIRECTORY);
 }

@@ -2,6 +2,7 @@ import { createStore } from 'zustand/vanilla';
 import { isWithin, toVolumePath } from '../../protocol/paths';
 import { createThrottle } from '../async/throttle';
 import { type AppDatabase, createInsertStatement } from '../database/app-database';
+import { ignoreFullDisk } from '../errors/full-disk';
 import type { Volume } from '../files/volume';
 import { BIN_DIRECTORY, getBinaryPath, type QualityTool } from './quality-tool';
 import { QUALITY_TOOLS } from './quality-tools';
@@ -46,9 +47,11 @@ export class ToolDetector {
         binPath: available ? getBinaryPath(tool.binaryName) : null,
       };
     });
-    await this.database.execute(
-      { sql: "DELETE FROM toolStatuses WHERE projectId = ? AND tool != 'xdebug'", parameters: [projectId] },
-      createInsertStatement('toolStatuses', ['projectId', 'tool', 'available', 'binPath'], rows),
-    );
+    await this.database
+      .execute(
+        { sql: "DELETE FROM toolStatuses WHERE projectId = ? AND tool != 'xdebug'", parameters: [projectId] },
+        createInsertStatement('toolStatuses', ['projectId', 'tool', 'available', 'binPath'], rows),
+      )
+      .catch(ignoreFullDisk);
   }
 }

@@ -1,5 +1,5 @@
 import { PROJECT_DIRECTORY, TEMPORARY_DIRECTORY } from '../../protocol/paths';
-import { getRuntimeFileNames } from '../../protocol/runtimes';
+import { getRuntimeFileNames, type RuntimeFileName } from '../../protocol/runtimes';
 import type { Cancellation } from '../async/cancellation';
 import type { SpawnFactory } from '../engine/spawn';
 import { type FileService, getVolumeRootPath } from '../files/file-service';
@@ -31,9 +31,10 @@ interface InstallRequest {
 }
 
 const ARCHIVE_PATH = `${TEMPORARY_DIRECTORY}/runtime.zip`;
+const OPTIONAL_FILE_NAME: RuntimeFileName = 'xdebug.so';
 const WRITER_ID = 'runtimes';
 
-/** Downloads, verifies and unpacks a runtime in a disposable volume. Only a complete one is moved into place. */
+/** Downloads, verifies and unpacks a runtime in a disposable volume. Only a complete one is installed. */
 export async function installDownload(
   dependencies: DownloadDependencies,
   request: InstallRequest,
@@ -85,6 +86,8 @@ async function unpackArchive(
 
   const volume = await files.openVolume(rootPath);
   const unpackedFiles = new Map((await volume.listDirectory(PROJECT_DIRECTORY)).entries);
-  const missingName = getRuntimeFileNames(version).find((name) => !unpackedFiles.has(name));
+  const missingName = getRuntimeFileNames(version).find(
+    (name) => name !== OPTIONAL_FILE_NAME && !unpackedFiles.has(name),
+  );
   if (missingName) throw new DownloadError('mismatch', `${url} does not contain ${missingName}`);
 }

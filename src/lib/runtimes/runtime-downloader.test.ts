@@ -3,10 +3,17 @@ import { test } from 'node:test';
 import { launchServices, listStorage } from '../../../test/support/services-fixture';
 import { createDeferred } from '../async/deferred';
 import { encodeText } from '../encoding/base64';
+import { RUNTIME_ABI_VERSION } from './runtime';
 
 const MANIFEST_URL = 'https://example.test/php/manifest.json';
 const ARCHIVE_URL = 'https://example.test/php/php-8.2.zip';
-const ENTRY = { version: '8.2', url: 'php-8.2.zip', sizeBytes: 10, sha256: 'a'.repeat(64) };
+const ENTRY = {
+  version: '8.2',
+  abiVersion: RUNTIME_ABI_VERSION,
+  url: 'php-8.2.zip',
+  sizeBytes: 10,
+  sha256: 'a'.repeat(64),
+};
 
 /** Each chunk is text, or a function that runs when the chunk is read. */
 function createResponse({ status = 200, headers = {}, chunks = [] }) {
@@ -104,6 +111,13 @@ test('a redirected manifest offers only the versions that the app can run', asyn
     app.runtimes.store.getState().runtimes.map(({ version }) => version),
     ['8.4', '8.3'],
   );
+});
+
+test('a download that was built for another engine is not offered', async (context) => {
+  const app = await launchWithServer(context);
+  app.server.responses[MANIFEST_URL] = createManifest([{ ...ENTRY, abiVersion: 0 }]);
+
+  await assert.rejects(app.download(), { fault: 'notOffered' });
 });
 
 test('an unreadable manifest is reported, and the previous offers stay', async (context) => {

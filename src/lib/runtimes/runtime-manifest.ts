@@ -1,16 +1,17 @@
 import { Buffer } from 'buffer';
 import { array, type InferType, number, object, string } from 'yup';
-import { ICU_DATA_VERSION, RUNTIME_VERSIONS } from '../../protocol/runtimes';
 import type { Cancellation } from '../async/cancellation';
 import { decodeBytes } from '../encoding/base64';
 import type { Network } from '../platform/platform';
 import { DownloadError } from './download-error';
 import { downloadFile } from './download-file';
+import { KNOWN_VERSIONS, RUNTIME_ABI_VERSION } from './runtime';
 
 const MAX_MANIFEST_BYTES = 256 * 1024;
 
 const ENTRY_SCHEMA = object({
   version: string().required(),
+  abiVersion: number().integer().default(1),
   /** Absolute, or relative to the manifest. */
   url: string().required(),
   sizeBytes: number().required().integer().positive(),
@@ -40,9 +41,10 @@ export async function fetchManifestEntries(
 
   try {
     const { runtimes } = await MANIFEST_SCHEMA.validate(JSON.parse(Buffer.concat(chunks).toString('utf8')));
-    return [...RUNTIME_VERSIONS, ICU_DATA_VERSION]
-      .flatMap((version) => runtimes.find((entry) => entry.version === version) ?? [])
-      .map((entry) => ({ ...entry, url: new URL(entry.url, manifestUrl).href }));
+    const runnableEntries = runtimes.filter(({ abiVersion }) => abiVersion === RUNTIME_ABI_VERSION);
+    return KNOWN_VERSIONS.flatMap(
+      (version) => runnableEntries.find((entry) => entry.version === version) ?? [],
+    ).map((entry) => ({ ...entry, url: new URL(entry.url, manifestUrl).href }));
   } catch (cause) {
     throw new DownloadError('invalidManifest', manifestUrl, { cause });
   }

@@ -79,6 +79,15 @@ test('a download that a kill interrupted has failed at the next launch', async (
   assert.equal(runtimes.findRuntime('8.2').state, 'failed');
 });
 
+test('a runtime that was built for another engine is removed at launch', async (context) => {
+  const app = await launchWithProjectOn82(context);
+  await app.database.execute({ sql: 'UPDATE runtimes SET abiVersion = 0' });
+
+  const { runtimes } = await launchServices(context, app.device);
+
+  assert.deepEqual([runtimes.isInstalled('8.2'), listStorage(app.device, 'runtimes')], [false, []]);
+});
+
 test('only the files of a runtime can be read from it', async (context) => {
   const { runtimes } = await launchWithProjectOn82(context);
 

@@ -1,16 +1,18 @@
 import { createStore } from 'zustand/vanilla';
 import { BUNDLED_RUNTIME_VERSION, isAssetName } from '../../protocol/assets';
 import type { Base64 } from '../../protocol/files';
-import { getRuntimeFileNames, ICU_DATA_VERSION, RUNTIMES_DIRECTORY } from '../../protocol/runtimes';
+import { getRuntimeFileNames, ICU_DATA_VERSION } from '../../protocol/runtimes';
 import { TaskQueue } from '../async/task-queue';
 import type { AppDatabase } from '../database/app-database';
 import { RuntimeMissingError } from '../engine/errors';
+import { ignoreFullDisk } from '../errors/full-disk';
 import type { Device } from '../platform/platform';
-import { removeIfPresent } from '../platform/remove-if-present';
 import type { SettingsService } from '../settings/settings-service';
-import { isRuntimeUsable, type Runtime } from './runtime';
+import { isRuntimeUsable, KNOWN_VERSIONS, type Runtime } from './runtime';
+import { removeUnusedRuntimeFiles, storeRuntimeFiles } from './runtime-storage';
 import { replaceRuntimes, selectRuntimes } from './runtime-table';
 
+type RuntimesUpdate = (runtimes: Runtime[]) => Runtime[];
 type RuntimeDevice = Pick<Device, 'assets' | 'files' | 'runtimeSources'>;
 
 interface RuntimesState {
@@ -30,6 +32,8 @@ export class RuntimeService {
     defaultVersion: BUNDLED_RUNTIME_VERSION,
   }));
   private readonly updateQueue = new TaskQueue();
+  /** Keeps one installation or deletion from removing the files of another, which has no row yet. */
+  private readonly fileQueue = new TaskQueue();
 
   private constructor(
     private readonly device: RuntimeDevice,
@@ -50,7 +54,7 @@ export class RuntimeService {
       ({ version, state }) => state !== 'bundled' && !bundledVersions.includes(version),
     );
     const service = new RuntimeService(device, database, settings);
-    await service.updateRuntimes(() => [
+    await service.updateDerivedState(() => [
       ...bundledVersions.map((version): Runtime => ({
         version,
         state: 'bundled',
@@ -61,6 +65,7 @@ export class RuntimeService {
         runtime.state === 'downloading' ? { ...runtime, state: 'failed' } : runtime,
       ),
     ]);
+    await service.removeUnusedFiles();
     return service;
   }
 
@@ -93,7 +98,7 @@ export class RuntimeService {
 
   /** Replaces what can be downloaded. A runtime that is usable or downloading stays as it is. */
   offerDownloads(downloads: Pick<Runtime, 'version' | 'sizeBytes'>[]): Promise<void> {
-    return this.updateRuntimes((runtimes) => {
+    return this.updateDerivedState((runtimes) => {
       const keptRuntimes = runtimes.filter(
         (runtime) => isRuntimeUsable(runtime) || runtime.state === 'downloading',
       );
@@ -108,21 +113,16 @@ export class RuntimeService {
   }
 
   setDownloadState(version: string, state: 'available' | 'downloading' | 'failed'): Promise<void> {
-    return this.updateRuntime(version, { state });
+    return this.updateDerivedState(changeRuntime(version, { state }));
   }
 
-  /** Moves the unpacked files at `sourcePath` of the `FileStore` into place. */
-  async installRuntime(version: string, sourcePath: string): Promise<void> {
-    const { files } = this.device;
-    const statuses = await files.getFileStatuses(
-      getRuntimeFileNames(version).map((name) => `${sourcePath}/${name}`),
-    );
-    const sizeBytes = statuses.reduce((sum, { size }) => sum + size, 0);
-    const installPath = `${RUNTIMES_DIRECTORY}/${version}`;
-    await files.createDirectory(RUNTIMES_DIRECTORY);
-    await removeIfPresent(files, installPath);
-    await files.move(sourcePath, installPath);
-    await this.updateRuntime(version, { state: 'installed', sizeBytes, installPath });
+  /** `sourcePath` is the directory of the unpacked files in the `FileStore`. */
+  installRuntime(version: string, sourcePath: string): Promise<void> {
+    const installation = this.fileQueue.enqueue(async () => {
+      const storedFiles = await storeRuntimeFiles(this.device.files, version, sourcePath);
+      await this.updateRuntimes(changeRuntime(version, { state: 'installed', ...storedFiles }));
+    });
+    return installation.finally(() => this.removeUnusedFiles());
   }
 
   /** The row goes first, so that a kill never leaves an installed runtime without its files. */
@@ -133,23 +133,35 @@ export class RuntimeService {
       await this.settings.updateSettings({ defaultRuntime: BUNDLED_RUNTIME_VERSION });
     }
     await this.updateRuntimes((runtimes) => runtimes.filter((runtime) => runtime.version !== version));
-    await removeIfPresent(this.device.files, installPath);
+    await this.removeUnusedFiles();
   }
 
-  private updateRuntime(version: string, changes: Partial<Runtime>): Promise<void> {
-    return this.updateRuntimes((runtimes) =>
-      runtimes.map((runtime) => (runtime.version === version ? { ...runtime, ...changes } : runtime)),
+  private removeUnusedFiles(): Promise<void> {
+    return this.fileQueue.enqueue(() =>
+      removeUnusedRuntimeFiles(this.device.files, this.store.getState().runtimes),
     );
   }
 
-  private updateRuntimes(getUpdatedRuntimes: (runtimes: Runtime[]) => Runtime[]): Promise<void> {
+  /** For what the next launch or manifest yields again. It takes effect even when a full disk cannot store it. */
+  private updateDerivedState(update: RuntimesUpdate): Promise<void> {
+    return this.updateRuntimes(update, ignoreFullDisk);
+  }
+
+  private updateRuntimes(
+    update: RuntimesUpdate,
+    handleStorageError?: (error: unknown) => void,
+  ): Promise<void> {
     return this.updateQueue.enqueue(async () => {
-      await replaceRuntimes(this.database, getUpdatedRuntimes(this.store.getState().runtimes));
-      this.publishRuntimes(await selectRuntimes(this.database));
+      const runtimes = update(this.store.getState().runtimes);
+      await replaceRuntimes(this.database, runtimes).catch(handleStorageError);
+      this.publishRuntimes(runtimes);
     });
   }
 
-  private publishRuntimes(runtimes: Runtime[]): void {
+  private publishRuntimes(unsortedRuntimes: Runtime[]): void {
+    const runtimes = KNOWN_VERSIONS.flatMap((version) =>
+      unsortedRuntimes.filter((runtime) => runtime.version === version),
+    );
     const installedVersions = runtimes
       .filter((runtime) => isRuntimeUsable(runtime) && runtime.version !== ICU_DATA_VERSION)
       .map(({ version }) => version);
@@ -159,4 +171,9 @@ export class RuntimeService {
       : BUNDLED_RUNTIME_VERSION;
     this.store.setState({ runtimes, installedVersions, defaultVersion });
   }
+}
+
+function changeRuntime(version: string, changes: Partial<Runtime>): RuntimesUpdate {
+  return (runtimes) =>
+    runtimes.map((runtime) => (runtime.version === version ? { ...runtime, ...changes } : runtime));
 }

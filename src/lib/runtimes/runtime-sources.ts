@@ -1,5 +1,5 @@
 import { BUNDLED_RUNTIME_VERSION } from '../../protocol/assets';
-import { ICU_DATA_VERSION, RUNTIME_VERSIONS } from '../../protocol/runtimes';
+import { KNOWN_VERSIONS } from './runtime';
 
 /** The build settings that say where runtimes other than the bundled one come from. */
 export interface RuntimeSources {
@@ -11,10 +11,9 @@ export interface RuntimeSources {
 /** Parses the value of EXPO_PUBLIC_EXTRA_RUNTIMES, such as "8.2,8.4". */
 export function parseExtraVersions(setting = ''): string[] {
   const versions = setting.match(/[^\s,]+/g) ?? [];
-  const knownVersions = [...RUNTIME_VERSIONS, ICU_DATA_VERSION];
-  const unknownVersion = versions.find((version) => !knownVersions.includes(version));
+  const unknownVersion = versions.find((version) => !KNOWN_VERSIONS.includes(version));
   if (unknownVersion) {
-    throw new Error(`Unknown runtime ${unknownVersion}: expected one of ${knownVersions.join(', ')}`);
+    throw new Error(`Unknown runtime ${unknownVersion}: expected one of ${KNOWN_VERSIONS.join(', ')}`);
   }
   return versions.filter((version) => version !== BUNDLED_RUNTIME_VERSION);
 }

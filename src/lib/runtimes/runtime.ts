@@ -1,4 +1,13 @@
-import { ICU_DATA_VERSION } from '../../protocol/runtimes';
+import { ICU_DATA_VERSION, RUNTIME_VERSIONS } from '../../protocol/runtimes';
+
+/** The newest PHP is first, and the ICU data last. */
+export const KNOWN_VERSIONS = [...RUNTIME_VERSIONS, ICU_DATA_VERSION];
+
+/**
+ * Increase it when the engine can no longer run the runtimes that were built before, as after a change to the patch of
+ * php.wasm or to `RUNTIME_FILE_NAMES`. The app then removes those, and offers only downloads with the new number.
+ */
+export const RUNTIME_ABI_VERSION = 1;
 
 export interface Runtime {
   /** A PHP version such as "8.2", or `ICU_DATA_VERSION`. */

@@ -9,8 +9,9 @@ import type { LoadedRuntime } from './loaded-runtime';
 
 /** One for each session that may run at once. */
 const MAX_MODULE_COUNT = 3;
-/** Two extensions for each module, the ICU data and the CA bundle. */
-const MAX_BLOB_COUNT = 2 * MAX_MODULE_COUNT + 2;
+/** intl for each module, the ICU data and the CA bundle. */
+const MAX_BLOB_COUNT = MAX_MODULE_COUNT + 2;
+const NOT_FOUND_STATUS = 404;
 
 /** Fetches and compiles each runtime once for all workers of the engine page. */
 export class RuntimeCache {
@@ -18,13 +19,18 @@ export class RuntimeCache {
     WebAssembly.compileStreaming(fetchFile(url)),
   );
   private readonly getBlob = cacheByUrl(MAX_BLOB_COUNT, async (url) => (await fetchFile(url)).blob());
+  private readonly getOptionalBlob = cacheByUrl(MAX_MODULE_COUNT, async (url) => {
+    const response = await fetch(url);
+    return response.status === NOT_FOUND_STATUS ? undefined : requireSuccess(response, url).blob();
+  });
 
   async loadRuntime(configuration: PhpConfiguration): Promise<LoadedRuntime> {
     const { version, isIntlEnabled } = configuration;
     const phpModule = await this.getModule(getRuntimeFileUrl(version, 'php.wasm'));
+    const xdebugBlob = await this.getOptionalBlob(getRuntimeFileUrl(version, 'xdebug.so'));
     const extensionFiles = {
       [CA_BUNDLE_FILE_NAME]: await this.getBlob(CA_BUNDLE_FILE_NAME),
-      'xdebug.so': await this.getBlob(getRuntimeFileUrl(version, 'xdebug.so')),
+      ...(xdebugBlob && { 'xdebug.so': xdebugBlob }),
       ...(isIntlEnabled && {
         'intl.so': await this.getBlob(getRuntimeFileUrl(version, 'intl.so')),
         [ICU_DATA_FILE_NAME]: await this.getBlob(getRuntimeFileUrl(ICU_DATA_VERSION, ICU_DATA_FILE_NAME)),
@@ -35,7 +41,10 @@ export class RuntimeCache {
 }
 
 async function fetchFile(url: string): Promise<Response> {
-  const response = await fetch(url);
+  return requireSuccess(await fetch(url), url);
+}
+
+function requireSuccess(response: Response, url: string): Response {
   if (!response.ok) throw new Error(`Request for ${url} failed with status ${response.status}`);
   return response;
 }
