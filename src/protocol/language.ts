@@ -82,6 +82,8 @@ export type UnprovenReason =
   | 'unsupportedSyntax'
   | 'dynamicName'
   | 'classNameRead'
+  | 'convention'
+  | 'hiddenUse'
   | 'fileTooLarge';
 
 export interface Usage extends SourceLocation {
@@ -104,7 +106,14 @@ export interface RenamePlan {
 export type RenameRefusal =
   | { reason: 'noSymbol' | 'unchangedName' }
   | {
-      reason: 'invalidName' | 'reservedName' | 'collision' | 'builtIn' | 'vendor' | 'missingSupertype';
+      reason:
+        | 'invalidName'
+        | 'reservedName'
+        | 'collision'
+        | 'builtIn'
+        | 'vendor'
+        | 'missingSupertype'
+        | 'derivedName';
       name: string;
     }
   | { reason: 'syntaxError'; path: string };

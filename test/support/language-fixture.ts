@@ -98,6 +98,11 @@ export async function describeSymbol(source: ProjectSource) {
   return request('howdah/describeSymbol');
 }
 
+export async function planRename(source: ProjectSource, newName: string) {
+  const { request } = await openProject(source);
+  return request('howdah/planRename', { newName });
+}
+
 export function applyEdits(text: string, edits: QuickFix['edits']) {
   return TextDocument.applyEdits(TextDocument.create('', 'php', 0, text), edits);
 }

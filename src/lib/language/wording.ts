@@ -26,6 +26,8 @@ export const UNPROVEN_REASON_LABELS: Record<UnprovenReason, string> = {
   unsupportedSyntax: 'syntax not read',
   dynamicName: 'name computed',
   classNameRead: 'reads the class name',
+  convention: 'linked by name',
+  hiddenUse: 'may be used by name',
   fileTooLarge: 'over 1 MB, not searched',
 };
 
@@ -52,6 +54,8 @@ export function describeRefusal(refusal: RenameRefusal): string {
       return `A package in vendor/ declares “${refusal.name}”, so the name has to stay.`;
     case 'missingSupertype':
       return `The class inherits from “${refusal.name}”, which is not in the project and may need this name. Install the project’s packages first.`;
+    case 'derivedName':
+      return `Laravel takes this name from the method “${refusal.name}”. Rename that method.`;
     case 'syntaxError':
       return `“${refusal.path}” has a syntax error. Fix it first.`;
   }

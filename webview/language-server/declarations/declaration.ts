@@ -30,8 +30,10 @@ export interface ParameterDeclaration {
 export interface MemberDeclaration extends Declaration {
   kind: MemberKind;
   modifiers: string[];
-  /** Declared by `@method` or `@property`. */
+  /** Provided by `__call` or `__get`, as `@method` and `@property` declare. */
   isMagic?: boolean;
+  /** The method from which Eloquent derives this magic member. */
+  sourceMethodName?: string;
 }
 
 interface ScopedDeclaration extends Declaration {

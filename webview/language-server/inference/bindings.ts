@@ -1,7 +1,7 @@
 import { findTags, parseDocComment } from '../phpdoc/doc-comment';
-import { getLiteralValue, listParameters, unwrapReference } from '../syntax/expressions';
+import { getLiteralValue, listArguments, listParameters, unwrapReference } from '../syntax/expressions';
 import type { SyntaxNode } from '../syntax/syntax-node';
-import { getParameterType } from '../types/declared-types';
+import { getDeclaration, getParameterType } from '../types/declared-types';
 import { getIteratedType, getOffsetType } from '../types/iteration';
 import {
   createArray,
@@ -14,10 +14,13 @@ import {
   UNKNOWN,
 } from '../types/php-type';
 import { limitTypeSize } from '../types/substitution';
-import { getExpectedArgumentType } from './calls';
+import { findParameterIndex, getExpectedArgumentType, resolveCallees } from './calls';
 import type { FileAnalysis } from './file-analysis';
 
 // In this file, `subject` is the source text of the variable or other expression whose type is traced.
+
+/** These take an array by reference, and add no element to it. */
+const TYPE_PRESERVING_FUNCTION_PATTERN = /^([a-z]*sort|shuffle|reset|end|next|prev|array_(pop|shift))$/;
 
 /** Returns the type of the variable that `parameter` declares. */
 export function inferParameterType(
@@ -76,6 +79,9 @@ export function findBoundType(
   if (node.type === 'catch_clause' && secondChild?.text === subject) {
     return analysis.resolveTypeAt(node, firstChild?.text);
   }
+  const outlivesCall = node.type === 'global_declaration' || node.type === 'static_variable_declaration';
+  if (outlivesCall && node.children.some(({ text }) => text === subject))
+    return findAnnotatedType(analysis, node, subject) ?? UNKNOWN;
   if (node.type !== 'foreach_statement' || !secondChild) return undefined;
 
   const [keyTarget, valueTarget] =
@@ -87,6 +93,16 @@ export function findBoundType(
     );
   const type = matchTarget(keyTarget, 'keyType') ?? matchTarget(valueTarget, 'valueType');
   return type && (findAnnotatedType(analysis, node, subject) ?? (type === NEVER ? UNKNOWN : type));
+}
+
+/** Whether `call` can store a value of any type in `subject`. */
+export function isPassedByReference(analysis: FileAnalysis, call: SyntaxNode, subject: string): boolean {
+  const callArguments = listArguments(call);
+  const argumentIndex = callArguments.findIndex(({ value }) => value?.text === subject);
+  const [callable] = argumentIndex < 0 ? [] : resolveCallees(analysis, call).callables;
+  if (!callable || TYPE_PRESERVING_FUNCTION_PATTERN.test(callable.name)) return false;
+  const parameterIndex = findParameterIndex(callable, callArguments[argumentIndex]?.name, argumentIndex);
+  return getDeclaration(callable).parameters?.[parameterIndex]?.isByReference ?? false;
 }
 
 /** Returns the type of `subject` after `node`, when that is `subject[…] = value`. */

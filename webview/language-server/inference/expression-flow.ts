@@ -3,12 +3,19 @@ import {
   getCalledFunctionName,
   getOperator,
   isCaptured,
+  isCapturedByReference,
   listArguments,
 } from '../syntax/expressions';
 import { CLASS_BODY_TYPES, FUNCTION_TYPES, LOOP_TYPES } from '../syntax/node-types';
 import type { SyntaxNode } from '../syntax/syntax-node';
 import { createUnion, listAlternatives, NEVER, type PhpType, UNKNOWN } from '../types/php-type';
-import { findAnnotatedType, findBoundType, findTypeAfterElementWrite, inferParameterType } from './bindings';
+import {
+  findAnnotatedType,
+  findBoundType,
+  findTypeAfterElementWrite,
+  inferParameterType,
+  isPassedByReference,
+} from './bindings';
 import { isMultiwayBranch, isTerminating, listArmConditions } from './control-flow';
 import type { FileAnalysis } from './file-analysis';
 import { applyAssertTags, mergeBranches, negateSplit, splitByTest, type TypeSplit } from './narrowing';
@@ -21,12 +28,17 @@ const OR_OPERATORS = ['||', 'or'];
  * subject's type before a node and returns it for a later point.
  */
 export class ExpressionFlow {
+  /** `$row` for the subject `$row->id`. Without such a variable, it is the subject itself. */
+  private readonly baseVariable: string;
+
   /** `subject` is source text. `declaredType` is what a subject other than a variable has when nothing narrows it. */
   constructor(
     private readonly analysis: FileAnalysis,
     private readonly subject: string,
     private readonly declaredType?: PhpType,
-  ) {}
+  ) {
+    this.baseVariable = /^\$(?!this\b)\w+/.exec(subject)?.[0] ?? subject;
+  }
 
   getTypeAt(use: SyntaxNode): PhpType {
     const type = this.getTypeBefore(use);
@@ -35,7 +47,8 @@ export class ExpressionFlow {
 
   private getTypeBefore(node: SyntaxNode): PhpType {
     const { parent } = node;
-    if (!parent) return this.declaredType ?? NEVER;
+    // The script that includes this file may have assigned any global variable.
+    if (!parent) return this.declaredType ?? UNKNOWN;
     const annotatedType = findAnnotatedType(this.analysis, node, this.subject);
     // Above `$a = $a->next()`, a `@var` describes only the new value.
     if (annotatedType && node.children[0]?.getField('left')?.text !== this.subject) return annotatedType;
@@ -102,15 +115,16 @@ export class ExpressionFlow {
   private applyNode(node: SyntaxNode, typeBefore: PhpType): PhpType {
     const { analysis, subject } = this;
     const type = findAnnotatedType(analysis, node, subject) ?? typeBefore;
+    if (isCapturedByReference(node, subject)) return createUnion([type, UNKNOWN]);
     if (!this.canAffectSubject(node)) return type;
 
     if (node.type === 'if_statement') return this.applyIfStatement(node, type);
     if (LOOP_TYPES.has(node.type) || isMultiwayBranch(node) || node.type === 'conditional_expression') {
       return this.addWrites(node, type, analysis);
     }
-    if (node.type === 'try_statement') {
-      const blocks = node.children.filter((block) => block.type !== 'finally_clause');
-      return createUnion(blocks.map((block) => this.applyBranch(block, type)));
+    if (node.type === 'try_statement') return this.applyTryStatement(node, type);
+    if ([...AND_OPERATORS, ...OR_OPERATORS, '??'].includes(getOperator(node))) {
+      return this.addWrites(node, this.applyBranch(node.getField('left'), type), analysis);
     }
     if (getCalledFunctionName(node) === 'assert') {
       return this.splitByCondition(listArguments(node)[0]?.value, type).whenTrue;
@@ -134,6 +148,14 @@ export class ExpressionFlow {
       remainingType = branch.type === 'else_clause' ? NEVER : whenFalse;
     }
     return mergeBranches(this.analysis.hierarchy, [remainingType, ...branchTypes]);
+  }
+
+  private applyTryStatement(node: SyntaxNode, typeBefore: PhpType): PhpType {
+    const catchTypes = node
+      .filterChildren('catch_clause')
+      .map((clause) => this.applyBranch(clause, this.enterChild(node, clause, typeBefore)));
+    const type = createUnion([this.applyBranch(node.getField('body'), typeBefore), ...catchTypes]);
+    return this.applyBranch(node.findChild('finally_clause'), type);
   }
 
   private applyBranch(body: SyntaxNode | undefined, type: PhpType): PhpType {
@@ -169,6 +191,7 @@ export class ExpressionFlow {
 
   /** Widens `type` by everything that is written to the subject anywhere in `node`, as typed by `analysis`. */
   private addWrites(node: SyntaxNode, type: PhpType, analysis: FileAnalysis): PhpType {
+    if (isCapturedByReference(node, this.subject)) return createUnion([type, UNKNOWN]);
     if (!this.canAffectSubject(node)) return type;
     const typeAfterChildren = node.children.reduce(
       (current, child) => this.addWrites(child, current, analysis),
@@ -184,9 +207,10 @@ export class ExpressionFlow {
 
   private applyWrite(node: SyntaxNode, type: PhpType, analysis: FileAnalysis): PhpType {
     const { subject, declaredType } = this;
+    if (isPassedByReference(analysis, node, subject)) return createUnion([type, UNKNOWN]);
     const boundType = findBoundType(analysis, node, subject);
     if (!declaredType) return boundType ?? findTypeAfterElementWrite(analysis, node, subject, type) ?? type;
-    if (!boundType) return type;
+    if (!boundType) return findBoundType(analysis, node, this.baseVariable) ? declaredType : type;
     // `[]`, `null` or an unknown value tells less than the declaration does.
     const isInformative = listAlternatives(boundType).every(
       ({ kind }) => kind === 'object' || kind === 'intersection',
@@ -196,7 +220,9 @@ export class ExpressionFlow {
 
   private canAffectSubject(node: SyntaxNode): boolean {
     return (
-      !FUNCTION_TYPES.has(node.type) && !CLASS_BODY_TYPES.has(node.type) && node.text.includes(this.subject)
+      !FUNCTION_TYPES.has(node.type) &&
+      !CLASS_BODY_TYPES.has(node.type) &&
+      node.text.includes(this.baseVariable)
     );
   }
 }

@@ -77,7 +77,7 @@ describe('declarations', () => {
     ],
     [
       'an untyped property holds what is assigned to it',
-      'class A { public $pet; function __construct(Cat $cat) { $this->pet = $cat; } } $x‸ = (new A)->pet;',
+      'class A { private $pet; function __construct(Cat $cat) { $this->pet = $cat; } function f() { $x‸ = $this->pet; } }',
       'Cat',
     ],
     [

@@ -4,7 +4,10 @@ import { isBuiltInPath } from '../index/project-paths';
 import { findTags, getDocComment } from '../phpdoc/doc-comment';
 import { CLASS_TYPES, FUNCTION_TYPES } from '../syntax/node-types';
 import type { SyntaxNode } from '../syntax/syntax-node';
+import type { ClassHierarchy } from '../types/class-hierarchy';
 import { getDeclaration, getDeclaredType, isMember, type TypedSymbol } from '../types/declared-types';
+import { RELATION_CLASS } from '../types/laravel';
+import { findMembers, hasModifier, isPublic, listObjectTypes, type Member } from '../types/members';
 import {
   createObject,
   createPrimitive,
@@ -19,13 +22,53 @@ import { substituteType } from '../types/substitution';
 import type { FileAnalysis } from './file-analysis';
 
 /** Returns the declared type of `symbol`. When it declares none, infers one from its code. */
-export function getSymbolType({ project, hierarchy }: FileAnalysis, symbol: TypedSymbol): PhpType {
+export function getSymbolType(analysis: FileAnalysis, symbol: TypedSymbol): PhpType {
+  const { hierarchy } = analysis;
   const declaredType = getDeclaredType(hierarchy, symbol);
+  if (isBareRelation(hierarchy, declaredType)) {
+    const inferredType = inferTypeFromCode(analysis, symbol);
+    return inferredType.kind === 'object' ? inferredType : declaredType;
+  }
   const declaration = getDeclaration(symbol);
-  const { path } = isMember(symbol) ? symbol.owner : symbol;
   const declaresMixed = declaration.type ?? findTags(getDocComment(declaration), 'return', 'var')[0]?.type;
-  if (declaredType !== UNKNOWN || declaresMixed || isBuiltInPath(path)) return declaredType;
+  if (declaredType !== UNKNOWN || declaresMixed) return declaredType;
+  if (isMember(symbol) && symbol.declaration.sourceMethodName) return getRelationResultType(analysis, symbol);
 
+  const type = inferTypeFromCode(analysis, symbol);
+  return isMember(symbol) && canHaveOtherTypes(hierarchy, symbol) ? createUnion([type, UNKNOWN]) : type;
+}
+
+/** `HasMany` without type arguments does not name the related model. The method's body does. */
+function isBareRelation(hierarchy: ClassHierarchy, type: PhpType): boolean {
+  return (
+    type.kind === 'object' &&
+    type.typeArguments.length === 0 &&
+    hierarchy.isSubtype(type.className, RELATION_CLASS)
+  );
+}
+
+/** Returns the type of the property that Eloquent derives from the relation method of the same name. */
+function getRelationResultType(analysis: FileAnalysis, { selfClass, name }: Member): PhpType {
+  const [method] = findMembers(analysis.hierarchy, createObject(selfClass.name), 'method', name);
+  const [relation] = method ? listObjectTypes(getSymbolType(analysis, method)) : [];
+  const [, , resultType] = (relation && analysis.hierarchy.findTypeArguments(relation, RELATION_CLASS)) ?? [];
+  return resultType ?? UNKNOWN;
+}
+
+/** Whether code outside its class can give the untyped `member` a value of another type, by assignment or override. */
+function canHaveOtherTypes(hierarchy: ClassHierarchy, member: Member): boolean {
+  const { receiver, owner, kind, name } = member;
+  if (hasModifier(member, 'private')) return false;
+  const subtypes = hierarchy
+    .listSubtypes(hierarchy.symbols.findClass(receiver.className) ?? owner)
+    .filter((subtype) => subtype.name !== owner.name);
+  if (kind === 'property') return isPublic(member) || subtypes.length > 0;
+  return subtypes.some(({ members }) => members.some((other) => other.kind === kind && other.name === name));
+}
+
+function inferTypeFromCode({ project }: FileAnalysis, symbol: TypedSymbol): PhpType {
+  const { path } = isMember(symbol) ? symbol.owner : symbol;
+  if (isBuiltInPath(path)) return UNKNOWN;
   return project.bodyLimit.inferNested(() => {
     const analysis = project.analyzePath(path);
     const node = analysis && findDeclarationNode(analysis.file, symbol);

@@ -56,8 +56,16 @@ export function findParameter(functionNode: SyntaxNode, variableName: string): S
 /** Whether `variableName` in `functionNode` is the variable of the code around it. */
 export function isCaptured(functionNode: SyntaxNode, variableName: string): boolean {
   if (functionNode.type === 'arrow_function') return !findParameter(functionNode, variableName);
-  const captures = functionNode.findChild('anonymous_function_use_clause')?.children ?? [];
-  return captures.some((capture) => unwrapReference(capture).text === variableName);
+  return findCapture(functionNode, variableName) !== undefined;
+}
+
+export function isCapturedByReference(node: SyntaxNode, variableName: string): boolean {
+  return node.type === 'anonymous_function' && findCapture(node, variableName)?.type === 'by_ref';
+}
+
+function findCapture(functionNode: SyntaxNode, variableName: string): SyntaxNode | undefined {
+  const captures = functionNode.findChild('anonymous_function_use_clause')?.children;
+  return captures?.find((capture) => unwrapReference(capture).text === variableName);
 }
 
 /** Returns the function that owns the variable `variableName` at `node`, or undefined for a global variable. */

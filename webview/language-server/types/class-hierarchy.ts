@@ -1,5 +1,13 @@
 import { type ClassDeclaration, listSupertypeNames } from '../declarations/declaration';
 import { findTags, getDocComment, parseDocComment } from '../phpdoc/doc-comment';
+import {
+  BUILDER_CLASS,
+  DECORATOR_CLASSES,
+  getAttributeMixin,
+  getScopeMixin,
+  IMPLICIT_MIXINS,
+  MODEL_CLASS,
+} from './laravel';
 import { createObject, getTypeKey, type ObjectType, type PhpType } from './php-type';
 import { substituteType, type TemplateBindings } from './substitution';
 import type { SymbolTable } from './symbol-table';
@@ -16,11 +24,6 @@ export interface Ancestor {
   /** Reached through `@mixin`, and so no real supertype. */
   isMixin: boolean;
 }
-
-/** Eloquent forwards unknown calls to a query builder, and declares that nowhere. */
-const IMPLICIT_MIXINS = new Map([
-  ['Illuminate\\Database\\Eloquent\\Model', ['\\Illuminate\\Database\\Eloquent\\Builder<static>']],
-]);
 
 const SUPERTYPE_TAGS = [
   'extends',
@@ -79,35 +82,60 @@ export class ClassHierarchy {
     );
   }
 
-  private collectAncestors(rootType: ObjectType): Ancestor[] {
+  private collectAncestors(type: ObjectType): Ancestor[] {
     const ancestors: Ancestor[] = [];
-    const visitType = (type: ObjectType, receiver: ObjectType, user?: ClassDeclaration): void => {
-      const owner = this.symbols.findClass(type.className);
-      // Visiting each class once also ends an inheritance cycle.
-      if (
-        !owner ||
-        ancestors.length >= MAX_ANCESTOR_COUNT ||
-        ancestors.some((other) => other.owner === owner)
-      )
-        return;
-      const selfClass = owner.kind === 'trait' && user ? user : owner;
-      const bindings = this.bindTemplates(owner, type.typeArguments);
-      const ancestor = { owner, selfClass, bindings, receiver, isMixin: receiver !== rootType };
-      ancestors.push(ancestor);
-
-      const documentedTypes = this.resolveObjectTypes(ancestor, listTagTypes(owner, SUPERTYPE_TAGS));
-      for (const name of listSupertypeNames(owner)) {
-        const documentedType = documentedTypes.find(({ className }) => isSameName(className, name));
-        visitType(documentedType ?? createObject(name), receiver, selfClass);
-      }
-    };
-
-    visitType(rootType, rootType);
+    this.addSupertypes(ancestors, type, { receiver: type, isMixin: false });
     for (const ancestor of ancestors) {
-      const mixinTexts = IMPLICIT_MIXINS.get(ancestor.owner.name) ?? listTagTypes(ancestor.owner, ['mixin']);
-      for (const mixinType of this.resolveObjectTypes(ancestor, mixinTexts)) visitType(mixinType, mixinType);
+      const { owner } = ancestor;
+      const mixinTexts = IMPLICIT_MIXINS.get(owner.name) ?? listTagTypes(owner, ['mixin']);
+      for (const mixinType of this.resolveObjectTypes(ancestor, mixinTexts)) {
+        const receiver = DECORATOR_CLASSES.includes(owner.name) ? ancestor.receiver : mixinType;
+        this.addSupertypes(ancestors, mixinType, { receiver, isMixin: true });
+      }
     }
-    return ancestors;
+    return [...ancestors, ...this.listEloquentMixins(ancestors)];
+  }
+
+  /** Appends the class of `type` and its supertypes. Adding each class only once also ends an inheritance cycle. */
+  private addSupertypes(
+    ancestors: Ancestor[],
+    type: ObjectType,
+    subtype: Pick<Ancestor, 'receiver' | 'isMixin'> & { selfClass?: ClassDeclaration },
+  ): void {
+    const owner = this.symbols.findClass(type.className);
+    if (!owner || ancestors.length >= MAX_ANCESTOR_COUNT) return;
+    if (ancestors.some((other) => other.owner === owner)) return;
+    const selfClass = owner.kind === 'trait' ? (subtype.selfClass ?? owner) : owner;
+    const ancestor = {
+      ...subtype,
+      owner,
+      selfClass,
+      bindings: this.bindTemplates(owner, type.typeArguments),
+    };
+    ancestors.push(ancestor);
+
+    const documentedTypes = this.resolveObjectTypes(ancestor, listTagTypes(owner, SUPERTYPE_TAGS));
+    for (const name of listSupertypeNames(owner)) {
+      const documentedType = documentedTypes.find(({ className }) => isSameName(className, name));
+      this.addSupertypes(ancestors, documentedType ?? createObject(name), ancestor);
+    }
+  }
+
+  /** A query builder has the scopes of its model. The model also has its relations and accessors as properties. */
+  private listEloquentMixins(ancestors: Ancestor[]): Ancestor[] {
+    const builder = ancestors.find(({ owner }) => owner.name === BUILDER_CLASS);
+    const [modelType] = builder?.bindings.values() ?? [];
+    if (!builder || modelType?.kind !== 'object') return [];
+
+    const modelAncestors: Ancestor[] = [];
+    this.addSupertypes(modelAncestors, modelType, { receiver: builder.receiver, isMixin: true });
+    const isModel = ancestors.some(({ owner }) => owner.name === MODEL_CLASS);
+    return modelAncestors
+      .filter(({ owner }) => !owner.name.startsWith('Illuminate\\'))
+      .flatMap((ancestor) => [
+        { ...ancestor, owner: getScopeMixin(ancestor.owner) },
+        ...(isModel ? [{ ...ancestor, owner: getAttributeMixin(ancestor.owner) }] : []),
+      ]);
   }
 
   private bindTemplates(owner: ClassDeclaration, typeArguments: PhpType[]): TemplateBindings {

@@ -76,13 +76,17 @@ export function hasModifier({ declaration }: Member, modifier: string): boolean 
   return declaration.modifiers.includes(modifier);
 }
 
+export function isPublic(member: Member): boolean {
+  return !hasModifier(member, 'private') && !hasModifier(member, 'protected');
+}
+
 /** Whether code in `currentClass`, or outside any class, may access `member`. */
 export function isAccessible(
   hierarchy: ClassHierarchy,
   member: Member,
   currentClass?: ClassDeclaration,
 ): boolean {
-  if (!hasModifier(member, 'private') && !hasModifier(member, 'protected')) return true;
+  if (isPublic(member)) return true;
   if (!currentClass || member.isMixin) return false;
   const [currentName, selfName] = [currentClass.name, member.selfClass.name];
   if (hasModifier(member, 'private') && currentClass.kind !== 'trait')

@@ -39,17 +39,16 @@ export async function completeAt(
       ...getDetails?.(),
     }));
   });
-  // The parts of a union or intersection may share a member. Two classes of one name differ in their namespace.
-  const distinctCompletions = completions.filter(
-    (completion) =>
-      completion ===
-      completions.find(
-        ({ kind, label, detail }) =>
-          label === completion.label && kind === completion.kind && detail === completion.detail,
-      ),
-  );
   const span = { start: offset - caret.prefix.length - Number(hasDollarSign), end: offset };
-  return { span, hasArguments: caret.textAfter.startsWith('('), completions: distinctCompletions };
+  return { span, hasArguments: caret.textAfter.startsWith('('), completions: removeDuplicates(completions) };
+}
+
+/** The parts of a union or intersection may share a member. Two global symbols of one name differ in their import. */
+function removeDuplicates(completions: Completion[]): Completion[] {
+  const keys = completions.map(({ kind, label, insertText = label, importEdit }) =>
+    [kind, insertText, importEdit?.newText].join(),
+  );
+  return completions.filter((_, index) => keys.indexOf(keys[index] ?? '') === index);
 }
 
 function rankCandidates(candidates: Candidate[], prefix: string): Candidate[] {

@@ -26,6 +26,12 @@ test('unused imports are removed, also from a group', async () => {
   });
 });
 
+test('a function import keeps its keyword when its first name is removed', async () => {
+  assert.deepEqual(await applyEachFix('use function A\\f, A\\g; g();‸'), {
+    'Remove unused imports: f': '<?php use function A\\g; g();',
+  });
+});
+
 test('an import that only PHPDoc or a qualified name uses is kept', async () => {
   assert.deepEqual(await applyEachFix('use A\\B; use A\\C; /** @var list<B> $b */ new C\\D;‸'), {});
 });

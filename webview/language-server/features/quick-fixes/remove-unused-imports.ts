@@ -44,10 +44,13 @@ function removeClauses(statement: SyntaxNode, unusedClauses: SyntaxNode[]): Text
   const [firstClause, secondClause] = clauses;
   if (!firstClause || keptClauses.length === clauses.length) return [];
   if (keptClauses.length > 0) {
+    // In `use function a, b;` the grammar gives the keyword to the first clause. It stays for the others.
+    const keyword = statement.getField('body') ? undefined : firstClause.getField('type');
+    const listStart = (keyword && firstClause.children[1]?.start) ?? firstClause.start;
     const newText = keptClauses
-      .map(({ text }) => text)
+      .map((clause) => source.slice(Math.max(clause.start, listStart), clause.end))
       .join(source.slice(firstClause.end, secondClause?.start));
-    return [{ start: firstClause.start, end: clauses.at(-1)?.end ?? end, newText }];
+    return [{ start: listStart, end: clauses.at(-1)?.end ?? end, newText }];
   }
 
   const lineStart = getLineSpan(source, start).start;

@@ -91,11 +91,8 @@ export function resolveDocReference(
 }
 
 function isInTypeOfTag({ name, body, bodyStart, type }: DocTag, offset: number): boolean {
-  const length = SIGNATURE_TAG_PATTERN.test(name)
-    ? name === 'method'
-      ? body.lastIndexOf(')')
-      : body.length
-    : type.length;
+  const signatureLength = name === 'method' ? body.lastIndexOf(')') : body.length;
+  const length = SIGNATURE_TAG_PATTERN.test(name) ? signatureLength : type.length;
   return offset >= bodyStart && offset < bodyStart + length;
 }
 

@@ -1,12 +1,10 @@
 import type { Usage } from '../../../../src/protocol/language';
 import type { SourceFile } from '../../declarations/source-file';
 import { isOwnPath } from '../../index/project-paths';
-import { findWords, getTextAfter, getTextBefore } from '../../syntax/identifiers';
-import { isMember } from '../../types/declared-types';
+import { getTextAfter, getTextBefore } from '../../syntax/identifiers';
 import type { Workspace } from '../../workspace';
 import { TextPositions } from '../text-positions';
-import { DYNAMIC_MEMBER_PATTERN } from './dynamic-names';
-import { findFileMatches, type Match } from './file-matches';
+import { findFileMatches, type Match, mayHaveMatch } from './file-matches';
 import { findSearchTarget, type SearchTarget } from './search-target';
 
 export interface FileMatches {
@@ -45,11 +43,9 @@ export async function* searchFiles(
 ): AsyncGenerator<FileMatches> {
   const otherPaths = isLocalVariable(target) ? [] : workspace.listPaths().filter(isOwnPath);
   const searchedPaths = [...new Set([currentPath, ...otherPaths])];
-  const hasMembers = target.symbols.some(isMember);
 
   for await (const [path, text] of workspace.streamTexts(searchedPaths)) {
-    if (findWords(text, [target.name]).length === 0 && !(hasMembers && DYNAMIC_MEMBER_PATTERN.test(text)))
-      continue;
+    if (!mayHaveMatch(text, target)) continue;
     const file = workspace.parseFile(path, text);
     const matches = await workspace.analyze(file, (analysis) => findFileMatches(analysis, target));
     if (matches.length > 0) yield { file, matches };

@@ -40,6 +40,14 @@ export function createReference(
   return { group, symbols: symbol ? [symbol] : [], isCertain: true, isDeclaration };
 }
 
+export function isGlobalVariable(symbol: PhpSymbol): boolean {
+  return symbol.kind === 'variable' && !symbol.functionNode;
+}
+
+export function isMagicMember(symbol: PhpSymbol): boolean {
+  return isMember(symbol) && symbol.declaration.isMagic === true;
+}
+
 /** Returns a string that is equal for the same symbol, also between two analyses. */
 export function getSymbolId(symbol: PhpSymbol): string {
   const key = getNameKey(symbol.kind, symbol.name);

@@ -4,6 +4,7 @@ import type { FileAnalysis } from '../../inference/file-analysis';
 import { findVariableOwner, getCalledFunctionName, getLiteralValue } from '../../syntax/expressions';
 import { FUNCTION_TYPES, INCLUDE_TYPES } from '../../syntax/node-types';
 import type { SyntaxNode } from '../../syntax/syntax-node';
+import { listNamingConventions, type NamingConvention } from './naming-conventions';
 import { getSymbolId, type PhpSymbol } from './php-symbol';
 import { findMissingSupertype, findRelatedSymbols } from './related-symbols';
 import { getNameSpanAtCaret, resolveReference } from './resolve-reference';
@@ -18,6 +19,7 @@ export interface SearchTarget {
   /** `symbol` and its related symbols. */
   symbols: PhpSymbol[];
   ids: ReadonlySet<string>;
+  conventions: NamingConvention[];
   /** Whether the target is a variable that included files and templates can read. */
   isSharedVariable: boolean;
   /** A supertype that is not indexed, and that may declare the target too. */
@@ -27,34 +29,40 @@ export interface SearchTarget {
 export function findSearchTarget(analysis: FileAnalysis, offset: number): SearchTarget | undefined {
   const { text, root } = analysis.file;
   const word = getNameSpanAtCaret(text, offset);
-  const symbol = resolveReference(analysis, word)?.symbols[0];
-  if (!symbol) return undefined;
+  const symbolAtCaret = resolveReference(analysis, word)?.symbols[0];
+  if (!symbolAtCaret) return undefined;
 
+  const symbols = findRelatedSymbols(analysis.hierarchy, symbolAtCaret);
+  // A promoted parameter is searched as its property, which more code can reach.
+  const symbol = symbols.find(({ kind }) => kind === 'property') ?? symbolAtCaret;
   const group = GROUP_BY_KIND[symbol.kind];
   const name = getShortName(symbol.name);
-  const symbols = findRelatedSymbols(analysis.hierarchy, symbol);
-  const missingSupertypeName = findMissingSupertype(analysis.hierarchy, symbols);
-  const isSharedVariable =
-    group === 'variable' && isShared(findVariableOwner(root.getNodeAt(word.start), `$${name}`), symbol);
   return {
     symbol,
     group,
     name,
     symbols,
     ids: new Set(symbols.map(getSymbolId)),
-    isSharedVariable,
-    missingSupertypeName,
+    conventions: symbols.flatMap((related) => listNamingConventions(analysis, related)),
+    isSharedVariable: group === 'variable' && isVariableShared(symbol, root.getNodeAt(word.start)),
+    missingSupertypeName: findMissingSupertype(analysis.hierarchy, symbols),
   };
 }
 
-function isShared(functionNode: SyntaxNode | undefined, { kind, name }: PhpSymbol): boolean {
+export function isTargetSymbol({ ids }: SearchTarget, symbol: PhpSymbol): boolean {
+  return ids.has(getSymbolId(symbol));
+}
+
+/** Whether an included file or a template can read the variable that is used at `node`. */
+export function isVariableShared({ kind, name }: PhpSymbol, node: SyntaxNode): boolean {
+  const functionNode = findVariableOwner(node, `$${name}`);
   if (!functionNode) return kind === 'variable';
   return functionNode
     .listDescendants(FUNCTION_TYPES)
     .some(
-      (node) =>
-        INCLUDE_TYPES.has(node.type) ||
-        getCalledFunctionName(node) === 'get_defined_vars' ||
-        (getLiteralValue(node) === name && isCompactArgument(node)),
+      (other) =>
+        INCLUDE_TYPES.has(other.type) ||
+        getCalledFunctionName(other) === 'get_defined_vars' ||
+        (getLiteralValue(other) === name && isCompactArgument(other)),
     );
 }

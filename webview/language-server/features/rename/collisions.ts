@@ -3,12 +3,13 @@ import { findImport, getNamespace, joinName } from '../../declarations/name-scop
 import type { FileAnalysis } from '../../inference/file-analysis';
 import { findVariableOwner } from '../../syntax/expressions';
 import { findWords } from '../../syntax/identifiers';
+import { IMPORT_TYPES } from '../../syntax/node-types';
 import { containsOffset, type SyntaxNode, type TextSpan } from '../../syntax/syntax-node';
 import { isMember } from '../../types/declared-types';
 import type { Match } from '../references/file-matches';
-import { getQualifiedDisplayName, getSymbolId, type PhpSymbol } from '../references/php-symbol';
+import { getQualifiedDisplayName, type PhpSymbol } from '../references/php-symbol';
 import { findMembersInHierarchy } from '../references/related-symbols';
-import type { SearchTarget } from '../references/search-target';
+import { isTargetSymbol, type SearchTarget } from '../references/search-target';
 
 // Each function returns the name of what `newName` would collide with, or undefined.
 
@@ -17,19 +18,19 @@ export function findDeclarationCollision(
   target: SearchTarget,
   newName: string,
 ): string | undefined {
-  const { group, symbol, symbols, ids } = target;
-  const rivals: (PhpSymbol | undefined)[] = symbols
+  const { group, symbol, symbols } = target;
+  const candidates: (PhpSymbol | undefined)[] = symbols
     .filter(isMember)
     .flatMap((member) => findMembersInHierarchy(analysis.hierarchy, member, newName));
   if (group === 'class' || group === 'function' || group === 'constant') {
     const qualifiedName = joinName(getNamespace(symbol.name), newName);
     // A namespaced function or constant would hide the global one from its whole namespace.
-    rivals.push(
+    candidates.push(
       analysis.symbols.findDeclaration(group, group === 'class' ? [qualifiedName] : [qualifiedName, newName]),
     );
   }
-  const rival = rivals.find((other) => other && !ids.has(getSymbolId(other)));
-  return rival && getQualifiedDisplayName(rival);
+  const existing = candidates.find((other) => other && !isTargetSymbol(target, other));
+  return existing && getQualifiedDisplayName(existing);
 }
 
 /** Checks what `newName` already means at the `matches` of one file. */
@@ -46,14 +47,28 @@ export function findUseCollision(
       findVariableCollision(analysis, matches, newName) ?? findUndeclaredProperty(analysis, target, newName)
     );
   }
-  return matches
-    .filter(({ start }) => isBoundByImport(analysis, start))
+  const boundMatches = matches.filter(({ start }) => isBoundByImport(analysis, start));
+  const existingName = boundMatches
     .map(({ start }) => analysis.getNameScope(start))
     .map(
       (scope) =>
         (findImport(scope, group, newName) ?? analysis.symbols.resolveName(scope, group, newName))?.name,
     )
     .find(Boolean);
+  return existingName ?? (group === 'class' ? findCapturedName(analysis, boundMatches, newName) : undefined);
+}
+
+/** After `use App\Node`, a name such as `Node\Leaf` would resolve through that import. */
+function findCapturedName(
+  { file: { text, root } }: FileAnalysis,
+  matches: Match[],
+  newName: string,
+): string | undefined {
+  if (!matches.some(({ start }) => root.getNodeAt(start).findAncestor(IMPORT_TYPES))) return undefined;
+  return findWords(text, [newName])
+    .filter(({ start }) => text[start - 1] !== '\\')
+    .map(({ start }) => root.getNodeAt(start))
+    .find((node) => node.type === 'qualified_name' && !node.findAncestor(IMPORT_TYPES))?.text;
 }
 
 /** Whether the name at `offset` is unqualified, or is the import that binds such names. */
@@ -73,7 +88,7 @@ function findVariableCollision(
     spans.map(({ start }) => file.root.getNodeAt(start)).filter(isVariable);
   const variables = listVariables(matches);
   return listVariables(findWords(file.text, [newName])).find(
-    (rival) => rival.text === `$${newName}` && variables.some((variable) => wouldMerge(variable, rival)),
+    (other) => other.text === `$${newName}` && variables.some((variable) => wouldMerge(variable, other)),
   )?.text;
 }
 

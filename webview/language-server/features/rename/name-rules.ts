@@ -1,9 +1,11 @@
 import type { RenameRefusal } from '../../../../src/protocol/language';
 import type { SymbolGroup } from '../../declarations/declaration';
 import { isBuiltInPath, isOwnPath } from '../../index/project-paths';
+import { findParameter } from '../../syntax/expressions';
 import { isIdentifier } from '../../syntax/identifiers';
 import { MEMBER_KEYWORDS, STATEMENT_KEYWORDS, SUPERGLOBAL_NAMES, TYPE_KEYWORDS } from '../../syntax/keywords';
-import { getQualifiedDisplayName, getSymbolPath } from '../references/php-symbol';
+import { isMember } from '../../types/declared-types';
+import { getQualifiedDisplayName, getSymbolPath, type PhpSymbol } from '../references/php-symbol';
 import type { SearchTarget } from '../references/search-target';
 
 const KEYWORDS = [...STATEMENT_KEYWORDS, ...MEMBER_KEYWORDS, 'callable', '__halt_compiler'].map((word) =>
@@ -22,8 +24,11 @@ export function checkTarget(target: SearchTarget): RenameRefusal | undefined {
       name: getQualifiedDisplayName(external.kind === 'parameter' ? external.callable : external),
     };
   }
+  const sourceMethodName = isMember(symbol) && symbol.declaration.sourceMethodName;
+  if (sourceMethodName) return { reason: 'derivedName', name: sourceMethodName };
   if (missingSupertypeName) return { reason: 'missingSupertype', name: missingSupertypeName };
-  const hasMeaningToPhp = (group === 'method' || group === 'variable') && isReserved(group, name);
+  const hasMeaningToPhp =
+    ((group === 'method' || group === 'variable') && isReserved(group, name)) || isAssignedByPhp(symbol);
   return hasMeaningToPhp ? { reason: 'builtIn', name: getQualifiedDisplayName(symbol) } : undefined;
 }
 
@@ -37,6 +42,15 @@ export function checkNewName(
   return isReserved(isParameter ? 'variable' : group, newName)
     ? { reason: 'reservedName', name: newName }
     : undefined;
+}
+
+function isAssignedByPhp(symbol: PhpSymbol): boolean {
+  if (symbol.kind !== 'variable') return false;
+  const { name, functionNode } = symbol;
+  if (name === 'argv' || name === 'argc') return !functionNode;
+  if (name === 'value')
+    return functionNode?.type === 'property_hook' && !findParameter(functionNode, '$value');
+  return name === 'http_response_header';
 }
 
 function isReserved(group: SymbolGroup, name: string): boolean {

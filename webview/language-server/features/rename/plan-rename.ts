@@ -20,6 +20,7 @@ import type { SearchTarget } from '../references/search-target';
 import { findNamespacePrefixUses, isIncludedFileName, planFileMove } from './class-file';
 import { findClassNameReads } from './class-name-reads';
 import { findDeclarationCollision, findUseCollision } from './collisions';
+import { listHiddenUseWarnings } from './hidden-uses';
 import { checkNewName, checkTarget } from './name-rules';
 
 export async function checkRename(
@@ -47,10 +48,10 @@ export async function planRename(
 
   const paths = workspace.listPaths();
   const fileMove = planFileMove(target, newName);
-  const rivalName =
+  const collidingName =
     (await workspace.analyze(file, (analysis) => findDeclarationCollision(analysis, target, newName))) ??
     paths.find((path) => path === fileMove?.targetPath);
-  if (rivalName) return { reason: 'collision', name: rivalName };
+  if (collidingName) return { reason: 'collision', name: collidingName };
 
   // When only one file has the name, an `include` that names it needs no path resolution.
   const isFileNameUnique =
@@ -62,6 +63,7 @@ export async function planRename(
     if (fileRefusal) return fileRefusal;
     edits.push(createEdits(target, result, newName, isFileNameUnique));
   }
+  edits.unshift(listHiddenUseWarnings(workspace.index, target, edits.flat()));
   edits.push(...(await findClassNameReads(workspace, file, target)).map(toUsages));
   const unsearchedPaths = isLocalVariable(target)
     ? []
@@ -103,7 +105,7 @@ function createEdits(
   return [
     ...toUsages({ file, matches: nameMatches }).map((usage) => ({
       ...usage,
-      newText: usage.unprovenReason === 'dynamicName' ? undefined : newName,
+      newText: isSameName(usage.excerpt.match, target.name) ? newName : undefined,
     })),
     ...toUsages({ file, matches: findNamespacePrefixUses(file, target) }).map((usage) => ({
       ...usage,
