@@ -24,6 +24,9 @@ const PREWARMED_KINDS: WorkerKind[] = [
   { program: 'shell', sharesCache: false },
 ];
 
+/** Receiving the compiled module costs a worker milliseconds, so only these programs get it. */
+const PHP_PROGRAMS: Program[] = ['php', 'server'];
+
 /** Lets a short run finish before the next worker's start-up competes with it for the processor. */
 const PREWARM_DELAY_MS = 40;
 
@@ -132,13 +135,17 @@ export class WorkerPool {
     };
     const { port1, port2 } = new MessageChannel();
     sendCommand(worker, { type: 'prewarm', port: port2 }, [port2]);
-    void this.runtimes
-      .loadRuntime(phpConfiguration)
-      .catch((error: unknown) => new Error(String(error)))
-      .then((outcome) => sendCommand(worker, { type: 'provideRuntime', outcome }));
+    if (PHP_PROGRAMS.includes(kind.program)) void this.provideRuntime(worker, phpConfiguration);
     if (kind.sharesCache && this.latestSnapshot)
       sendCommand(worker, { type: 'adoptCache', snapshot: this.latestSnapshot });
     return { ...kind, worker, operationPort: port1, phpConfiguration };
+  }
+
+  private async provideRuntime(worker: Worker, phpConfiguration: PhpConfiguration): Promise<void> {
+    const outcome = await this.runtimes
+      .loadRuntime(phpConfiguration)
+      .catch((error: unknown) => new Error(String(error)));
+    sendCommand(worker, { type: 'provideRuntime', outcome });
   }
 }
 
