@@ -36,10 +36,12 @@ export class RangeReader extends Reader<undefined> {
 
   private viewFrom(offset: number): Uint8Array {
     if (offset < this.windowOffset || offset >= this.windowOffset + this.windowBytes.length) {
-      const { path } = this;
-      const [bytes] = this.host.call('readRange', { path, offset, length: MAX_WHOLE_FILE_BYTES }).blobs;
-      if (!bytes?.length) throw new FileError('ESTALE', path);
-      this.windowOffset = offset;
+      // The last window is a whole one, so that a small archive, whose directory is read first, takes one request.
+      const windowOffset = Math.max(0, Math.min(offset, this.size - MAX_WHOLE_FILE_BYTES));
+      const range = { path: this.path, offset: windowOffset, length: MAX_WHOLE_FILE_BYTES };
+      const [bytes] = this.host.call('readRange', range).blobs;
+      if (!bytes || windowOffset + bytes.length <= offset) throw new FileError('ESTALE', this.path);
+      this.windowOffset = windowOffset;
       this.windowBytes = bytes;
     }
     return this.windowBytes.subarray(offset - this.windowOffset);

@@ -27,11 +27,14 @@ async function extractArchive({
   if (!archiveOperand || !directoryOperand || otherOperands.length > 0) throw new Error(USAGE);
 
   const files = new PathFileSystem(entries);
-  const archive = files.getEntry(resolvePath(cwd, archiveOperand));
+  const archivePath = resolvePath(cwd, archiveOperand);
+  const directoryPath = resolvePath(cwd, directoryOperand);
+  entries.lookUpAhead([archivePath, directoryPath]);
+  const archive = files.getEntry(archivePath);
   const reader = new RangeReader(host, getEntryPath(archive), archive.status.size);
   const plan = await readPlan(reader, planEntries);
 
-  const directory = getEntryPath(files.createDirectory(resolvePath(cwd, directoryOperand)));
+  const directory = getEntryPath(files.createDirectory(directoryPath));
   for (const name of new Set(plan.map(({ path }) => splitPath(path)[0]))) {
     const path = `${directory}/${name}`;
     if (files.findEntry(path, { followsLink: false })) throw new FileError('EEXIST', path);
