@@ -43,6 +43,8 @@ export type FileOperation<Data = Base64> =
   | { type: 'createFile'; path: string }
   /** Holds back the start of a large body until the same writer's next `replaceFile` of `path`. */
   | { type: 'stageChunk'; path: string; data: Data }
+  /** Like `stageChunk`, with `length` bytes of the file at `sourcePath` as the data. */
+  | { type: 'stageCopy'; path: string; sourcePath: string; offset: number; length: number }
   | { type: 'replaceFile'; path: string; data: Data }
   | { type: 'writeRange'; path: string; offset: number; data: Data }
   | { type: 'append'; path: string; data: Data }

@@ -21,7 +21,11 @@ export interface GatewayCalls {
   synchronize: { parameters: object; result: object };
   /** Answers with what the parent directory of each path holds, where that directory exists. */
   lookUp: { parameters: { paths: string[] }; result: { listings: DirectoryListing[] } };
-  list: { parameters: { path: string; isRecursive: boolean }; result: { listings: DirectoryListing[] } };
+  /** A recursive listing goes on to the subtrees of `prefetchPaths` while its budget lasts. */
+  list: {
+    parameters: { path: string; isRecursive: boolean; prefetchPaths?: string[] };
+    result: { listings: DirectoryListing[] };
+  };
   /** Answers with one blob for each of `readPaths`. Only `path` is required to be readable. */
   readFiles: { parameters: { path: string; prefetchPaths: string[] }; result: { readPaths: string[] } };
   /** Answers with one blob. */

@@ -51,6 +51,34 @@ test('a file of several megabytes is copied exactly', async () => {
   assert.ok(project.readFile('b.txt') === content);
 });
 
+test('copy() reads none of the content into the worker', async () => {
+  const project = createProject({ source: 'x'.repeat(2_500_000) });
+
+  await project.runPhp(`copy('source', 'target');`);
+
+  assert.ok(project.readFile('target') === project.readFile('source'));
+  assert.ok(gatewayCalls.every(({ responseByteCount }) => responseByteCount < 10_000));
+});
+
+test('a copy keeps its content when the source changes afterwards', async () => {
+  const { stdout } = await createProject({ source: 'first' }).runPhp(`
+    copy('source', 'target');
+    file_put_contents('source', 'second');
+    file_put_contents('target', '!', FILE_APPEND);
+    readfile('target');
+  `);
+
+  assert.equal(stdout, 'first!');
+});
+
+test('copy() fails for a missing source, a directory and a missing target directory', async () => {
+  const { stdout } = await createProject({ 'src/a': '' }).runPhp(
+    `echo json_encode([@copy('missing', 'b'), @copy('src', 'b'), @copy('src/a', 'missing/b'), file_exists('b')]);`,
+  );
+
+  assert.equal(stdout, '[false,false,false,false]');
+});
+
 test('a write in the middle, a truncation and an append combine', async () => {
   const project = createProject({ 'a.txt': '0123456789' });
 
@@ -139,6 +167,14 @@ test('a scan of fifty directories takes one read request', async () => {
   await createProject(files).runPhp('foreach (glob("src/*/*.php") as $path) file_get_contents($path);');
 
   assert.equal(gatewayCalls.filter(({ request }) => request.method === 'readFiles').length, 1);
+});
+
+test('a scan of fifty directories takes three list requests', async () => {
+  const files = Object.fromEntries(Array.from({ length: 50 }, (_, index) => [`src/${index}/a.txt`, '']));
+
+  await createProject(files).runPhp('glob("src/*/*.txt");');
+
+  assert.equal(gatewayCalls.filter(({ request }) => request.method === 'list').length, 3);
 });
 
 test('a repeated run takes its files from the cache of the previous worker', async () => {

@@ -25,8 +25,10 @@ export async function answerFileCall(volume: Volume, { method, parameters }: Fil
     case 'getReadHistory':
       return { result: { paths: await volume.readHistory.getPaths(parameters.firstPath) }, blobs: [] };
     case 'list': {
-      const { path, isRecursive } = parameters;
-      const listings = isRecursive ? await listSubtree(volume, path) : [await volume.listDirectory(path)];
+      const { path, isRecursive, prefetchPaths = [] } = parameters;
+      const listings = isRecursive
+        ? await listSubtrees(volume, path, prefetchPaths)
+        : [await volume.listDirectory(path)];
       return { result: { listings }, blobs: [] };
     }
     case 'readFiles':
@@ -62,21 +64,30 @@ async function lookUpPath(volume: Volume, path: string): Promise<DirectoryListin
   return { path: directoryPath, entries: status ? [[getBaseName(path), status]] : [], isComplete: false };
 }
 
-/** Lists `path`, then as many of its descendants as the budget allows, breadth first. */
-async function listSubtree(volume: Volume, path: string): Promise<DirectoryListing[]> {
-  const listings = [await volume.listDirectory(path)];
+/** Lists `path`, then as many of its descendants and of the other subtrees as the budget allows, breadth first. */
+async function listSubtrees(
+  volume: Volume,
+  path: string,
+  prefetchPaths: string[],
+): Promise<DirectoryListing[]> {
+  const firstListing = await volume.listDirectory(path);
+  const listings = [firstListing];
   let remainingEntryCount = MAX_PREFETCHED_ENTRY_COUNT;
-  for (const listing of listings) {
-    for (const [name, status] of listing.entries) {
+  for (const pendingPaths of [getSubdirectoryPaths(firstListing), ...prefetchPaths.map((root) => [root])]) {
+    for (const directoryPath of pendingPaths) {
       if (remainingEntryCount <= 0) return listings;
-      if (status.type !== 'directory') continue;
-      const childListing = await volume.listDirectory(`${listing.path}/${name}`).catch(ignoreFileError);
-      if (!childListing) continue;
-      listings.push(childListing);
-      remainingEntryCount -= childListing.entries.length + 1;
+      const listing = await volume.listDirectory(directoryPath).catch(ignoreFileError);
+      if (!listing) continue;
+      listings.push(listing);
+      remainingEntryCount -= listing.entries.length + 1;
+      if (remainingEntryCount > 0) pendingPaths.push(...getSubdirectoryPaths(listing));
     }
   }
   return listings;
+}
+
+function getSubdirectoryPaths({ path, entries }: DirectoryListing): string[] {
+  return entries.flatMap(([name, { type }]) => (type === 'directory' ? [`${path}/${name}`] : []));
 }
 
 async function readFiles(volume: Volume, path: string, prefetchPaths: string[]): Promise<CallResult> {

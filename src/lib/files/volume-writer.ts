@@ -7,6 +7,9 @@ import type { FileMetadata, MetadataTable } from './metadata-table';
 import type { MoveJournal } from './move-journal';
 import type { StatusCache } from './status-cache';
 
+/** The volume turns a `stageCopy` into a `stageChunk`. */
+export type WriteOperation = Exclude<FileOperation, { type: 'stageCopy' }>;
+
 type Change = Omit<ChangeRecord, 'writerId'>;
 
 interface StagedFile {
@@ -30,7 +33,7 @@ export class VolumeWriter {
   ) {}
 
   /** Returns what changed. */
-  async applyOperation(operation: FileOperation, writerId: WriterId): Promise<Change[]> {
+  async applyOperation(operation: WriteOperation, writerId: WriterId): Promise<Change[]> {
     const { path } = operation;
     const status = await this.cache.getStatus(path);
     // A kill between a removal and its metadata update leaves a row, which a new file must not inherit.
@@ -54,7 +57,7 @@ export class VolumeWriter {
   }
 
   private async dispatchOperation(
-    operation: FileOperation,
+    operation: WriteOperation,
     status: FileStatus | undefined,
     writerId: WriterId,
   ): Promise<Change[]> {

@@ -13,6 +13,7 @@ import { TaskQueue } from '../async/task-queue';
 import { createThrottle } from '../async/throttle';
 import type { AppDatabase } from '../database/app-database';
 import { ignoreFullDisk } from '../errors/full-disk';
+import { getByteLength } from '../encoding/base64';
 import type { FileStore } from '../platform/file-store';
 import { applyAtomicEdit, type AtomicEdit } from './atomic-edit';
 import { ChangeLog, type ChangeRecord, type WriterId } from './change-log';
@@ -21,7 +22,7 @@ import { MetadataTable } from './metadata-table';
 import { MoveJournal } from './move-journal';
 import { ReadHistory } from './read-history';
 import { StatusCache } from './status-cache';
-import { VolumeWriter } from './volume-writer';
+import { VolumeWriter, type WriteOperation } from './volume-writer';
 
 /** Receives the records of one operation. */
 export type ChangeListener = (records: ChangeRecord[]) => void;
@@ -99,11 +100,7 @@ export class Volume {
   }
 
   readRange(path: string, offset: number, length: number): Promise<Base64> {
-    return this.runTask([path], async () =>
-      offset < (await this.getFileSize(path))
-        ? this.store.readRange(this.rootPath + path, offset, length)
-        : '',
-    );
+    return this.runTask([path], () => this.readStoredRange(path, offset, length));
   }
 
   async applyOperation(operation: FileOperation, writerId: WriterId): Promise<void> {
@@ -119,7 +116,7 @@ export class Volume {
         await this.metadata.storeDeferredMetadata();
 
       try {
-        const changes = await this.writer.applyOperation(operation, writerId);
+        const changes = await this.writer.applyOperation(await this.resolveCopy(operation), writerId);
         this.publishRecords(changes.map((change) => ({ ...change, writerId })));
         if (operation.type !== 'setMetadata') return;
         // A process that unpacks an archive sets the mode and time of thousands of files.
@@ -218,6 +215,23 @@ export class Volume {
 
   private async completeUnfinishedMove(): Promise<void> {
     if (await this.journal.completeUnfinishedMove()) this.cache.clear();
+  }
+
+  private async resolveCopy(operation: FileOperation): Promise<WriteOperation> {
+    if (operation.type !== 'stageCopy') return operation;
+    const { path, sourcePath, offset, length } = operation;
+    if (!isVolumePath(sourcePath)) throw new FileError('EACCES', sourcePath);
+    const data = await this.readStoredRange(sourcePath, offset, length);
+    if (getByteLength(data) < length) throw new FileError('ESTALE', sourcePath);
+    return { type: 'stageChunk', path, data };
+  }
+
+  private async readStoredRange(path: string, offset: number, length: number): Promise<Base64> {
+    const size = await this.getFileSize(path);
+    if (offset >= size) return '';
+    // The phone encodes a whole file natively.
+    if (offset === 0 && length >= size) return this.store.readFile(this.rootPath + path);
+    return this.store.readRange(this.rootPath + path, offset, length);
   }
 
   private async getFileSize(path: string): Promise<number> {

@@ -3,6 +3,7 @@ import {
   DEFAULT_FILE_MODE,
   FileError,
   type FileStatus,
+  MAX_WHOLE_FILE_BYTES,
   SYMLINK_MODE,
 } from '../../../src/protocol/files';
 import { getBaseName, getParentPath, isPathSegment, isVolumePath } from '../../../src/protocol/paths';
@@ -10,6 +11,7 @@ import type { HostConnection } from '../process/host-connection';
 import { type Entry, getEntryPath, getKnownChildren, isChildUnknown, setChild } from './entry';
 import type { EntryTree } from './entry-tree';
 import { FileContents } from './file-contents';
+import { selectPrefetchedDirectories } from './prefetch-selection';
 
 const MAX_NAME_BYTES = 255;
 
@@ -46,7 +48,14 @@ export class LazyFileSystem {
     if (!directory.isListed) {
       // Whoever enumerates a directory and then one of its children is probably scanning the whole subtree.
       const isRecursive = directory.parent !== undefined && this.enumeratedDirectories.has(directory.parent);
-      const { listings } = this.host.call('list', { path: getEntryPath(directory), isRecursive });
+      const prefetchPaths = selectPrefetchedDirectories(directory, this.enumeratedDirectories).map(
+        getEntryPath,
+      );
+      const { listings } = this.host.call('list', {
+        path: getEntryPath(directory),
+        isRecursive,
+        prefetchPaths,
+      });
       for (const listing of listings) this.tree.applyListing(listing);
     }
     this.enumeratedDirectories.add(directory);
@@ -66,6 +75,25 @@ export class LazyFileSystem {
   createFile(directory: Entry, name: string): Entry {
     this.host.bufferOperation({ type: 'createFile', path: getNewPath(directory, name) });
     return addEntry(directory, name, { type: 'file', size: 0, mode: DEFAULT_FILE_MODE });
+  }
+
+  /** Creates or atomically replaces the file `name`. The app copies the content, which never reaches the worker. */
+  copyFile(source: Entry, directory: Entry, name: string): Entry {
+    const path = getNewPath(directory, name);
+    const sourcePath = getEntryPath(source);
+    const { size } = source.status;
+    for (let offset = 0; offset < size; offset += MAX_WHOLE_FILE_BYTES) {
+      // A stop waits for the operations that were sent, so only one slice is pending at a time.
+      if (offset > 0) this.host.call('synchronize', {});
+      const length = Math.min(MAX_WHOLE_FILE_BYTES, size - offset);
+      this.host.bufferOperation({ type: 'stageCopy', path, sourcePath, offset, length });
+    }
+
+    const target = directory.children?.get(name) ?? this.createFile(directory, name);
+    target.blocks = undefined;
+    target.status = { ...target.status, size, modifiedAtMs: Date.now() };
+    this.host.sendOperation({ type: 'replaceFile', path, data: new Uint8Array() });
+    return target;
   }
 
   createDirectory(directory: Entry, name: string): Entry {

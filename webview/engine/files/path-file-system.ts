@@ -53,6 +53,14 @@ export class PathFileSystem {
     return entry;
   }
 
+  /** Like `writeFile`, with the content of the file at `path`. */
+  copyFile(path: string, targetPath: string): Entry {
+    const source = requireFile(this.getEntry(path), path);
+    const { directory, name, entry } = this.locatePath(targetPath, true);
+    if (entry) requireFile(entry, targetPath);
+    return this.entries.copyFile(source, directory, name);
+  }
+
   appendFile(path: string, bytes: Uint8Array): void {
     this.entries.contents.writeBytes(this.ensureFile(path), 'end', bytes);
   }

@@ -26,6 +26,18 @@ export function selectPrefetchedFiles(entry: Entry, enumeratedDirectories: WeakS
     : takePhpFiles(getKnownChildren(parent), entry, SIBLING_BUDGET);
 }
 
+/** Selects the directories to list along with `directory`: its siblings, once a scan has entered one of them. */
+export function selectPrefetchedDirectories(
+  directory: Entry,
+  enumeratedDirectories: WeakSet<Entry>,
+): Entry[] {
+  const siblings = directory.parent ? getKnownChildren(directory.parent) : [];
+  if (!siblings.some((sibling) => enumeratedDirectories.has(sibling))) return [];
+  return siblings
+    .filter((sibling) => sibling !== directory && sibling.status.type === 'directory' && !sibling.isListed)
+    .slice(0, SCAN_BUDGET.fileCount);
+}
+
 /** Yields the subtree of `directory`, then what follows it in each enumerated ancestor, depth first. */
 function* walkScanOrder(directory: Entry, enumeratedDirectories: WeakSet<Entry>): Generator<Entry> {
   yield* walkEntries(directory);

@@ -47,6 +47,8 @@ export const FILE_TYPE_BITS = {
   symlink: 0o120000,
   socket: 0o140000,
 } as const;
+/** The mode of a new file, before the umask. */
+export const DEFAULT_CREATION_MODE = 0o666;
 export const PERMISSION_BITS = 0o7777;
 
 export const SEEK_ORIGINS = { current: 1, end: 2 } as const;

@@ -1,3 +1,4 @@
+import { PathFileSystem } from '../files/path-file-system';
 import { ReadPredictor } from '../files/read-predictor';
 import type { ProcessContext } from '../process/serve-program';
 import { createChildImports } from './children/child-imports';
@@ -15,6 +16,7 @@ import { createSocketImports } from './network/socket-imports';
 import type { PhpInstance } from './php-instance';
 import { createTimerImports } from './timer-imports';
 import { DEFAULT_UMASK, VolumeBackend, type VolumeObserver } from './volume-backend';
+import { accelerateCopyFunction } from './zend/copy-function';
 import { createReadlineFunctions } from './zend/readline-extension';
 import { repairStandardFunctions } from './zend/standard-functions';
 
@@ -45,6 +47,7 @@ export function connectProcess(php: PhpInstance, context: ProcessContext): Conne
   linkCertificateAuthorities(php.fs, description.cwd, description.env);
   repairProcessFunctions(php, children);
   repairStandardFunctions(php, streams, volume);
+  accelerateCopyFunction(php, new PathFileSystem(files), volume);
   php.functions.defineExtension('readline', createReadlineFunctions(php));
 
   const flushFiles = (): number => {

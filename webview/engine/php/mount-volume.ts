@@ -1,12 +1,11 @@
 import { resolvePath } from '../../../src/protocol/paths';
 import { getKnownChildren } from '../files/entry';
 import type { LazyFileSystem } from '../files/lazy-file-system';
-import { ERRNO, OPEN_FLAGS } from './abi';
+import { DEFAULT_CREATION_MODE, ERRNO, OPEN_FLAGS } from './abi';
 import type { EmscriptenFs, FsNode, FsStream } from './emscripten';
 import type { PhpInstance } from './php-instance';
 import type { VolumeBackend, VolumeObserver } from './volume-backend';
 
-const DEFAULT_CREATION_MODE = 0o666;
 const WRITE_PERMISSION_BITS = 0o222;
 
 /**

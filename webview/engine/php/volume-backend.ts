@@ -26,6 +26,8 @@ const PROT_WRITE = 2;
 const MAP_SHARED = 1;
 const VOLUME_DEVICE_ID = 2;
 const STAT_BLOCK_BYTES = 512;
+/** As on Linux. The `copy()` of @php-wasm 3.1.56 takes anything of size 0 for an empty file. */
+const DIRECTORY_BYTES = 4096;
 
 /** An Emscripten file system backend on a `LazyFileSystem`. Emscripten resolves paths and checks permissions. */
 export class VolumeBackend {
@@ -210,7 +212,8 @@ function getMode({ status }: Entry): number {
 }
 
 function describeEntry(entry: Entry, inode: number): FsAttributes {
-  const { size, modifiedAtMs } = entry.status;
+  const { type, modifiedAtMs } = entry.status;
+  const size = type === 'directory' ? DIRECTORY_BYTES : entry.status.size;
   const time = new Date(modifiedAtMs);
   return {
     dev: VOLUME_DEVICE_ID,

@@ -1,5 +1,4 @@
-import { MAX_WHOLE_FILE_BYTES } from '../../../../src/protocol/files';
-import type { Entry } from '../../files/entry';
+import { type Entry, getEntryPath } from '../../files/entry';
 import type { PathFileSystem } from '../../files/path-file-system';
 
 /** A recursive copy keeps symlinks, and a plain one copies the file that a symlink leads to. */
@@ -17,9 +16,8 @@ export function copyPath(
     for (const child of files.entries.listChildren(entry))
       targetPaths.set(child, `${entryTargetPath}/${child.name}`);
   }
-  for (const entry of files.entries.contents.prefetchAhead(targetPaths.keys())) {
-    copyEntry(files, entry, targetPaths.get(entry) ?? targetPath, preservesMetadata);
-  }
+  for (const [entry, entryTargetPath] of targetPaths)
+    copyEntry(files, entry, entryTargetPath, preservesMetadata);
 }
 
 function copyEntry(
@@ -28,7 +26,7 @@ function copyEntry(
   targetPath: string,
   preservesMetadata: boolean,
 ): void {
-  const { type, linkTarget, size, mode, modifiedAtMs } = entry.status;
+  const { type, linkTarget, mode, modifiedAtMs } = entry.status;
   if (type === 'directory') return void files.createDirectory(targetPath);
   const isNew = !files.findEntry(targetPath, { followsLink: false });
   if (linkTarget !== undefined) {
@@ -36,12 +34,7 @@ function copyEntry(
     return void files.createSymlink(targetPath, linkTarget);
   }
 
-  const { contents } = files.entries;
-  const chunk = new Uint8Array(Math.min(size, MAX_WHOLE_FILE_BYTES));
-  const readChunk = (offset: number): Uint8Array => chunk.slice(0, contents.readBytes(entry, offset, chunk));
-  const target = files.writeFile(targetPath, readChunk(0));
-  for (let offset = chunk.length; offset < size; offset += chunk.length)
-    contents.writeBytes(target, offset, readChunk(offset));
+  const target = files.copyFile(getEntryPath(entry), targetPath);
   if (isNew || preservesMetadata) files.entries.setMode(target, mode);
   if (preservesMetadata) files.entries.setModificationTime(target, modifiedAtMs);
 }
