@@ -3,7 +3,7 @@ import { type EditorTab, getDocument } from './editor-tab';
 import type { TabContent } from './tab-content';
 import { TextDocument } from './text-document';
 import { DEFAULT_ENCODING, type Encoding } from './text-encoding';
-import { createText, decodeTextFile } from './text-file';
+import { createText, parseTextFile } from './text-file';
 
 /** An unsaved buffer, as it is stored for the next launch. */
 export interface Draft {
@@ -25,7 +25,7 @@ export function applyDraft(
   encoding: Encoding = DEFAULT_ENCODING,
 ): Pick<EditorTab, 'content' | 'conflict'> {
   const storedFile = getDocument({ content })?.savedFile;
-  const document = new TextDocument(storedFile ?? decodeTextFile('', encoding), false);
+  const document = new TextDocument(storedFile ?? parseTextFile('', encoding), false);
   document.text = createText(draft.text);
 
   const isFileUnchanged =

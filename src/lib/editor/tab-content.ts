@@ -55,7 +55,7 @@ async function classifyFile(volume: Volume, path: string, chosenEncoding?: Encod
 
   const data = await volume.readFile(path, MAX_VIEWABLE_BYTES);
   if (isImage) return { status: 'image', data };
-  const file = decodeTextFile(data, chosenEncoding ?? DEFAULT_ENCODING);
+  const file = await decodeTextFile(data, chosenEncoding ?? DEFAULT_ENCODING);
   return { status: 'loaded', document: new TextDocument(file, getByteLength(data) > MAX_EDITABLE_BYTES) };
 }
 

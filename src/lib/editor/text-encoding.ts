@@ -1,7 +1,8 @@
 import { Buffer } from 'buffer';
 import iconv from 'iconv-lite';
 import type { Base64 } from '../../protocol/files';
-import { decodeBytes, encodeBytes, encodeText } from '../encoding/base64';
+import { encodeBytes, encodeText } from '../encoding/base64';
+import { decodeInSlices } from '../encoding/base64-slices';
 import { UndecodableFileError, UnencodableTextError } from './errors';
 
 /** The encodings that the user can choose, by their iconv-lite names, each with the scripts that it covers. */
@@ -34,7 +35,7 @@ export const DEFAULT_ENCODING: Encoding = 'UTF-8';
 const LONE_SURROGATE_PATTERN = /[\ud800-\udfff]/u;
 
 /** Keeps a byte order mark. Throws unless encoding the result would give exactly `data` again. */
-export function decodeContent(data: Base64, encoding: Encoding): string {
+export async function decodeContent(data: Base64, encoding: Encoding): Promise<string> {
   if (encoding === 'UTF-8') return decodeUtf8(data);
   const content = iconv.decode(Buffer.from(data, 'base64'), encoding, { stripBOM: false });
   if (encodeWithIconv(content, encoding) !== data) throw new UndecodableFileError(encoding);
@@ -60,9 +61,12 @@ function findUnencodableCharacter(content: string, encoding: Encoding): string |
   return isLossy(content) ? [...new Set(content)].find(isLossy) : undefined;
 }
 
-function decodeUtf8(data: Base64): string {
+async function decodeUtf8(data: Base64): Promise<string> {
+  const decoder = new TextDecoder('utf-8', { fatal: true, ignoreBOM: true });
+  const parts: string[] = [];
   try {
-    return new TextDecoder('utf-8', { fatal: true, ignoreBOM: true }).decode(decodeBytes(data));
+    await decodeInSlices(data, (bytes) => parts.push(decoder.decode(bytes, { stream: true })));
+    return parts.join('') + decoder.decode();
   } catch (error) {
     throw new UndecodableFileError('UTF-8', error);
   }

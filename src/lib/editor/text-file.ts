@@ -18,11 +18,14 @@ export interface TextFile {
 
 const BYTE_ORDER_MARK = '\ufeff';
 
-export function decodeTextFile(data: Base64, encoding: Encoding): TextFile {
-  const content = decodeContent(data, encoding);
+export async function decodeTextFile(data: Base64, encoding: Encoding): Promise<TextFile> {
+  return parseTextFile(await decodeContent(data, encoding), encoding);
+}
+
+export function parseTextFile(content: string, encoding: Encoding): TextFile {
   const hasByteOrderMark = content.startsWith(BYTE_ORDER_MARK);
   const text = createText(hasByteOrderMark ? content.slice(BYTE_ORDER_MARK.length) : content);
-  const lineEndings: string[] = content.match(LINE_BREAK_PATTERN) ?? [];
+  const lineEndings: string[] = content.includes('\r') ? (content.match(LINE_BREAK_PATTERN) ?? []) : [];
   const lineEnding = findMostFrequentEnding(lineEndings);
   const isMixed = lineEndings.some((ending) => ending !== lineEnding);
   return {
@@ -46,7 +49,8 @@ export function encodeTextFile(file: TextFile): Base64 {
 }
 
 export function createText(content: string): Text {
-  return Text.of(content.split(LINE_BREAK_PATTERN));
+  // Hermes splits many times faster at a string than at a pattern.
+  return Text.of(content.split(content.includes('\r') ? LINE_BREAK_PATTERN : '\n'));
 }
 
 /** Each line that `text` keeps or edits keeps its ending. */

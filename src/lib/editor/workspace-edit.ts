@@ -96,10 +96,10 @@ async function readSourceFile(
   const data = await volume.readFile(toVolumePath(path), MAX_EDITABLE_BYTES);
   const source = { path, isUnsaved: false, modifiedAtMs: status?.modifiedAtMs };
   try {
-    return { ...source, file: decodeTextFile(data, encoding), isEncodingKnown: true };
+    return { ...source, file: await decodeTextFile(data, encoding), isEncodingKnown: true };
   } catch (error) {
     if (!(error instanceof UndecodableFileError)) throw error;
-    return { ...source, file: decodeTextFile(data, BYTE_PRESERVING_ENCODING), isEncodingKnown: false };
+    return { ...source, file: await decodeTextFile(data, BYTE_PRESERVING_ENCODING), isEncodingKnown: false };
   }
 }
 
