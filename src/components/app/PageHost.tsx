@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useEffect } from 'react';
 import { useStore } from 'zustand';
 import type { PageHostConnection } from '../../lib/pages/page-connection';
 import { usePlatform } from './app-context';
@@ -13,6 +13,8 @@ export function PageHost({ connection, accessibilityLabel }: PageHostProps): Rea
   const { BridgedWebView } = usePlatform();
   const { store, attachWebView, receiveText, restartPage } = connection;
   const { url, generation } = useStore(store);
+  // The page ends with this view, as when Android recreates the activity.
+  useEffect(() => restartPage, [restartPage]);
   return (
     <BridgedWebView
       key={generation}

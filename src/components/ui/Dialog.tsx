@@ -1,7 +1,8 @@
 import type { ReactElement, ReactNode } from 'react';
-import { Modal, ScrollView, View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { Button, type ButtonProps } from './Button';
+import { ModalLayer } from './ModalLayer';
 import { Text } from './Text';
 import { createStylesHook } from './theme-context';
 
@@ -17,15 +18,7 @@ interface DialogProps {
 export function Dialog({ title, message, buttons, onCancel, children }: DialogProps): ReactElement {
   const styles = useStyles();
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      animationType="fade"
-      supportedOrientations={['portrait', 'landscape']}
-      aria-label={title}
-      onRequestClose={onCancel}
-    >
+    <ModalLayer accessibilityLabel={title} onRequestClose={onCancel}>
       <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
         <ScrollView
           contentContainerStyle={styles.viewport}
@@ -47,7 +40,7 @@ export function Dialog({ title, message, buttons, onCancel, children }: DialogPr
           </View>
         </ScrollView>
       </KeyboardAvoidingView>
-    </Modal>
+    </ModalLayer>
   );
 }
 

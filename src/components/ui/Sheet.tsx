@@ -54,6 +54,8 @@ export function Sheet({ title, height = '55%', headerAction, onClose, children }
       <View
         role="dialog"
         aria-modal
+        // A native `View` ignores `aria-modal`.
+        accessibilityViewIsModal
         aria-label={title}
         onAccessibilityEscape={dismissSheet}
         style={[styles.content, { paddingBottom: insets.bottom }]}
