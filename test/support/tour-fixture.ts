@@ -1,6 +1,7 @@
 import path from 'node:path';
 import AxeBuilder from '@axe-core/playwright';
 import { test as appTest, expect } from './app-fixture';
+import { setFontScale } from './layout-checks';
 import { PHONE_VIEWPORT, TABLET_VIEWPORT } from './playwright-options';
 
 export { expect };
@@ -26,6 +27,11 @@ async function saveScreenshots(page, directory, name) {
     for (const colorScheme of ['light', 'dark']) {
       await page.emulateMedia({ colorScheme });
       await saveStableScreenshot(page, path.join(directory, `${name}-${viewport.width}-${colorScheme}.png`));
+    }
+    if (process.env.HOWDAH_SCREENSHOT_LARGE_TEXT) {
+      await setFontScale(page, 2);
+      await saveStableScreenshot(page, path.join(directory, `${name}-${viewport.width}-large-text.png`));
+      await setFontScale(page, 1);
     }
   }
 }
