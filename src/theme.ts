@@ -85,6 +85,9 @@ export const FONTS = {
 export const MONO_CHARACTER_WIDTH = 0.6;
 export const CODE_LINE_HEIGHT = 1.6;
 
+/** How far the system's text size enlarges text. A bar cannot scroll or wrap, and takes its room from the content. */
+export const MAX_FONT_SCALES = { content: 2, header: 1.5, bar: 1.3 } as const;
+
 export const RADIUS = 6;
 export const SCREEN_PADDING = 16;
 export const MIN_TOUCH_SIZE = 44;

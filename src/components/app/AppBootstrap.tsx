@@ -11,7 +11,7 @@ import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { describeError } from '../../lib/errors/describe-error';
 import type { Platform } from '../../lib/platform/platform';
 import { type Services, startServices } from '../../lib/services';
-import { EmptyState } from '../ui/EmptyState';
+import { ErrorState } from '../ui/ErrorState';
 import { createStylesHook } from '../ui/theme-context';
 import { useAsyncValue } from '../ui/use-async-value';
 import { AppContext } from './app-context';
@@ -46,12 +46,10 @@ export function AppBootstrap({
   return (
     <GestureHandlerRootView style={styles.root}>
       {app.status === 'failed' && (
-        <EmptyState
-          icon="alert-triangle"
-          color="error"
+        <ErrorState
           title="Howdah could not start"
           message={`Your projects are unchanged. ${describeError(app.error)}`}
-          action={{ label: 'Try again', icon: 'refresh-cw', onPress: app.retry }}
+          onRetry={app.retry}
         />
       )}
       {app.status === 'loaded' && (

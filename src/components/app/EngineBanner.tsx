@@ -1,9 +1,10 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
 import { EngineUnavailableError } from '../../lib/engine/errors';
 import { describeError } from '../../lib/errors/describe-error';
 import { Banner } from '../ui/Banner';
+import { Bar } from '../ui/Bar';
 import { useServices } from './app-context';
 
 /** Explains why PHP cannot run, when it cannot. */
@@ -12,14 +13,14 @@ export function EngineBanner(): ReactElement | null {
   const state = useStore(engine.store);
   if (state.status !== 'unavailable') return null;
   return (
-    <View style={styles.container}>
+    <Bar style={styles.container}>
       <Banner
         tone="warning"
         title="PHP is not running"
         message={describeError(new EngineUnavailableError(state.failure))}
         action={{ label: 'Try again', onPress: engine.page.restartPage }}
       />
-    </View>
+    </Bar>
   );
 }
 

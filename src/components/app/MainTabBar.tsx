@@ -2,7 +2,7 @@ import type { BottomTabBarProps } from 'expo-router/js-tabs';
 import type { ReactElement } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
-import { BREAKPOINTS } from '../../theme';
+import { BREAKPOINTS, MAX_FONT_SCALES } from '../../theme';
 import { Icon, type IconName } from '../ui/Icon';
 import { Text } from '../ui/Text';
 import { createStylesHook } from '../ui/theme-context';
@@ -16,12 +16,14 @@ export const MAIN_TABS: { routeName: string; label: string; icon: IconName }[] =
   { routeName: 'settings', label: 'Settings', icon: 'sliders' },
 ];
 
-const MAX_LABEL_SCALE = 1.25;
+/** The width of the bar at which the longest label just fits its tab, without a number. */
+const MIN_BAR_WIDTH = 290;
 
 export function MainTabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement | null {
   const styles = useStyles();
   const { width, fontScale } = useWindowDimensions();
-  const hasNumbers = width / Math.min(fontScale, MAX_LABEL_SCALE) >= BREAKPOINTS.numberedTabs;
+  const maxLabelScale = Math.max(1, Math.min(width / MIN_BAR_WIDTH, MAX_FONT_SCALES.bar));
+  const hasNumbers = width / Math.min(fontScale, maxLabelScale) >= BREAKPOINTS.numberedTabs;
   if (useKeyboardState((keyboard) => keyboard.isVisible)) return null;
 
   const selectTab = (routeName: string, isSelected: boolean): void => {
@@ -57,7 +59,7 @@ export function MainTabBar({ state, navigation, insets }: BottomTabBarProps): Re
               variant="label"
               color={color}
               numberOfLines={1}
-              maxFontSizeMultiplier={MAX_LABEL_SCALE}
+              maxFontSizeMultiplier={maxLabelScale}
               style={styles.label}
             >
               {hasNumbers ? `${index + 1} ${label}` : label}
@@ -87,5 +89,5 @@ const useStyles = createStylesHook(({ colors }) => ({
     borderTopColor: 'transparent',
   },
   selectedTab: { borderTopColor: colors.accentFill },
-  label: { fontSize: 11, letterSpacing: 0 },
+  label: { letterSpacing: 0 },
 }));

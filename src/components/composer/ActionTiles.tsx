@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import type { ComposerService } from '../../lib/composer/composer-service';
-import { RADIUS } from '../../theme';
+import { MAX_FONT_SCALES, RADIUS } from '../../theme';
 import { useServices } from '../app/app-context';
 import { useToolWorkspace } from '../tools/use-tool-workspace';
 import { Icon, type IconName } from '../ui/Icon';
@@ -36,7 +36,7 @@ export function ActionTiles({ isDisabled }: { isDisabled: boolean }): ReactEleme
           style={styles.tile}
         >
           <Icon name={icon} color="textPrimary" />
-          <Text variant="rowTitle" maxFontSizeMultiplier={1.5}>
+          <Text variant="rowTitle" maxFontSizeMultiplier={MAX_FONT_SCALES.header}>
             {label}
           </Text>
         </Touchable>

@@ -4,9 +4,9 @@ import { type ScrollViewProps, StyleSheet, View } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { useStore } from 'zustand';
 import type { ComposerProject } from '../../lib/composer/composer-project';
-import { MAX_CONTENT_WIDTH, SCREEN_PADDING } from '../../theme';
+import { SCREEN_PADDING } from '../../theme';
 import { useToolWorkspace } from '../tools/use-tool-workspace';
-import { CONTENT_COLUMN_STYLE } from '../ui/ScrollBody';
+import { CONTENT_COLUMN_STYLE, LIST_COLUMN_STYLE } from '../ui/ScrollBody';
 import { Section } from '../ui/Section';
 import { Text } from '../ui/Text';
 import { ActionTiles } from './ActionTiles';
@@ -52,7 +52,7 @@ export function ComposerOverview({ project, version }: ComposerOverviewProps): R
         </View>
       }
       renderItem={({ item, index }) => (
-        <View style={styles.row}>
+        <View style={LIST_COLUMN_STYLE}>
           <PackageRow
             composerPackage={item}
             isFirst={index === 0}
@@ -76,6 +76,5 @@ function FormScrollView(props: ScrollViewProps): ReactElement {
 
 const styles = StyleSheet.create({
   header: { paddingBottom: 8 },
-  row: { width: '100%', maxWidth: MAX_CONTENT_WIDTH, alignSelf: 'center', paddingHorizontal: SCREEN_PADDING },
   footer: { padding: SCREEN_PADDING, textAlign: 'center' },
 });

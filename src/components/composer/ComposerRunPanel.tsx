@@ -8,6 +8,7 @@ import { SESSION_STATE_COLORS } from '../sessions/session-colors';
 import { StopButton } from '../sessions/StopButton';
 import { CommandOutput } from '../tools/CommandOutput';
 import { useToolWorkspace } from '../tools/use-tool-workspace';
+import { Bar } from '../ui/Bar';
 import { Button } from '../ui/Button';
 import { IconButton } from '../ui/IconButton';
 import { StatusDot } from '../ui/StatusDot';
@@ -31,7 +32,7 @@ export function ComposerRunPanel(): ReactElement | null {
   const hasBanner = failure !== undefined && !isBusy && revealedSessionId !== session.id;
   return (
     <View style={hasBanner ? styles.bannerPanel : styles.outputPanel}>
-      <View style={styles.header}>
+      <Bar style={styles.header}>
         <StatusDot color={SESSION_STATE_COLORS[session.state]} />
         <Text variant="detail" role="heading" numberOfLines={1} style={styles.command}>
           {session.command}
@@ -47,7 +48,7 @@ export function ComposerRunPanel(): ReactElement | null {
         ) : (
           <IconButton icon="x" accessibilityLabel="Close the output" onPress={() => composer.dismissRun()} />
         )}
-      </View>
+      </Bar>
       {hasBanner ? (
         <ScrollView contentContainerStyle={styles.banner} alwaysBounceVertical={false}>
           <FailureBanner failure={failure} />

@@ -1,10 +1,9 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { RADIUS } from '../../theme';
-import { Icon } from '../ui/Icon';
+import { Checkbox } from '../ui/Checkbox';
 import { Text } from '../ui/Text';
 import { createStylesHook } from '../ui/theme-context';
-import { Touchable } from '../ui/Touchable';
 
 interface DevCheckboxProps {
   isChecked: boolean;
@@ -19,19 +18,14 @@ export function DevCheckbox({ isChecked, onChange }: DevCheckboxProps): ReactEle
       <Text variant="label" color="textTertiary" aria-hidden>
         Dev only
       </Text>
-      <Touchable
-        role="checkbox"
-        aria-label="For development only"
-        aria-checked={isChecked}
-        onPress={() => onChange(!isChecked)}
+      <Checkbox
+        accessibilityLabel="For development only"
+        isChecked={isChecked}
+        onChange={onChange}
         style={styles.box}
       >
-        <Icon
-          name={isChecked ? 'check-square' : 'square'}
-          color={isChecked ? 'accentText' : 'textSecondary'}
-        />
         <Text variant="code">--dev</Text>
-      </Touchable>
+      </Checkbox>
     </View>
   );
 }
@@ -39,7 +33,6 @@ export function DevCheckbox({ isChecked, onChange }: DevCheckboxProps): ReactEle
 const useStyles = createStylesHook(({ colors }) => ({
   field: { gap: 8 },
   box: {
-    gap: 8,
     paddingHorizontal: 12,
     borderWidth: 1,
     borderColor: colors.border,

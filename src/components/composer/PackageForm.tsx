@@ -8,6 +8,7 @@ import { PACKAGE_SCHEMA, type PackageValues } from '../../lib/composer/package-f
 import { useServices } from '../app/app-context';
 import { useToolWorkspace } from '../tools/use-tool-workspace';
 import { Button } from '../ui/Button';
+import { ButtonRow } from '../ui/ButtonRow';
 import { FormField } from '../ui/FormField';
 import { DevCheckbox } from './DevCheckbox';
 
@@ -62,23 +63,21 @@ export function PackageForm({ packages, isDisabled }: PackageFormProps): ReactEl
           render={({ field }) => <DevCheckbox isChecked={field.value} onChange={field.onChange} />}
         />
       </View>
-      <View style={styles.row}>
+      <ButtonRow>
         <Button
           label="Require"
           icon="plus"
           variant="primary"
           isDisabled={isDisabled}
           onPress={() => submitForm(requirePackage)}
-          style={styles.fill}
         />
         <Button
           label="Remove"
           icon="minus"
           isDisabled={isDisabled}
           onPress={() => submitForm(removePackage)}
-          style={styles.fill}
         />
-      </View>
+      </ButtonRow>
     </View>
   );
 }

@@ -1,13 +1,13 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import type { ComposerPackage } from '../../lib/composer/composer-project';
-import { RADIUS } from '../../theme';
 import { useServices } from '../app/app-context';
 import { useToolWorkspace } from '../tools/use-tool-workspace';
+import { CardSegment } from '../ui/CardSegment';
+import { useIsLargeText } from '../ui/font-scale';
 import { IconButton } from '../ui/IconButton';
 import { Tag } from '../ui/Tag';
 import { Text } from '../ui/Text';
-import { createStylesHook } from '../ui/theme-context';
 
 interface PackageRowProps {
   composerPackage: ComposerPackage;
@@ -18,13 +18,13 @@ interface PackageRowProps {
 
 /** The rows join into one card. A package that only other packages require is dimmed, and cannot be removed. */
 export function PackageRow({ composerPackage, isFirst, isLast, isDisabled }: PackageRowProps): ReactElement {
-  const styles = useStyles();
   const { toasts } = useServices();
   const { composer } = useToolWorkspace();
   const { name, version, constraint, isDev } = composerPackage;
+  const isLargeText = useIsLargeText();
   const isDirect = constraint !== undefined;
   return (
-    <View style={[styles.row, isFirst && styles.firstRow, isLast && styles.lastRow]}>
+    <CardSegment isFirst={isFirst} isLast={isLast} style={styles.row}>
       <View
         accessible
         role="group"
@@ -35,7 +35,7 @@ export function PackageRow({ composerPackage, isFirst, isLast, isDisabled }: Pac
           variant="code"
           color={isDirect ? 'textPrimary' : 'textSecondary'}
           numberOfLines={2}
-          style={styles.name}
+          style={isLargeText ? styles.nameOnOwnLine : styles.name}
         >
           {name}
         </Text>
@@ -44,7 +44,7 @@ export function PackageRow({ composerPackage, isFirst, isLast, isDisabled }: Pac
           variant="detail"
           color={version ? 'textSecondary' : 'warning'}
           numberOfLines={1}
-          style={styles.version}
+          style={!isLargeText && styles.version}
         >
           {version ?? 'missing'}
         </Text>
@@ -58,23 +58,24 @@ export function PackageRow({ composerPackage, isFirst, isLast, isDisabled }: Pac
           onPress={() => void composer.removePackage(composerPackage).catch(toasts.showError)}
         />
       )}
-    </View>
+    </CardSegment>
   );
 }
 
-const useStyles = createStylesHook(({ colors }) => ({
-  row: {
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center' },
+  texts: {
+    flex: 1,
     flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignContent: 'center',
     alignItems: 'center',
-    borderWidth: 1,
-    borderTopWidth: 0,
-    borderColor: colors.border,
-    backgroundColor: colors.surface,
+    gap: 8,
+    minHeight: 48,
+    padding: 12,
   },
-  firstRow: { borderTopWidth: 1, borderTopLeftRadius: RADIUS, borderTopRightRadius: RADIUS },
-  lastRow: { borderBottomLeftRadius: RADIUS, borderBottomRightRadius: RADIUS },
-  texts: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: 8, minHeight: 48, padding: 12 },
   textsBesideButton: { paddingRight: 0 },
   name: { flex: 1 },
+  nameOnOwnLine: { width: '100%' },
   version: { maxWidth: '35%' },
-}));
+});

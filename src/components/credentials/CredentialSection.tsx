@@ -45,7 +45,13 @@ export function CredentialSection({ kind, onOpenKey }: CredentialSectionProps): 
               title={credential.label}
               detail={getCredentialDetail(credential)}
               leading={<IconTile {...tile} />}
-              hasChevron={credential.kind === 'sshKey'}
+              trailing={
+                credential.kind === 'sshKey' && (
+                  <Text variant="strong" color="accentText">
+                    View
+                  </Text>
+                )
+              }
               onPress={credential.kind === 'sshKey' ? () => onOpenKey?.(credential) : undefined}
               action={
                 <IconButton

@@ -1,13 +1,12 @@
-import { BottomSheetScrollView } from '@gorhom/bottom-sheet';
 import { router } from 'expo-router';
 import { type ReactElement, useState } from 'react';
 import type { SshKey } from '../../lib/credentials/credential';
 import { DetailHeader } from '../app/DetailHeader';
-import { Header } from '../ui/Header';
-import { IconButton } from '../ui/IconButton';
+import { ModalHeader } from '../ui/ModalHeader';
 import { Screen } from '../ui/Screen';
-import { CONTENT_COLUMN_STYLE, ScrollBody } from '../ui/ScrollBody';
+import { ScrollBody } from '../ui/ScrollBody';
 import { Sheet } from '../ui/Sheet';
+import { SheetBody } from '../ui/SheetBody';
 import { CredentialSection } from './CredentialSection';
 import { KnownHostSection } from './KnownHostSection';
 import { PublicKeyDetails } from './PublicKeyDetails';
@@ -25,12 +24,9 @@ export function CredentialsScreen(): ReactElement {
 
 /** Covers the screen that links to it, so that a form there keeps its input. */
 export function CredentialsModalScreen(): ReactElement {
-  const closeButton = (
-    <IconButton icon="x" color="textPrimary" accessibilityLabel="Close" onPress={() => router.back()} />
-  );
   return (
     <Screen isModal>
-      <Header {...TITLES} leading={closeButton} />
+      <ModalHeader {...TITLES} onClose={() => router.back()} />
       <CredentialList />
     </Screen>
   );
@@ -47,9 +43,9 @@ function CredentialList(): ReactElement {
       </ScrollBody>
       {openKey && (
         <Sheet title={openKey.label} onClose={() => setOpenKey(undefined)}>
-          <BottomSheetScrollView contentContainerStyle={CONTENT_COLUMN_STYLE}>
+          <SheetBody>
             <PublicKeyDetails sshKey={openKey} isInSheet />
-          </BottomSheetScrollView>
+          </SheetBody>
         </Sheet>
       )}
     </>

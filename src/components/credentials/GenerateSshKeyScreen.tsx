@@ -47,6 +47,11 @@ export function GenerateSshKeyScreen(): ReactElement {
     <FormScreen
       title="Generate SSH key"
       onClose={closeScreen}
+      notice={
+        failureMessage !== undefined && (
+          <Banner tone="error" title="No key was made" message={failureMessage} />
+        )
+      }
       submitButton={{ label: 'Generate', isBusy: formState.isSubmitting, onPress: () => void submitForm() }}
     >
       <FormField
@@ -61,9 +66,6 @@ export function GenerateSshKeyScreen(): ReactElement {
       <Text variant="secondary" color="textSecondary">
         Howdah makes an ed25519 key. Its private half never leaves this device.
       </Text>
-      {failureMessage !== undefined && (
-        <Banner tone="error" title="No key was made" message={failureMessage} />
-      )}
     </FormScreen>
   );
 }

@@ -41,6 +41,11 @@ export function ImportSshKeyScreen(): ReactElement {
     <FormScreen
       title="Import SSH key"
       onClose={() => router.back()}
+      notice={
+        failureMessage !== undefined && (
+          <Banner tone="error" title="The key was not imported" message={failureMessage} />
+        )
+      }
       submitButton={{ label: 'Import', isBusy: formState.isSubmitting, onPress: () => void submitForm() }}
     >
       <FormField control={control} name="label" label="Name" placeholder="Laptop key" />
@@ -63,9 +68,6 @@ export function ImportSshKeyScreen(): ReactElement {
       <Text variant="secondary" color="textSecondary">
         Howdah reads ed25519, RSA and ECDSA keys in OpenSSH or PEM format. It needs the passphrase only once.
       </Text>
-      {failureMessage !== undefined && (
-        <Banner tone="error" title="The key was not imported" message={failureMessage} />
-      )}
     </FormScreen>
   );
 }

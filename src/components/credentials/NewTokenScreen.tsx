@@ -29,6 +29,11 @@ export function NewTokenScreen(): ReactElement {
     <FormScreen
       title="Add HTTPS token"
       onClose={() => router.back()}
+      notice={
+        failureMessage !== undefined && (
+          <Banner tone="error" title="The token was not saved" message={failureMessage} />
+        )
+      }
       submitButton={{ label: 'Save token', isBusy: formState.isSubmitting, onPress: () => void submitForm() }}
     >
       <FormField
@@ -46,9 +51,6 @@ export function NewTokenScreen(): ReactElement {
       <Text variant="secondary" color="textSecondary">
         Create a personal access token in your Git host’s settings. Howdah sends it to this host and no other.
       </Text>
-      {failureMessage !== undefined && (
-        <Banner tone="error" title="The token was not saved" message={failureMessage} />
-      )}
     </FormScreen>
   );
 }

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { formatAuthorizedKey, type SshKey } from '../../lib/credentials/credential';
-import { useServices } from '../app/app-context';
+import { useCopyText } from '../app/use-copy-text';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
 import { LabeledCode } from '../ui/LabeledCode';
@@ -12,18 +12,16 @@ export function PublicKeyDetails({
   sshKey: SshKey;
   isInSheet?: boolean;
 }): ReactElement {
-  const { device, toasts } = useServices();
+  const copyText = useCopyText('Public key copied');
   const authorizedKey = formatAuthorizedKey(sshKey);
-  const copyPublicKey = (): void => {
-    device.copyText(authorizedKey).then(() => toasts.showSuccess('Public key copied'), toasts.showError);
-  };
+
   return (
     <>
       <Button
         label="Copy public key"
         icon="copy"
         variant={isInSheet ? 'primary' : 'secondary'}
-        onPress={copyPublicKey}
+        onPress={() => copyText(authorizedKey)}
       />
       <Card isInset={isInSheet}>
         <LabeledCode label="Fingerprint" text={sshKey.fingerprint} />

@@ -1,6 +1,5 @@
-import { BottomSheetScrollView } from '@gorhom/bottom-sheet';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import {
   describeCellType,
   formatPreview,
@@ -9,14 +8,15 @@ import {
 } from '../../lib/databases/value-format';
 import { formatByteCount } from '../../lib/text/format';
 import { type Cell, RESULT_LIMITS } from '../../protocol/databases';
-import { useServices } from '../app/app-context';
+import { useCopyText } from '../app/use-copy-text';
 import { Button, type ButtonProps } from '../ui/Button';
+import { ButtonRow } from '../ui/ButtonRow';
 import { Card } from '../ui/Card';
 import { CodeBlock } from '../ui/CodeBlock';
 import { IconButton } from '../ui/IconButton';
-import { CONTENT_COLUMN_STYLE } from '../ui/ScrollBody';
 import { Section } from '../ui/Section';
 import { Sheet } from '../ui/Sheet';
+import { SheetBody } from '../ui/SheetBody';
 import { Text } from '../ui/Text';
 import type { CellSelection } from './DataGrid';
 
@@ -35,11 +35,9 @@ export function CellSheet({
   rowActions,
   onClose,
 }: CellSheetProps): ReactElement {
-  const { device, toasts } = useServices();
+  const copyText = useCopyText();
   const json = cell?.type === 'text' ? indentJson(cell.text) : undefined;
-  const copyText = (text: string): void => {
-    device.copyText(text).then(() => toasts.showSuccess('Copied'), toasts.showError);
-  };
+
   return (
     <Sheet
       title={columnName}
@@ -48,18 +46,18 @@ export function CellSheet({
       }
       onClose={onClose}
     >
-      <BottomSheetScrollView contentContainerStyle={CONTENT_COLUMN_STYLE}>
-        {rowActions && (
-          <View style={styles.actions}>
-            {rowActions.length === 0 && (
-              <Text variant="secondary" color="textSecondary" style={styles.action}>
-                This row has no primary key, so you can change it only with SQL.
-              </Text>
-            )}
+      <SheetBody>
+        {rowActions?.length === 0 && (
+          <Text variant="secondary" color="textSecondary">
+            This row has no primary key, so you can change it only with SQL.
+          </Text>
+        )}
+        {rowActions && rowActions.length > 0 && (
+          <ButtonRow>
             {rowActions.map((action) => (
-              <Button key={action.label} {...action} style={styles.action} />
+              <Button key={action.label} {...action} />
             ))}
-          </View>
+          </ButtonRow>
         )}
         <Section title={json ? 'JSON' : describeCellType(cell)}>
           {cell?.fullByteCount !== undefined && (
@@ -78,7 +76,7 @@ export function CellSheet({
             )}
           </Card>
         </Section>
-      </BottomSheetScrollView>
+      </SheetBody>
     </Sheet>
   );
 }
@@ -88,8 +86,4 @@ function formatValue(cell: Cell): string {
   return cell.type === 'blob' ? groupHexDigits(cell.text) : cell.text;
 }
 
-const styles = StyleSheet.create({
-  actions: { flexDirection: 'row', gap: 8 },
-  action: { flex: 1 },
-  value: { padding: 12 },
-});
+const styles = StyleSheet.create({ value: { padding: 12 } });

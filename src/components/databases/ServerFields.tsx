@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import type { ConnectionValues } from '../../lib/databases/connection-form';
 import { CredentialChooser } from '../credentials/CredentialChooser';
 import { Card } from '../ui/Card';
+import { useIsLargeText } from '../ui/font-scale';
 import { FormField } from '../ui/FormField';
 import { SwitchRow } from '../ui/SwitchRow';
 import { TlsFields } from './TlsFields';
@@ -62,12 +63,13 @@ function AddressFields({
   const port = isSsh
     ? ({ name: 'sshPort', label: 'SSH port' } as const)
     : ({ name: 'port', label: 'Port' } as const);
+  const isLargeText = useIsLargeText();
   return (
-    <View style={styles.address}>
-      <View style={styles.host}>
+    <View style={isLargeText ? styles.stackedAddress : styles.address}>
+      <View style={!isLargeText && styles.host}>
         <FormField control={control} {...host} placeholder="example.com" inputMode="url" isMonospaced />
       </View>
-      <View style={styles.port}>
+      <View style={!isLargeText && styles.port}>
         <FormField control={control} {...port} inputMode="numeric" isMonospaced />
       </View>
     </View>
@@ -76,6 +78,7 @@ function AddressFields({
 
 const styles = StyleSheet.create({
   address: { flexDirection: 'row', gap: 8 },
+  stackedAddress: { gap: 20 },
   host: { flex: 5 },
   port: { flex: 2 },
 });

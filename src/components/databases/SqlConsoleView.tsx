@@ -7,6 +7,7 @@ import type { SqlConsole } from '../../lib/databases/sql-console';
 import { SCREEN_PADDING } from '../../theme';
 import { useServices } from '../app/app-context';
 import { CodeInput, type CodeInputHandle } from '../editor/CodeInput';
+import { Bar } from '../ui/Bar';
 import { Button } from '../ui/Button';
 import { Chip } from '../ui/Chip';
 import { IconButton } from '../ui/IconButton';
@@ -41,7 +42,7 @@ export function SqlConsoleView({ sqlConsole }: { sqlConsole: SqlConsole }): Reac
         onChange={sqlConsole.setScript}
         style={styles.input}
       />
-      <View style={styles.actions}>
+      <Bar style={styles.actions}>
         <Text variant="detail" color="textTertiary" aria-live="polite" style={styles.summary}>
           {isRunning ? 'Running…' : shownOutcome && summarizeOutcome(shownOutcome)}
         </Text>
@@ -69,7 +70,7 @@ export function SqlConsoleView({ sqlConsole }: { sqlConsole: SqlConsole }): Reac
             onPress={runScript}
           />
         )}
-      </View>
+      </Bar>
       {failure && <ScriptFailureBanner failure={failure} />}
       {outcomes.length > 1 && (
         <ScrollView

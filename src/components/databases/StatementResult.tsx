@@ -4,6 +4,7 @@ import type { StatementOutcome } from '../../lib/databases/sql-console';
 import { changesRows } from '../../lib/databases/sql/statement-effects';
 import { formatCount, formatDuration } from '../../lib/text/format';
 import type { QueryResult } from '../../protocol/databases';
+import { MAX_FONT_SCALES } from '../../theme';
 import { Card } from '../ui/Card';
 import { Text } from '../ui/Text';
 import { CellSheet } from './CellSheet';
@@ -25,7 +26,7 @@ export const StatementResult = memo(function StatementResult({
   return (
     <>
       {result.isTruncated && (
-        <Text variant="secondary" color="warning">
+        <Text variant="secondary" color="warning" maxFontSizeMultiplier={MAX_FONT_SCALES.bar}>
           The result was cut after {formatCount(result.rows.length, 'row')}.
         </Text>
       )}

@@ -1,15 +1,17 @@
 import { FlashList } from '@shopify/flash-list';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 import type { OpenDatabase } from '../../lib/databases/open-database';
 import type { Table } from '../../lib/databases/schema';
+import { SCREEN_PADDING } from '../../theme';
 import { Button } from '../ui/Button';
-import { Divider } from '../ui/Divider';
+import { CardSegment } from '../ui/CardSegment';
 import { EmptyState } from '../ui/EmptyState';
 import { Icon } from '../ui/Icon';
 import { ListRow } from '../ui/ListRow';
-import { ScrollBody } from '../ui/ScrollBody';
+import { LIST_COLUMN_STYLE, ScrollBody } from '../ui/ScrollBody';
 import { SkeletonRows } from '../ui/SkeletonRows';
 import { Tag } from '../ui/Tag';
 import { ConnectionErrorBanner } from './ConnectionErrorBanner';
@@ -44,19 +46,25 @@ export function TableList({ database }: { database: OpenDatabase }): ReactElemen
     <FlashList
       data={tables}
       keyExtractor={({ schema, name }) => `${schema}.${name}`}
-      renderItem={({ item: table }) => (
-        <>
-          <ListRow
-            title={table.label}
-            accessibilityLabel={`${table.label}, ${table.isView ? 'view' : 'table'}`}
-            leading={<Icon name={table.isView ? 'eye' : 'grid'} color={table.isView ? 'keyword' : 'info'} />}
-            trailing={table.isView && <Tag label="View" />}
-            hasChevron
-            onPress={() => openTable(table)}
-          />
-          <Divider />
-        </>
+      contentContainerStyle={styles.list}
+      renderItem={({ item: table, index }) => (
+        <View style={LIST_COLUMN_STYLE}>
+          <CardSegment isFirst={index === 0} isLast={index === tables.length - 1}>
+            <ListRow
+              title={table.label}
+              accessibilityLabel={`${table.label}, ${table.isView ? 'view' : 'table'}`}
+              leading={
+                <Icon name={table.isView ? 'eye' : 'grid'} color={table.isView ? 'keyword' : 'info'} />
+              }
+              trailing={table.isView && <Tag label="View" />}
+              hasChevron
+              onPress={() => openTable(table)}
+            />
+          </CardSegment>
+        </View>
       )}
     />
   );
 }
+
+const styles = StyleSheet.create({ list: { paddingVertical: SCREEN_PADDING } });

@@ -6,7 +6,8 @@ import type { TableBrowser, TablePage } from '../../lib/databases/table-browser'
 import { describeError } from '../../lib/errors/describe-error';
 import { SCREEN_PADDING } from '../../theme';
 import { useServices } from '../app/app-context';
-import { EmptyState } from '../ui/EmptyState';
+import { Bar } from '../ui/Bar';
+import { ErrorState } from '../ui/ErrorState';
 import { Icon } from '../ui/Icon';
 import { IconButton } from '../ui/IconButton';
 import { SkeletonRows } from '../ui/SkeletonRows';
@@ -38,12 +39,10 @@ export function TableRows({
     <>
       <View style={styles.content}>
         {error !== undefined && (
-          <EmptyState
-            icon="alert-triangle"
-            color="error"
+          <ErrorState
             title="The rows did not load"
             message={describeError(error)}
-            action={{ label: 'Try again', icon: 'refresh-cw', onPress: () => void browser.reloadPage() }}
+            onRetry={() => void browser.reloadPage()}
           />
         )}
         {error === undefined &&
@@ -53,7 +52,7 @@ export function TableRows({
             <SkeletonRows accessibilityLabel="Loading rows" />
           ))}
       </View>
-      <View style={styles.footer}>
+      <Bar style={styles.footer}>
         <Touchable
           aria-label={filter ? `Filter: ${describeFilter(filter)}` : 'Filter'}
           disabled={!page}
@@ -87,7 +86,7 @@ export function TableRows({
           isDisabled={!loadedPage?.hasNextPage}
           onPress={() => void browser.showNextPage()}
         />
-      </View>
+      </Bar>
       {isFilterOpen && page && (
         <FilterDialog
           columns={page.columns}

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
 import { useStore } from 'zustand';
 import type { DatabaseConnection } from '../../lib/databases/database-connection';
 import { getTint, SCREEN_PADDING } from '../../theme';
+import { Bar } from '../ui/Bar';
 import { Icon } from '../ui/Icon';
 import { Text } from '../ui/Text';
 import { createStylesHook } from '../ui/theme-context';
@@ -12,12 +12,12 @@ export function TransactionNotice({ connection }: { connection: DatabaseConnecti
   const { isInTransaction } = useStore(connection.store);
   if (!isInTransaction) return null;
   return (
-    <View aria-live="polite" style={styles.notice}>
+    <Bar aria-live="polite" style={styles.notice}>
       <Icon name="alert-triangle" size={14} color="warning" />
       <Text variant="secondary" style={styles.text}>
         In a transaction. COMMIT keeps your changes.
       </Text>
-    </View>
+    </Bar>
   );
 }
 

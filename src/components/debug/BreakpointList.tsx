@@ -9,12 +9,11 @@ import { useServices } from '../app/app-context';
 import type { SlotProps } from '../editor/slots/slot-props';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
-import { Icon } from '../ui/Icon';
+import { Checkbox } from '../ui/Checkbox';
 import { IconButton } from '../ui/IconButton';
 import { ListRow } from '../ui/ListRow';
 import { Section } from '../ui/Section';
 import { Text } from '../ui/Text';
-import { Touchable } from '../ui/Touchable';
 
 export function BreakpointList({ workspace }: SlotProps): ReactElement {
   const { prompts } = useServices();
@@ -73,19 +72,12 @@ function BreakpointRow({
 
   return (
     <View style={styles.row}>
-      <Touchable
-        role="checkbox"
-        aria-label={`Break at ${location}`}
-        aria-checked={isEnabled}
-        onPress={() => debug.settings.setBreakpoint(path, line, { isEnabled: !isEnabled })}
+      <Checkbox
+        accessibilityLabel={`Break at ${location}`}
+        isChecked={isEnabled}
+        onChange={(isChecked) => debug.settings.setBreakpoint(path, line, { isEnabled: isChecked })}
         style={styles.checkbox}
-      >
-        <Icon
-          name={isEnabled ? 'check-square' : 'square'}
-          size={20}
-          color={isEnabled ? 'accentText' : 'textTertiary'}
-        />
-      </Touchable>
+      />
       <View style={styles.location}>
         <ListRow
           title={location}

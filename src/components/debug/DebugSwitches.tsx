@@ -20,11 +20,13 @@ export function DebugNextRunSwitch({ workspace }: SlotProps): ReactElement {
 
 export function ExceptionsSwitch({ workspace }: SlotProps): ReactElement {
   const { settings } = workspace.debug;
+  const isAvailable = useXdebugAvailability(workspace);
   return (
     <SwitchRow
       title="Break on exceptions"
       detail="Pauses where one is thrown, even if it is caught."
       isOn={useStore(settings.store, ({ breaksOnExceptions }) => breaksOnExceptions)}
+      isDisabled={!isAvailable}
       onChange={(isOn) => settings.setBreaksOnExceptions(isOn)}
     />
   );

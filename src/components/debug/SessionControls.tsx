@@ -1,8 +1,9 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import type { DebugSession, Pause } from '../../lib/debug/debug-session';
 import { describeFunction } from '../../lib/debug/describe-debugger';
 import { removeNamespace } from '../../lib/debug/format-value';
+import { Bar } from '../ui/Bar';
 import { Text } from '../ui/Text';
 import { StatusLine } from './StatusLine';
 import { StepControls } from './StepControls';
@@ -17,7 +18,7 @@ interface SessionControlsProps {
 /** Where the script stands, and the controls that move it on. */
 export function SessionControls({ session, pause, action }: SessionControlsProps): ReactElement {
   return (
-    <View>
+    <Bar>
       {pause ? (
         <StatusLine
           status="Paused"
@@ -36,7 +37,7 @@ export function SessionControls({ session, pause, action }: SessionControlsProps
         </Text>
       )}
       <StepControls session={session} isPaused={pause !== undefined} />
-    </View>
+    </Bar>
   );
 }
 

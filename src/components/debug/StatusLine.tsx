@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { type ColorToken, MIN_TOUCH_SIZE } from '../../theme';
+import { Bar } from '../ui/Bar';
 import { Tag } from '../ui/Tag';
 import { Text } from '../ui/Text';
 
@@ -15,7 +16,7 @@ interface StatusLineProps {
 
 export function StatusLine({ status, color, subject, suffix, children }: StatusLineProps): ReactElement {
   return (
-    <View style={styles.line}>
+    <Bar style={styles.line}>
       <Tag label={status} color={color} />
       <View accessible style={styles.texts}>
         <Text variant="detail" color="textSecondary" numberOfLines={1} style={styles.subject}>
@@ -28,7 +29,7 @@ export function StatusLine({ status, color, subject, suffix, children }: StatusL
         ) : null}
       </View>
       {children}
-    </View>
+    </Bar>
   );
 }
 

@@ -43,7 +43,7 @@ export function StepControls({
               variant="rowTitle"
               color={color}
               numberOfLines={1}
-              maxFontSizeMultiplier={1.2}
+
               style={styles.label}
             >
               {label}
@@ -67,7 +67,7 @@ const useStyles = createStylesHook(({ colors }) => ({
     borderColor: colors.border,
     borderRadius: RADIUS,
   },
-  wideTile: { flex: 1.3 },
+  wideTile: { flex: 1.6 },
   primaryTile: { borderColor: colors.accentFill, backgroundColor: colors.accentFill },
   label: { fontSize: 12, lineHeight: 16 },
 }));

@@ -1,5 +1,6 @@
 import { type ReactElement, useState } from 'react';
-import { FlatList, StyleSheet, View } from 'react-native';
+import { FlatList, StyleSheet } from 'react-native';
+import { Bar } from '../ui/Bar';
 import { Button } from '../ui/Button';
 import { IconButton } from '../ui/IconButton';
 import { Text } from '../ui/Text';
@@ -15,10 +16,10 @@ export function WatchList({ session, settings, pause: { resultRows, watchRows } 
       <FlatList
         data={[...resultRows, ...watchRows]}
         ListHeaderComponent={
-          <View style={styles.actions}>
+          <Bar style={styles.actions}>
             <Button variant="link" icon="plus" label="Add watch" onPress={() => setDialog('watch')} />
             <Button variant="link" icon="terminal" label="Evaluate" onPress={() => setDialog('evaluate')} />
-          </View>
+          </Bar>
         }
         ListEmptyComponent={
           <Text variant="secondary" color="textSecondary" style={styles.hint}>

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { createDiffRows, type DiffRow } from '../../lib/diff/diff-rows';
 import { countChangedLines, type FileDiff } from '../../protocol/diff';
 import { MIN_TOUCH_SIZE, RADIUS, SCREEN_PADDING } from '../../theme';
+import { Bar } from '../ui/Bar';
 import { Button } from '../ui/Button';
 import { Text } from '../ui/Text';
 import { createStylesHook } from '../ui/theme-context';
@@ -69,7 +70,7 @@ function DiffRowView({
       );
     case 'hunkHeader':
       return (
-        <View style={[styles.cardPart, styles.hunkHeader]}>
+        <Bar style={[styles.cardPart, styles.hunkHeader]}>
           <Text variant="detail" color="textSecondary" numberOfLines={1} style={styles.fill}>
             {row.heading ? `${row.rangeLabel} · ${row.heading}` : row.rangeLabel}
           </Text>
@@ -81,7 +82,7 @@ function DiffRowView({
               onPress={() => hunkAction.onPress(row.hunkIndex)}
             />
           )}
-        </View>
+        </Bar>
       );
     case 'line':
       return (

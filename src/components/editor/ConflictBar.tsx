@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { getTint, SCREEN_PADDING } from '../../theme';
 import { useServices } from '../app/app-context';
+import { Bar } from '../ui/Bar';
 import { Button } from '../ui/Button';
 import { Icon } from '../ui/Icon';
 import { Text } from '../ui/Text';
@@ -33,7 +34,7 @@ export function ConflictBar({ workspace: { editor, editorActions } }: SlotProps)
           },
         ];
   return (
-    <View style={styles.bar}>
+    <Bar style={styles.bar}>
       <View role="alert" aria-live="polite" style={styles.row}>
         <Icon name="alert-triangle" color="warning" />
         <Text variant="secondary" style={styles.fill}>
@@ -45,7 +46,7 @@ export function ConflictBar({ workspace: { editor, editorActions } }: SlotProps)
           <Button key={choice.label} {...choice} style={styles.fill} />
         ))}
       </View>
-    </View>
+    </Bar>
   );
 }
 

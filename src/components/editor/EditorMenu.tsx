@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useStore } from 'zustand';
 import { useServices } from '../app/app-context';
-import { ActionList, type ListedAction } from '../ui/ActionList';
+import { ActionList, type MenuItem } from '../ui/ActionList';
 import { Card } from '../ui/Card';
 import { Section } from '../ui/Section';
 import { Sheet } from '../ui/Sheet';
@@ -26,36 +26,36 @@ export function EditorMenu({
   const otherPaths = editor.store.getState().tabs.flatMap((tab) => (tab.path === path ? [] : tab.path));
 
   const codeActions = MENU_ACTIONS.filter(({ isAvailable }) => isAvailable?.(workspace, path) ?? true).map(
-    ({ label, icon, run }): ListedAction => ({ label, icon, run: () => run(workspace, path) }),
+    ({ label, icon, run }): MenuItem => ({ label, icon, onPress: () => run(workspace, path) }),
   );
-  const navigationActions: (ListedAction | false)[] = [
-    { label: 'Go to file', icon: 'file', run: filePanel.goToFile },
-    hasText && { label: 'Go to line', icon: 'hash', run: () => editor.panels.showOverlay('goToLine') },
-    { label: 'Search in project', icon: 'search', run: () => router.push('/search') },
+  const navigationActions: (MenuItem | false)[] = [
+    { label: 'Go to file', icon: 'file', onPress: filePanel.goToFile },
+    hasText && { label: 'Go to line', icon: 'hash', onPress: () => editor.panels.showOverlay('goToLine') },
+    { label: 'Search in project', icon: 'search', onPress: () => router.push('/search') },
   ];
-  const fileActions: (ListedAction | false)[] = [
+  const fileActions: (MenuItem | false)[] = [
     dirtyPaths.length > 0 && {
       label: 'Save all',
       icon: 'save',
-      run: () => editorActions.saveAllFiles(),
+      onPress: () => editorActions.saveAllFiles(),
     },
     hasText && {
       label: 'Reopen with encoding',
       icon: 'type',
-      run: () => editor.panels.showOverlay('encoding'),
+      onPress: () => editor.panels.showOverlay('encoding'),
     },
     otherPaths.length > 0 && {
       label: 'Close other tabs',
       icon: 'x-square',
-      run: () => editorActions.closeTabs(otherPaths),
+      onPress: () => editorActions.closeTabs(otherPaths),
     },
-    { label: 'Close all tabs', icon: 'x', run: () => editorActions.closeTabs([...otherPaths, path]) },
+    { label: 'Close all tabs', icon: 'x', onPress: () => editorActions.closeTabs([...otherPaths, path]) },
   ];
-  const runAction = async ({ run }: ListedAction): Promise<void> => {
+  const runAction = async ({ onPress }: MenuItem): Promise<void> => {
     onClose();
-    await run();
+    await onPress();
   };
-  const renderActions = (actions: (ListedAction | false)[]): ReactElement => (
+  const renderActions = (actions: (MenuItem | false)[]): ReactElement => (
     <ActionList actions={actions} onSelect={(action) => void runAction(action).catch(toasts.showError)} />
   );
 

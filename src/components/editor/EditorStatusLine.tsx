@@ -7,6 +7,7 @@ import { DEFAULT_ENCODING } from '../../lib/editor/text-encoding';
 import { countProblems, summarizeProblems } from '../../lib/problems/problem';
 import { SCREEN_PADDING } from '../../theme';
 import { TONE_ICONS } from '../ui/Banner';
+import { Bar } from '../ui/Bar';
 import { Icon } from '../ui/Icon';
 import { Text } from '../ui/Text';
 import { createStylesHook } from '../ui/theme-context';
@@ -20,7 +21,7 @@ export function EditorStatusLine({ workspace }: SlotProps): ReactElement {
   const { problems } = useStore(workspace.problems.store);
   const { panels } = workspace.editor;
   return (
-    <View style={styles.line}>
+    <Bar style={styles.line}>
       <Touchable
         aria-label={`Problems: ${summarizeProblems(problems)}`}
         onPress={() => (isTablet ? panels.showBottomPanel('problems') : panels.showOverlay('problems'))}
@@ -39,7 +40,7 @@ export function EditorStatusLine({ workspace }: SlotProps): ReactElement {
         })}
       </Touchable>
       <FileDetails workspace={workspace} />
-    </View>
+    </Bar>
   );
 }
 

@@ -5,6 +5,7 @@ import { useShallow } from 'zustand/react/shallow';
 import type { Workspace } from '../../lib/workspace/workspace';
 import { getBaseName } from '../../protocol/paths';
 import { useServices } from '../app/app-context';
+import { Bar } from '../ui/Bar';
 import { Icon } from '../ui/Icon';
 import { IconButton } from '../ui/IconButton';
 import { StatusDot } from '../ui/StatusDot';
@@ -41,7 +42,7 @@ export function EditorTabBar({ workspace }: { workspace: Workspace }): ReactElem
   if (paths.length === 0) return null;
 
   return (
-    <View style={styles.bar}>
+    <Bar style={styles.bar}>
       <ScrollView
         ref={scrollViewRef}
         horizontal
@@ -100,7 +101,7 @@ export function EditorTabBar({ workspace }: { workspace: Workspace }): ReactElem
         accessibilityLabel="More actions"
         onPress={() => editor.panels.showOverlay('menu')}
       />
-    </View>
+    </Bar>
   );
 }
 

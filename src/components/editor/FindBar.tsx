@@ -4,9 +4,10 @@ import { View } from 'react-native';
 import { useStore } from 'zustand';
 import { type FindResult, MAX_FILE_MATCH_COUNT } from '../../protocol/editor-find';
 import { QueryToggles, Toggle } from '../search/QueryToggles';
-import { SearchInput } from '../search/SearchInput';
+import { Bar } from '../ui/Bar';
 import { Button } from '../ui/Button';
 import { IconButton } from '../ui/IconButton';
+import { SearchInput } from '../ui/SearchInput';
 import { Text } from '../ui/Text';
 import { createStylesHook } from '../ui/theme-context';
 import { useBackButton } from '../ui/use-back-button';
@@ -31,7 +32,7 @@ export function FindBar({ workspace, canReplace }: SlotProps & { canReplace: boo
   };
 
   return (
-    <View role="toolbar" aria-label="Find in file" style={styles.bar}>
+    <Bar role="toolbar" aria-label="Find in file" style={styles.bar}>
       <View style={styles.row}>
         <SearchInput
           key={openCount}
@@ -96,7 +97,7 @@ export function FindBar({ workspace, canReplace }: SlotProps & { canReplace: boo
         {canReplace && <Toggle label="Replace" isOn={isReplacing} onChange={setIsReplacing} />}
         <Button variant="link" label="In project" onPress={searchProject} style={styles.projectLink} />
       </QueryToggles>
-    </View>
+    </Bar>
   );
 }
 

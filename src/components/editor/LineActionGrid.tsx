@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import type { EditorAction } from '../../protocol/editor';
 import { RADIUS } from '../../theme';
+import { useIsLargeText } from '../ui/font-scale';
 import { Icon, type IconName } from '../ui/Icon';
 import { Text } from '../ui/Text';
 import { createStylesHook } from '../ui/theme-context';
@@ -20,6 +21,7 @@ const LINE_ACTIONS: { action: EditorAction; label: string; accessibilityLabel: s
 
 export function LineActionGrid({ onSelect }: { onSelect: (action: EditorAction) => void }): ReactElement {
   const styles = useStyles();
+  const isLargeText = useIsLargeText();
   return (
     <View style={styles.grid}>
       {LINE_ACTIONS.map(({ action, label, accessibilityLabel, icon }) => (
@@ -27,7 +29,7 @@ export function LineActionGrid({ onSelect }: { onSelect: (action: EditorAction) 
           key={action}
           aria-label={accessibilityLabel}
           onPress={() => onSelect(action)}
-          style={styles.tile}
+          style={[styles.tile, isLargeText && styles.wideTile]}
         >
           <Icon name={icon} color="textPrimary" />
           <Text variant="secondary" numberOfLines={1} adjustsFontSizeToFit>
@@ -52,4 +54,5 @@ const useStyles = createStylesHook(({ colors }) => ({
     borderRadius: RADIUS,
     backgroundColor: colors.background,
   },
+  wideTile: { flexBasis: '45%' },
 }));

@@ -4,6 +4,7 @@ import { MAX_VIEWABLE_BYTES, type TabContent } from '../../lib/editor/tab-conten
 import { describeError } from '../../lib/errors/describe-error';
 import { formatByteCount } from '../../lib/text/format';
 import { EmptyState } from '../ui/EmptyState';
+import { ErrorState } from '../ui/ErrorState';
 import { SkeletonRows } from '../ui/SkeletonRows';
 import { ImageViewer } from './ImageViewer';
 import type { SlotProps } from './slots/slot-props';
@@ -79,12 +80,10 @@ export function NonTextContent({ workspace: { editor }, path, content }: NonText
       );
     case 'failed':
       return (
-        <EmptyState
-          icon="alert-triangle"
-          color="error"
+        <ErrorState
           title="This file cannot be shown"
           message={describeError(content.error)}
-          action={{ label: 'Try again', icon: 'refresh-cw', onPress: () => void editor.openFile(path) }}
+          onRetry={() => void editor.openFile(path)}
         />
       );
   }

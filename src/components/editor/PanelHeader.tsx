@@ -1,17 +1,18 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { MIN_TOUCH_SIZE, SCREEN_PADDING } from '../../theme';
+import { Bar } from '../ui/Bar';
 import { Text } from '../ui/Text';
 
 /** The heading of a panel beside the code. Its children are icon buttons. */
 export function PanelHeader({ title, children }: { title: string; children: ReactNode }): ReactElement {
   return (
-    <View style={styles.header}>
+    <Bar style={styles.header}>
       <Text variant="label" color="textTertiary" role="heading" style={styles.title}>
         {title}
       </Text>
       {children}
-    </View>
+    </Bar>
   );
 }
 

@@ -1,13 +1,14 @@
 import { type ReactElement, useEffect, useRef, useState } from 'react';
-import { StyleSheet, type TextInput, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import type { Workspace } from '../../lib/workspace/workspace';
 import type { TextPosition } from '../../protocol/editor';
 import { PanelHeader } from '../editor/PanelHeader';
 import { useHeaderSubtitle } from '../editor/slots/decorations';
 import { useFileCommands } from '../editor/use-file-commands';
-import { SearchInput } from '../search/SearchInput';
 import { Header } from '../ui/Header';
 import { IconButton } from '../ui/IconButton';
+import { SearchInput } from '../ui/SearchInput';
+import type { TextInputHandle } from '../ui/TextInput';
 import { type FileTask, FileTaskOverlay } from './FileTaskOverlay';
 import { FileTreeList } from './FileTreeList';
 import { GoToFileList } from './GoToFileList';
@@ -27,7 +28,7 @@ export function FilePanel({ workspace, controller }: FilePanelProps): ReactEleme
   const [task, setTask] = useState<FileTask>();
 
   const isGoingToFile = fileQuery !== undefined;
-  const inputRef = useRef<TextInput>(null);
+  const inputRef = useRef<TextInputHandle>(null);
   const listRef = useRef<{ openFirstFile: () => void }>(null);
   useEffect(() => (isGoingToFile ? inputRef.current?.focus() : inputRef.current?.blur()), [isGoingToFile]);
 

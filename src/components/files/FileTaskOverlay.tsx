@@ -2,9 +2,8 @@ import type { Dispatch, ReactElement, SetStateAction } from 'react';
 import { joinPath } from '../../lib/files/entry-name';
 import type { Workspace } from '../../lib/workspace/workspace';
 import { getBaseName, getParentPath } from '../../protocol/paths';
-import { ActionList } from '../ui/ActionList';
-import { Sheet } from '../ui/Sheet';
-import { SheetBody } from '../ui/SheetBody';
+import type { MenuItem } from '../ui/ActionList';
+import { MenuSheet } from '../ui/MenuSheet';
 import { EntryNameDialog } from './EntryNameDialog';
 import { MoveSheet } from './MoveSheet';
 import { useEntryCommands } from './use-entry-commands';
@@ -21,8 +20,6 @@ interface FileTaskOverlayProps {
   setTask: Dispatch<SetStateAction<FileTask | undefined>>;
   onOpenFile: (path: string) => void;
 }
-
-const MENU_HEIGHTS = { fileMenu: 390, directoryMenu: 550 };
 
 /** The sheet or dialog of what the user is doing to an entry of the tree. */
 export function FileTaskOverlay({
@@ -41,43 +38,21 @@ export function FileTaskOverlay({
   switch (type) {
     case 'fileMenu':
     case 'directoryMenu': {
-      const isDirectory = type === 'directoryMenu';
       const startTask = (nextType: FileTask['type']) => (): void => setTask({ type: nextType, path });
-      return (
-        <Sheet key={type} title={getBaseName(path)} height={MENU_HEIGHTS[type]} onClose={onClose}>
-          <SheetBody>
-            <ActionList
-              actions={[
-                isDirectory && { label: 'New file here', icon: 'file-plus', run: startTask('createFile') },
-                isDirectory && {
-                  label: 'New folder here',
-                  icon: 'folder-plus',
-                  run: startTask('createDirectory'),
-                },
-                isDirectory && {
-                  label: 'Import a file here',
-                  icon: 'download',
-                  run: () => commands.importFile(path),
-                },
-                { label: 'Rename', icon: 'edit-2', run: startTask('rename') },
-                { label: 'Move', icon: 'corner-down-right', run: startTask('move') },
-                { label: 'Duplicate', icon: 'copy', run: () => commands.duplicateEntry(path) },
-                { label: 'Copy path', icon: 'clipboard', run: () => commands.copyPath(path) },
-                {
-                  label: 'Delete',
-                  icon: 'trash-2',
-                  isDestructive: true,
-                  run: () => commands.deleteEntry(path),
-                },
-              ]}
-              onSelect={({ run }) => {
-                onClose();
-                run();
-              }}
-            />
-          </SheetBody>
-        </Sheet>
-      );
+      const directoryItems: MenuItem[] = [
+        { label: 'New file here', icon: 'file-plus', onPress: startTask('createFile') },
+        { label: 'New folder here', icon: 'folder-plus', onPress: startTask('createDirectory') },
+        { label: 'Import a file here', icon: 'download', onPress: () => commands.importFile(path) },
+      ];
+      const items: MenuItem[] = [
+        ...(type === 'directoryMenu' ? directoryItems : []),
+        { label: 'Rename', icon: 'edit-2', onPress: startTask('rename') },
+        { label: 'Move', icon: 'corner-down-right', onPress: startTask('move') },
+        { label: 'Duplicate', icon: 'copy', onPress: () => commands.duplicateEntry(path) },
+        { label: 'Copy path', icon: 'clipboard', onPress: () => commands.copyPath(path) },
+        { label: 'Delete', icon: 'trash-2', isDestructive: true, onPress: () => commands.deleteEntry(path) },
+      ];
+      return <MenuSheet key={type} title={getBaseName(path)} items={items} onClose={onClose} />;
     }
     case 'createFile':
       return (

@@ -7,6 +7,7 @@ import type { TextPosition } from '../../protocol/editor';
 import { getBaseName, getParentPath } from '../../protocol/paths';
 import { useServices } from '../app/app-context';
 import { EmptyState } from '../ui/EmptyState';
+import { ErrorState } from '../ui/ErrorState';
 import { Icon } from '../ui/Icon';
 import { ListRow } from '../ui/ListRow';
 import { SkeletonRows } from '../ui/SkeletonRows';
@@ -48,11 +49,10 @@ export function GoToFileList({
 
   if (result.status === 'failed') {
     return (
-      <EmptyState
-        icon="alert-triangle"
-        color="error"
+      <ErrorState
         title="The files could not be listed"
         message={describeError(result.error)}
+        onRetry={result.retry}
       />
     );
   }

@@ -2,6 +2,7 @@ import { deleteWithConfirmation } from '../../lib/files/delete-entry';
 import type { Workspace } from '../../lib/workspace/workspace';
 import { getBaseName } from '../../protocol/paths';
 import { useServices } from '../app/app-context';
+import { useCopyText } from '../app/use-copy-text';
 
 type EntryCommands = Record<
   'importFile' | 'duplicateEntry' | 'copyPath' | 'deleteEntry',
@@ -10,7 +11,8 @@ type EntryCommands = Record<
 
 /** The tree's commands that need no form, each with its feedback. */
 export function useEntryCommands({ treeOperations, fileTree, editor }: Workspace): EntryCommands {
-  const { device, prompts, toasts } = useServices();
+  const { prompts, toasts } = useServices();
+  const copyPath = useCopyText('Path copied');
 
   const announceEntry = async (verb: string, path: string | undefined): Promise<void> => {
     if (path === undefined) return;
@@ -29,8 +31,7 @@ export function useEntryCommands({ treeOperations, fileTree, editor }: Workspace
         .duplicateEntry(path)
         .then((copyPath) => announceEntry('Created', copyPath))
         .catch(toasts.showError),
-    copyPath: (path) =>
-      void device.copyText(path).then(() => toasts.showSuccess('Path copied'), toasts.showError),
+    copyPath,
     deleteEntry: (path) =>
       void deleteWithConfirmation({ treeOperations, editor, prompts }, path).catch(toasts.showError),
   };

@@ -4,10 +4,10 @@ import { countChangedFiles, describeUnlisted, describeUpstream } from '../../lib
 import type { ChangedFile, GitOverview } from '../../protocol/git';
 import { useToolWorkspace } from '../tools/use-tool-workspace';
 import { Button } from '../ui/Button';
+import { Checkbox } from '../ui/Checkbox';
 import { EmptyState } from '../ui/EmptyState';
 import { ChangedFileRow } from './ChangedFileRow';
 import { ChangesNotices } from './ChangesNotices';
-import { Checkbox } from './Checkbox';
 import { CommitBox } from './CommitBox';
 import { ConflictRow } from './ConflictRow';
 import { GitList, type ListSection } from './GitList';
@@ -29,7 +29,7 @@ export function ChangesView({ overview }: { overview: GitOverview }): ReactEleme
       onPress={() => openDiff({ ...file, source: isStaged ? 'staged' : 'unstaged' })}
       action={
         <Checkbox
-          label={`Stage ${file.path}`}
+          accessibilityLabel={`Stage ${file.path}`}
           isChecked={isStaged}
           onChange={() => void (isStaged ? actions.unstageFile(file) : actions.stageFile(file))}
         />

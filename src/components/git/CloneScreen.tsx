@@ -1,6 +1,6 @@
 import { yupResolver } from '@hookform/resolvers/yup';
 import { router } from 'expo-router';
-import { type ReactElement, useEffect } from 'react';
+import { type ReactElement, type ReactNode, useEffect } from 'react';
 import { Controller, useForm } from 'react-hook-form';
 import { KeyboardController } from 'react-native-keyboard-controller';
 import { useStore } from 'zustand';
@@ -47,32 +47,22 @@ export function CloneScreen(): ReactElement {
     submitForm();
   };
 
+  const renderNotice = (): ReactNode => {
+    if (state.status === 'cloning')
+      return (
+        <TransferCard title="Cloning" progress={describeProgress(state.progress)} onCancel={state.cancel} />
+      );
+    if (state.status !== 'failed') return null;
+    const packTooLarge = { label: 'Clone only the latest commit', onPress: retryAsShallow };
+    return <GitFailureBanner failure={state.failure} remedies={state.wasShallow ? {} : { packTooLarge }} />;
+  };
+
   return (
     <FormScreen
       title="Clone repository"
       onClose={() => router.back()}
       submitButton={{ label: 'Clone', isBusy: formState.isSubmitting, onPress: submitForm }}
-      notice={
-        <>
-          {state.status === 'cloning' && (
-            <TransferCard
-              title="Cloning"
-              progress={describeProgress(state.progress)}
-              onCancel={state.cancel}
-            />
-          )}
-          {state.status === 'failed' && (
-            <GitFailureBanner
-              failure={state.failure}
-              remedies={
-                state.wasShallow
-                  ? {}
-                  : { packTooLarge: { label: 'Clone only the latest commit', onPress: retryAsShallow } }
-              }
-            />
-          )}
-        </>
-      }
+      notice={renderNotice()}
     >
       <FormField control={control} name="url" {...URL_FIELD_PROPS} autoFocus />
       <FormField

@@ -1,25 +1,27 @@
 import type { ReactElement } from 'react';
-import { TextInput, View } from 'react-native';
+import { View } from 'react-native';
 import { useStore } from 'zustand';
 import { selectMessage } from '../../lib/git/commit-draft';
 import { formatCount } from '../../lib/text/format';
 import type { GitOverview } from '../../protocol/git';
-import { MAX_CONTENT_WIDTH, RADIUS, SCREEN_PADDING } from '../../theme';
 import { useToolWorkspace } from '../tools/use-tool-workspace';
+import { Bar } from '../ui/Bar';
 import { Button, type ButtonProps } from '../ui/Button';
+import { Checkbox } from '../ui/Checkbox';
+import { LIST_COLUMN_STYLE } from '../ui/ScrollBody';
 import { Text, TEXT_STYLES } from '../ui/Text';
-import { createStylesHook, useTheme } from '../ui/theme-context';
-import { Checkbox } from './Checkbox';
+import { TextInput, useInputFrameStyles } from '../ui/TextInput';
+import { createStylesHook } from '../ui/theme-context';
 
 export function CommitBox({ overview }: { overview: GitOverview }): ReactElement {
   const styles = useStyles();
-  const { colors, isDark } = useTheme();
+  const frameStyles = useInputFrameStyles();
   const { draft } = useToolWorkspace().git;
   const state = useStore(draft.store);
   const canAmend = overview.headOid !== undefined && overview.mergeMessage === undefined;
   const button = describeButton(overview, canAmend && state.isAmend);
   return (
-    <View style={styles.frame}>
+    <Bar style={styles.frame}>
       <View style={styles.column}>
         <TextInput
           aria-label="Commit message"
@@ -27,10 +29,13 @@ export function CommitBox({ overview }: { overview: GitOverview }): ReactElement
           value={selectMessage(state, overview)}
           onChangeText={draft.setMessage}
           multiline
-          keyboardAppearance={isDark ? 'dark' : 'light'}
-          placeholderTextColor={colors.textTertiary}
-          cursorColor={colors.accentFill}
-          style={[TEXT_STYLES.body, styles.input, state.errorMessage !== undefined && styles.invalidInput]}
+          isProse
+          style={[
+            TEXT_STYLES.body,
+            frameStyles.frame,
+            styles.input,
+            state.errorMessage !== undefined && frameStyles.invalid,
+          ]}
         />
         {state.errorMessage !== undefined && (
           <Text variant="secondary" color="error" role="alert" aria-live="polite">
@@ -39,18 +44,21 @@ export function CommitBox({ overview }: { overview: GitOverview }): ReactElement
         )}
         <View style={styles.actions}>
           {canAmend && (
-            <Checkbox label="Amend" isLabelVisible isChecked={state.isAmend} onChange={draft.setAmend} />
+            <Checkbox accessibilityLabel="Amend" isChecked={state.isAmend} onChange={draft.setAmend}>
+              <Text color="textSecondary">Amend</Text>
+            </Checkbox>
           )}
           <Button
             {...button}
-            {...(!button.isDisabled && { variant: 'primary', icon: 'check' })}
+            variant="primary"
+            icon={button.isDisabled ? undefined : 'check'}
             isBusy={state.isCommitting}
             onPress={() => void draft.submitCommit(overview)}
             style={styles.commitButton}
           />
         </View>
       </View>
-    </View>
+    </Bar>
   );
 }
 
@@ -68,28 +76,8 @@ function describeButton(
 
 const useStyles = createStylesHook(({ colors }) => ({
   frame: { borderTopWidth: 1, borderTopColor: colors.border, backgroundColor: colors.background },
-  column: {
-    width: '100%',
-    maxWidth: MAX_CONTENT_WIDTH,
-    alignSelf: 'center',
-    gap: 8,
-    paddingHorizontal: SCREEN_PADDING,
-    paddingVertical: 12,
-  },
-  input: {
-    minHeight: 64,
-    maxHeight: 124,
-    padding: 12,
-    borderWidth: 1,
-    borderColor: colors.border,
-    borderRadius: RADIUS,
-    backgroundColor: colors.surface,
-    color: colors.textPrimary,
-    textAlignVertical: 'top',
-    outlineStyle: 'solid',
-    outlineWidth: 0,
-  },
-  invalidInput: { borderColor: colors.error },
+  column: { ...LIST_COLUMN_STYLE, gap: 8, paddingVertical: 12 },
+  input: { minHeight: 64, maxHeight: 124, paddingVertical: 12, textAlignVertical: 'top' },
   actions: { flexDirection: 'row', alignItems: 'center', gap: 12 },
   commitButton: { flexShrink: 1, marginLeft: 'auto' },
 }));

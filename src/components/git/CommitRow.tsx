@@ -24,7 +24,7 @@ export function CommitRow({ commit, nowMs }: { commit: CommitSummary; nowMs: num
         <Text variant="rowTitle" numberOfLines={2}>
           {subject}
         </Text>
-        <Text variant="detail" color="textTertiary" numberOfLines={1}>
+        <Text variant="detail" color="textTertiary" numberOfLines={2}>
           {detail}
         </Text>
         {refNames.length > 0 && (

@@ -4,8 +4,8 @@ import { type ReactElement, useCallback } from 'react';
 import { StyleSheet } from 'react-native';
 import { describeUnlisted } from '../../lib/git/git-wording';
 import { abbreviateOid, type CommitDetail, type GitFunctions } from '../../protocol/git';
-import { usePlatform, useServices } from '../app/app-context';
 import { DetailHeader } from '../app/DetailHeader';
+import { useCopyText } from '../app/use-copy-text';
 import { useToolWorkspace } from '../tools/use-tool-workspace';
 import { Card } from '../ui/Card';
 import { Icon } from '../ui/Icon';
@@ -20,18 +20,17 @@ import { useGitQuery } from './use-git-query';
 
 export function CommitScreen(): ReactElement {
   const { oid = '' } = useLocalSearchParams<{ oid?: string }>();
-  const { copyText } = usePlatform();
-  const { toasts } = useServices();
+  const copyText = useCopyText();
   const readCommit = useCallback((git: GitFunctions) => git.getCommit(oid), [oid]);
   const result = useGitQuery(useToolWorkspace().git.repository, 'historyRevision', readCommit);
-  const copyOid = (): void => void copyText(oid).then(() => toasts.showSuccess('Copied'), toasts.showError);
+
   return (
     <>
       <DetailHeader
         isNested
         title="Commit"
         subtitle={abbreviateOid(oid)}
-        actions={<IconButton icon="copy" accessibilityLabel="Copy commit ID" onPress={copyOid} />}
+        actions={<IconButton icon="copy" accessibilityLabel="Copy commit ID" onPress={() => copyText(oid)} />}
       />
       {result.status === 'loaded' ? <CommitBody commit={result.value} /> : <PendingQuery result={result} />}
     </>

@@ -4,8 +4,9 @@ import { formatCount } from '../../lib/text/format';
 import type { ConflictedFile } from '../../protocol/git';
 import { getBaseName } from '../../protocol/paths';
 import { useToolWorkspace } from '../tools/use-tool-workspace';
+import type { MenuItem } from '../ui/ActionList';
 import { Button } from '../ui/Button';
-import { type MenuItem, MenuSheet } from '../ui/MenuSheet';
+import { MenuSheet } from '../ui/MenuSheet';
 import { ChangedFileRow } from './ChangedFileRow';
 import { useOpenInEditor } from './use-git-navigation';
 

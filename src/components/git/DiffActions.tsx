@@ -1,9 +1,9 @@
 import { router } from 'expo-router';
 import { type ReactElement, useState } from 'react';
-import { View } from 'react-native';
 import type { GitActions } from '../../lib/git/git-actions';
 import type { ChangedFile } from '../../protocol/git';
 import { MAX_CONTENT_WIDTH, SCREEN_PADDING } from '../../theme';
+import { Bar } from '../ui/Bar';
 import { Button } from '../ui/Button';
 import { createStylesHook } from '../ui/theme-context';
 
@@ -23,7 +23,7 @@ export function DiffActions({ actions, file, isStaged }: DiffActionsProps): Reac
   };
   const sharedProps = { isDisabled, style: styles.button };
   return (
-    <View style={styles.row}>
+    <Bar style={styles.row}>
       {isStaged ? (
         <Button {...sharedProps} label="Unstage file" onPress={() => leaveAfter(actions.unstageFile(file))} />
       ) : (
@@ -42,7 +42,7 @@ export function DiffActions({ actions, file, isStaged }: DiffActionsProps): Reac
           />
         </>
       )}
-    </View>
+    </Bar>
   );
 }
 

@@ -1,12 +1,13 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { type ReactElement, type ReactNode, useEffect, useRef } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
-import { MAX_CONTENT_WIDTH, MIN_TOUCH_SIZE, RADIUS, SCREEN_PADDING } from '../../theme';
+import { MIN_TOUCH_SIZE, SCREEN_PADDING } from '../../theme';
 import { useToolWorkspace } from '../tools/use-tool-workspace';
 import { Button, type ButtonProps } from '../ui/Button';
+import { CardSegment } from '../ui/CardSegment';
+import { LIST_COLUMN_STYLE } from '../ui/ScrollBody';
 import { Text } from '../ui/Text';
-import { createStylesHook } from '../ui/theme-context';
 import { ActivityNotice } from './ActivityNotice';
 
 export interface ListSection {
@@ -35,7 +36,6 @@ interface GitListProps {
 
 /** The virtualised body of a Git screen: titled cards of rows, under the notice of the current operation. */
 export function GitList({ sections, toolbar, header, footer, onEndReached }: GitListProps): ReactElement {
-  const styles = useStyles();
   const { git } = useToolWorkspace();
   const failure = useStore(git.activity.store, (state) => state.failure);
   const listRef = useRef<FlashListRef<ListItem>>(null);
@@ -50,18 +50,18 @@ export function GitList({ sections, toolbar, header, footer, onEndReached }: Git
       keyExtractor={(item) => item.key}
       getItemType={(item) => item.type}
       renderItem={({ item }) => (
-        <View style={styles.column}>
+        <View style={LIST_COLUMN_STYLE}>
           <ItemView item={item} />
         </View>
       )}
       ListHeaderComponent={
-        <View style={[styles.column, styles.header]}>
+        <View style={[LIST_COLUMN_STYLE, styles.header]}>
           {toolbar}
           <ActivityNotice git={git} />
           {header}
         </View>
       }
-      ListFooterComponent={<View style={[styles.column, styles.footer]}>{footer}</View>}
+      ListFooterComponent={<View style={[LIST_COLUMN_STYLE, styles.footer]}>{footer}</View>}
       onEndReached={onEndReached}
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
@@ -87,7 +87,6 @@ function createItems(section: ListSection, sectionIndex: number): ListItem[] {
 }
 
 function ItemView({ item }: { item: ListItem }): ReactElement {
-  const styles = useStyles();
   switch (item.type) {
     case 'title':
       return (
@@ -100,9 +99,9 @@ function ItemView({ item }: { item: ListItem }): ReactElement {
       );
     case 'row':
       return (
-        <View style={[styles.row, item.isFirst && styles.firstRow, item.isLast && styles.lastRow]}>
+        <CardSegment isFirst={item.isFirst} isLast={item.isLast} style={item.isLast && styles.lastRow}>
           {item.row}
-        </View>
+        </CardSegment>
       );
     case 'note':
       return (
@@ -113,24 +112,10 @@ function ItemView({ item }: { item: ListItem }): ReactElement {
   }
 }
 
-const useStyles = createStylesHook(({ colors }) => ({
-  column: {
-    width: '100%',
-    maxWidth: MAX_CONTENT_WIDTH,
-    alignSelf: 'center',
-    paddingHorizontal: SCREEN_PADDING,
-  },
+const styles = StyleSheet.create({
   header: { gap: 12, paddingTop: SCREEN_PADDING },
   footer: { gap: 12, paddingVertical: SCREEN_PADDING },
   title: { flexDirection: 'row', alignItems: 'center', gap: 12, minHeight: MIN_TOUCH_SIZE },
   titleText: { flex: 1 },
-  row: {
-    overflow: 'hidden',
-    borderWidth: 1,
-    borderTopWidth: 0,
-    borderColor: colors.border,
-    backgroundColor: colors.surface,
-  },
-  firstRow: { borderTopWidth: 1, borderTopLeftRadius: RADIUS, borderTopRightRadius: RADIUS },
-  lastRow: { marginBottom: 4, borderBottomLeftRadius: RADIUS, borderBottomRightRadius: RADIUS },
-}));
+  lastRow: { marginBottom: 4 },
+});

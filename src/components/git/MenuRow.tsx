@@ -1,7 +1,8 @@
 import { type ReactElement, useState } from 'react';
+import type { MenuItem } from '../ui/ActionList';
 import { IconButton } from '../ui/IconButton';
 import { ListRow, type ListRowProps } from '../ui/ListRow';
-import { type MenuItem, MenuSheet } from '../ui/MenuSheet';
+import { MenuSheet } from '../ui/MenuSheet';
 
 interface MenuRowProps extends Pick<ListRowProps, 'title' | 'detail' | 'leading'> {
   menuItems: MenuItem[];

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { describeGitError } from '../../lib/git/git-wording';
-import { EmptyState } from '../ui/EmptyState';
+import { ErrorState } from '../ui/ErrorState';
 import { SkeletonRows } from '../ui/SkeletonRows';
 import type { AsyncValue } from '../ui/use-async-value';
 
@@ -8,12 +8,10 @@ import type { AsyncValue } from '../ui/use-async-value';
 export function PendingQuery({ result }: { result: AsyncValue<unknown> }): ReactElement {
   if (result.status !== 'failed') return <SkeletonRows accessibilityLabel="Reading the repository" />;
   return (
-    <EmptyState
-      icon="alert-triangle"
-      color="error"
+    <ErrorState
       title="Could not read the repository"
       message={describeGitError(result.error)}
-      action={{ label: 'Try again', icon: 'refresh-cw', onPress: result.retry }}
+      onRetry={result.retry}
     />
   );
 }

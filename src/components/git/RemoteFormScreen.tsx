@@ -53,6 +53,11 @@ function RemoteForm({ git }: { git: ProjectGit }): ReactElement {
     <FormScreen
       title={editedRemote ? `Edit ${editedRemote.name}` : 'Add remote'}
       onClose={() => router.back()}
+      notice={
+        failureMessage !== undefined && (
+          <Banner tone="error" title="Could not save the remote" message={failureMessage} />
+        )
+      }
       submitButton={{
         label: 'Save remote',
         isBusy: formState.isSubmitting,
@@ -67,9 +72,6 @@ function RemoteForm({ git }: { git: ProjectGit }): ReactElement {
       <Text variant="secondary" color="textSecondary">
         With None, a server that asks for a login gets your newest token for its host, or your newest SSH key.
       </Text>
-      {failureMessage !== undefined && (
-        <Banner tone="error" title="Could not save the remote" message={failureMessage} />
-      )}
     </FormScreen>
   );
 }

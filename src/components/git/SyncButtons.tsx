@@ -1,8 +1,9 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
 import type { GitOverview } from '../../protocol/git';
 import { useToolWorkspace } from '../tools/use-tool-workspace';
+import { Bar } from '../ui/Bar';
 import { Button } from '../ui/Button';
 
 export function SyncButtons({ overview }: { overview: GitOverview }): ReactElement {
@@ -11,7 +12,7 @@ export function SyncButtons({ overview }: { overview: GitOverview }): ReactEleme
   const { aheadCount = 0, behindCount = 0 } = overview.upstream ?? {};
   const sharedProps = { isDisabled, style: styles.button };
   return (
-    <View style={styles.row}>
+    <Bar style={styles.row}>
       <Button {...sharedProps} label="Fetch" icon="refresh-cw" onPress={() => void actions.fetchRemote()} />
       <Button
         {...sharedProps}
@@ -25,7 +26,7 @@ export function SyncButtons({ overview }: { overview: GitOverview }): ReactEleme
         icon="arrow-up"
         onPress={() => void actions.pushBranch()}
       />
-    </View>
+    </Bar>
   );
 }
 

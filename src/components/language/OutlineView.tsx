@@ -8,6 +8,7 @@ import { KIND_LABELS } from '../../lib/language/wording';
 import { getTint, SCREEN_PADDING } from '../../theme';
 import type { SlotProps } from '../editor/slots/slot-props';
 import { EmptyState } from '../ui/EmptyState';
+import { ErrorState } from '../ui/ErrorState';
 import { SkeletonRows } from '../ui/SkeletonRows';
 import { Text } from '../ui/Text';
 import { createStylesHook } from '../ui/theme-context';
@@ -25,14 +26,11 @@ export function OutlineView(props: OutlineViewProps): ReactElement {
 
   if (outline.status === 'loading') return <SkeletonRows accessibilityLabel="Reading the file" />;
   if (outline.status === 'failed') {
-    const action = { label: 'Try again', onPress: (): void => void model.refreshOutline() };
     return (
-      <EmptyState
-        icon="alert-triangle"
-        color="error"
+      <ErrorState
         title="No outline"
         message={describeError(outline.error)}
-        action={action}
+        onRetry={() => void model.refreshOutline()}
       />
     );
   }

@@ -7,9 +7,10 @@ import { describeRefusal, isAboutNewName } from '../../lib/language/wording';
 import type { RenameEdit, RenamePlan } from '../../protocol/language';
 import { getBaseName } from '../../protocol/paths';
 import { SCREEN_PADDING } from '../../theme';
-import { CardCheckbox } from '../search/FileCardSegment';
 import { Card } from '../ui/Card';
+import { Checkbox } from '../ui/Checkbox';
 import { EmptyState } from '../ui/EmptyState';
+import { ErrorState } from '../ui/ErrorState';
 import { Icon } from '../ui/Icon';
 import { ListRow } from '../ui/ListRow';
 import { SkeletonRows } from '../ui/SkeletonRows';
@@ -20,14 +21,11 @@ export function RenamePreviewView({ session }: { session: RenameSession }): Reac
   if (preview.status === 'ready') return <EditList session={session} plan={preview.plan} />;
   if (isBusy) return <SkeletonRows accessibilityLabel="Finding the changes" />;
   if (preview.status === 'failed') {
-    const action = { label: 'Try again', onPress: (): void => void session.setNewName(newName) };
     return (
-      <EmptyState
-        icon="alert-triangle"
-        color="error"
+      <ErrorState
         title="No preview"
         message={describeError(preview.error)}
-        action={action}
+        onRetry={() => void session.setNewName(newName)}
       />
     );
   }
@@ -69,10 +67,10 @@ function EditList({
       onSelect={(edit) => isOptional(edit) && session.toggleEdit(edit)}
       renderControl={(edit) =>
         isOptional(edit) && (
-          <CardCheckbox
+          <Checkbox
             accessibilityLabel={`Also rename in ${edit.path}, line ${edit.range.start.line + 1}`}
             isChecked={isAccepted(edit)}
-            onPress={() => session.toggleEdit(edit)}
+            onChange={() => session.toggleEdit(edit)}
           />
         )
       }

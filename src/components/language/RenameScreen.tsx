@@ -1,16 +1,15 @@
 import { Redirect } from 'expo-router';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 import { type RenameSession, selectAppliedEdits } from '../../lib/language/rename-session';
 import { describeRefusal, isAboutNewName, KIND_LABELS } from '../../lib/language/wording';
 import { formatCount } from '../../lib/text/format';
-import { SCREEN_PADDING } from '../../theme';
 import { useServices, useWorkspace } from '../app/app-context';
+import { QueryScreen, returnToEditor } from '../editor/QueryScreen';
 import type { SlotProps } from '../editor/slots/slot-props';
 import { Button } from '../ui/Button';
 import { Field } from '../ui/Field';
-import { QueryScreen, returnToEditor } from './QueryScreen';
+import { IndexProgressBar } from './IndexProgressBar';
 import { RenamePreviewView } from './RenamePreviewView';
 
 export function RenameScreen(): ReactElement {
@@ -54,29 +53,25 @@ function RenameForm({ workspace, session }: SlotProps & { session: RenameSession
     />
   );
 
+  const applyButton = (
+    <Button
+      variant="primary"
+      label={changeCount > 0 ? `Apply ${formatCount(changeCount, 'change')}` : 'Apply'}
+      isBusy={isBusy}
+      isDisabled={changeCount === 0}
+      onPress={() => void applyPreview().catch(toasts.showError)}
+    />
+  );
+
   return (
     <QueryScreen
-      workspace={workspace}
       title={`Rename ${KIND_LABELS[kind]}`}
       subtitle={containerName ? `${name} in ${containerName}` : name}
       input={input}
+      footer={applyButton}
     >
-      <View style={styles.preview}>
-        <RenamePreviewView session={session} />
-      </View>
-      <Button
-        variant="primary"
-        label={changeCount > 0 ? `Apply ${formatCount(changeCount, 'change')}` : 'Apply'}
-        isBusy={isBusy}
-        isDisabled={changeCount === 0}
-        onPress={() => void applyPreview().catch(toasts.showError)}
-        style={styles.button}
-      />
+      <IndexProgressBar workspace={workspace} />
+      <RenamePreviewView session={session} />
     </QueryScreen>
   );
 }
-
-const styles = StyleSheet.create({
-  preview: { flex: 1 },
-  button: { minHeight: 48, marginHorizontal: SCREEN_PADDING, marginVertical: 12 },
-});

@@ -5,13 +5,14 @@ import { useStore } from 'zustand';
 import { KIND_LABELS } from '../../lib/language/wording';
 import type { SymbolMatch } from '../../protocol/language';
 import { useWorkspace } from '../app/app-context';
+import { QueryScreen, returnToEditor } from '../editor/QueryScreen';
 import type { SlotProps } from '../editor/slots/slot-props';
-import { SearchInput } from '../search/SearchInput';
 import { AsyncContent } from '../ui/AsyncContent';
 import { EmptyState } from '../ui/EmptyState';
 import { ListRow } from '../ui/ListRow';
+import { SearchInput } from '../ui/SearchInput';
+import { IndexProgressBar } from './IndexProgressBar';
 import { KindBadge } from './KindBadge';
-import { QueryScreen, returnToEditor } from './QueryScreen';
 
 export function SymbolSearchScreen(): ReactElement {
   const workspace = useWorkspace();
@@ -67,7 +68,8 @@ function SymbolSearch({ workspace }: SlotProps): ReactElement {
 
   // The key repeats the search when indexing ends.
   return (
-    <QueryScreen workspace={workspace} title="Go to symbol" subtitle={workspace.project.name} input={input}>
+    <QueryScreen title="Go to symbol" subtitle={workspace.project.name} input={input}>
+      <IndexProgressBar workspace={workspace} />
       <AsyncContent key={String(isIndexed)} loadValue={searchSymbols} errorTitle="The search failed">
         {renderMatches}
       </AsyncContent>

@@ -6,6 +6,7 @@ import { useServices } from '../app/app-context';
 import { AsyncContent } from '../ui/AsyncContent';
 import { Card } from '../ui/Card';
 import { EmptyState } from '../ui/EmptyState';
+import { useIsLargeText } from '../ui/font-scale';
 import { Icon, type IconName } from '../ui/Icon';
 import { ListRow } from '../ui/ListRow';
 import { Section } from '../ui/Section';
@@ -73,6 +74,8 @@ function SymbolActions({
   onClose,
 }: LanguageSheetProps & { symbol: SymbolDescription }): ReactElement {
   const { definition } = symbol;
+  const isLargeText = useIsLargeText();
+
   const usages = useAsyncValue(useCallback(() => intelligence.findUsages(caret), [intelligence, caret]));
   const renderAction = (title: string, icon: IconName, hint: string, onPress: () => void): ReactElement => (
     <ListRow
@@ -80,15 +83,17 @@ function SymbolActions({
       accessibilityLabel={hint ? `${title}, ${hint}` : title}
       leading={<Icon name={icon} color="textSecondary" />}
       trailing={
-        <Text
-          variant="detail"
-          color="textSecondary"
-          numberOfLines={1}
-          ellipsizeMode="head"
-          style={styles.hint}
-        >
-          {hint}
-        </Text>
+        hint !== '' && (
+          <Text
+            variant="detail"
+            color="textSecondary"
+            numberOfLines={1}
+            ellipsizeMode="head"
+            style={!isLargeText && styles.hint}
+          >
+            {hint}
+          </Text>
+        )
       }
       onPress={onPress}
     />

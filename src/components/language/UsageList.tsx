@@ -5,8 +5,8 @@ import { UNPROVEN_REASON_LABELS } from '../../lib/language/wording';
 import { formatCount } from '../../lib/text/format';
 import { type RenameEdit, toTextPosition } from '../../protocol/language';
 import { SCREEN_PADDING } from '../../theme';
-import { FileCardSegment } from '../search/FileCardSegment';
 import { MatchRow } from '../search/MatchRow';
+import { FileCardSegment } from '../ui/FileCardSegment';
 import { Text } from '../ui/Text';
 
 /** A row shows at most this much of the line before a match, so that the match stays in view. */

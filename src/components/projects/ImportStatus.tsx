@@ -1,10 +1,9 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 import { useStore } from 'zustand';
 import { describeError } from '../../lib/errors/describe-error';
 import { useServices } from '../app/app-context';
 import { Banner } from '../ui/Banner';
-import { CONTENT_COLUMN_STYLE } from '../ui/ScrollBody';
+import { PinnedNotice } from '../ui/PinnedNotice';
 import { TransferCard } from './TransferCard';
 
 /** The running import, or why the last one failed. It stays in view below the scrolling content. */
@@ -14,7 +13,7 @@ export function ImportStatus(): ReactElement | null {
   if (state.status === 'idle' || state.status === 'picking') return null;
 
   return (
-    <View style={CONTENT_COLUMN_STYLE}>
+    <PinnedNotice>
       {state.status === 'failed' ? (
         <Banner
           tone="error"
@@ -30,6 +29,6 @@ export function ImportStatus(): ReactElement | null {
           onCancel={projectImporter.cancelImport}
         />
       )}
-    </View>
+    </PinnedNotice>
   );
 }

@@ -45,6 +45,11 @@ export function NewProjectScreen(): ReactElement {
     <FormScreen
       title="New project"
       onClose={() => router.back()}
+      notice={
+        failureMessage !== undefined && (
+          <Banner tone="error" title="The project was not created" message={failureMessage} />
+        )
+      }
       submitButton={{ label: 'Create project', isBusy: formState.isSubmitting, onPress: submitForm }}
     >
       <FormField
@@ -66,9 +71,6 @@ export function NewProjectScreen(): ReactElement {
         name="templateName"
         render={({ field }) => <TemplateChoice value={field.value} onChange={field.onChange} />}
       />
-      {failureMessage !== undefined && (
-        <Banner tone="error" title="Something went wrong" message={failureMessage} />
-      )}
     </FormScreen>
   );
 }

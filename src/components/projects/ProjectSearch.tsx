@@ -3,7 +3,6 @@ import { type ReactElement, useState } from 'react';
 import type { Project } from '../../lib/projects/project';
 import { EmptyState } from '../ui/EmptyState';
 import { Field } from '../ui/Field';
-import { ScrollBody } from '../ui/ScrollBody';
 import { ProjectList } from './ProjectList';
 
 export function ProjectSearch({ projects }: { projects: Project[] }): ReactElement {
@@ -13,13 +12,21 @@ export function ProjectSearch({ projects }: { projects: Project[] }): ReactEleme
       ? projects
       : fuzzysort.go(query, projects, { key: 'name', limit: projects.length }).map((result) => result.obj);
   return (
-    <ScrollBody>
-      <Field label="Project name" value={query} onChangeText={setQuery} autoFocus enterKeyHint="search" />
-      {matches.length > 0 ? (
-        <ProjectList projects={matches} />
-      ) : (
-        <EmptyState icon="search" title="No project found" message="Try a shorter part of the name." />
-      )}
-    </ScrollBody>
+    <ProjectList
+      projects={matches}
+      header={
+        <Field label="Project name" value={query} onChangeText={setQuery} autoFocus enterKeyHint="search" />
+      }
+      footer={
+        matches.length === 0 && (
+          <EmptyState
+            icon="search"
+            color="textSecondary"
+            title="No project found"
+            message="Try a shorter part of the name."
+          />
+        )
+      }
+    />
   );
 }

@@ -51,14 +51,21 @@ export function ProjectsScreen(): ReactElement {
       {isSearching ? (
         <ProjectSearch projects={projects} />
       ) : (
-        <ScrollBody>
-          <ProjectSourceButtons hasPrimaryButton />
-          <Section title="Recent">
-            <ProjectList projects={projects} />
-          </Section>
-          <ActiveSessions />
-          {!projects.some((project) => project.isDemo) && <OpenDemoButton variant="link" />}
-        </ScrollBody>
+        <ProjectList
+          projects={projects}
+          header={
+            <>
+              <ProjectSourceButtons hasPrimaryButton />
+              <Section title="Recent" />
+            </>
+          }
+          footer={
+            <>
+              <ActiveSessions />
+              {!projects.some((project) => project.isDemo) && <OpenDemoButton variant="link" />}
+            </>
+          }
+        />
       )}
       <ImportStatus />
     </Screen>

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import type { TransferProgress } from '../../lib/projects/transfer-progress';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
+import { useIsLargeText } from '../ui/font-scale';
 import { ProgressBar } from '../ui/ProgressBar';
 import { Text } from '../ui/Text';
 
@@ -14,10 +15,11 @@ interface TransferCardProps {
 }
 
 export function TransferCard({ title, progress, isCancelling, onCancel }: TransferCardProps): ReactElement {
+  const isLargeText = useIsLargeText();
   return (
     <Card>
-      <View style={styles.row}>
-        <View style={styles.status}>
+      <View style={[styles.content, !isLargeText && styles.row]}>
+        <View style={[styles.status, !isLargeText && styles.fill]}>
           <Text variant="rowTitle" numberOfLines={1}>
             {title}
           </Text>
@@ -33,6 +35,8 @@ export function TransferCard({ title, progress, isCancelling, onCancel }: Transf
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: 16, padding: 12 },
-  status: { flex: 1, gap: 8 },
+  content: { gap: 16, padding: 12 },
+  row: { flexDirection: 'row', alignItems: 'center' },
+  status: { gap: 8 },
+  fill: { flex: 1 },
 });

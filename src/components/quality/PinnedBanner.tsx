@@ -1,16 +1,15 @@
 import type { ComponentProps, ReactElement } from 'react';
-import { View } from 'react-native';
 import { Banner } from '../ui/Banner';
 import { Divider } from '../ui/Divider';
-import { CONTENT_COLUMN_STYLE } from '../ui/ScrollBody';
+import { PinnedNotice } from '../ui/PinnedNotice';
 
 /** A banner that stays above scrolling content. */
 export function PinnedBanner(props: ComponentProps<typeof Banner>): ReactElement {
   return (
     <>
-      <View style={CONTENT_COLUMN_STYLE}>
+      <PinnedNotice>
         <Banner {...props} />
-      </View>
+      </PinnedNotice>
       <Divider />
     </>
   );

@@ -24,7 +24,7 @@ export function QualityToolRow(): ReactElement {
   return (
     <DetailLinkRow
       href="/tools/quality"
-      icon="check-circle"
+      icon="shield"
       color="type"
       title="Quality"
       detail={describeAvailability(availableTools)}

@@ -35,7 +35,7 @@ export function RunToolButton({
       label={isSecondary && isTestRunner(tool) ? 'Run all' : 'Run'}
       accessibilityLabel={`Run ${tool.name}`}
       icon="play"
-      variant={canRun && !isSecondary ? 'primary' : 'secondary'}
+      variant={isSecondary ? 'secondary' : 'primary'}
       isDisabled={!canRun}
       onPress={() => void quality.runTool(tool).catch(toasts.showError)}
     />

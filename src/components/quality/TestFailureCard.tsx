@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import type { SourceLocation, TestFailure } from '../../lib/quality/reports/tool-report';
 import { useShowLocation } from '../tools/use-show-location';
 import { Card } from '../ui/Card';
+import { useIsLargeText } from '../ui/font-scale';
 import { Icon } from '../ui/Icon';
 import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
@@ -44,12 +45,18 @@ interface ComparedValueProps {
 }
 
 function ComparedValue({ label, color, value }: ComparedValueProps): ReactElement {
+  const isLargeText = useIsLargeText();
   return (
-    <View accessible role="group" aria-label={`${label}: ${value}`} style={styles.value}>
+    <View accessible role="group" aria-label={`${label}: ${value}`} style={!isLargeText && styles.value}>
       <Text variant="label" color="textTertiary" style={styles.valueLabel}>
         {label}
       </Text>
-      <Text variant="detail" color={color} numberOfLines={MAX_SHOWN_LINE_COUNT} style={styles.texts}>
+      <Text
+        variant="detail"
+        color={color}
+        numberOfLines={MAX_SHOWN_LINE_COUNT}
+        style={!isLargeText && styles.texts}
+      >
         {value}
       </Text>
     </View>

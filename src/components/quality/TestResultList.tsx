@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { RunOptions } from '../../lib/quality/quality-tool';
 import type { TestResults } from '../../lib/quality/reports/tool-report';
-import type { ColorToken } from '../../theme';
+import { type ColorToken, MAX_FONT_SCALES } from '../../theme';
 import { Card } from '../ui/Card';
 import { CONTENT_COLUMN_STYLE } from '../ui/ScrollBody';
 import { Text } from '../ui/Text';
@@ -61,7 +61,7 @@ function CountCard({
         <Text variant="heading" color={count > 0 ? color : 'textTertiary'}>
           {count}
         </Text>
-        <Text variant="label" color="textTertiary" maxFontSizeMultiplier={1.3}>
+        <Text variant="label" color="textTertiary" maxFontSizeMultiplier={MAX_FONT_SCALES.bar}>
           {label}
         </Text>
       </View>

@@ -5,6 +5,7 @@ import { isTestFile, isTestRunner, type QualityTool } from '../../lib/quality/qu
 import { getBaseName } from '../../protocol/paths';
 import { useServices } from '../app/app-context';
 import { useToolWorkspace } from '../tools/use-tool-workspace';
+import { Bar } from '../ui/Bar';
 import { Button } from '../ui/Button';
 import type { IconName } from '../ui/Icon';
 import { CONTENT_COLUMN_STYLE } from '../ui/ScrollBody';
@@ -32,7 +33,7 @@ export function ToolActionBar({ tool, mainAction }: ToolActionBarProps): ReactEl
   const canRun = useCanRunTool(tool);
 
   return (
-    <View style={styles.bar}>
+    <Bar style={styles.bar}>
       <View style={[CONTENT_COLUMN_STYLE, styles.content]}>
         {isTestRunner(tool) && activePath !== undefined && isTestFile(activePath) && (
           <Button
@@ -58,7 +59,7 @@ export function ToolActionBar({ tool, mainAction }: ToolActionBarProps): ReactEl
           )}
         </View>
       </View>
-    </View>
+    </Bar>
   );
 }
 

@@ -1,11 +1,11 @@
 import { Redirect, router } from 'expo-router';
-import { type ReactElement, useEffect } from 'react';
+import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { describeError } from '../../lib/errors/describe-error';
 import type { Project } from '../../lib/projects/project';
 import { findIniFault } from '../../lib/runtimes/ini-syntax';
 import { useServices, useWorkspace } from '../app/app-context';
-import { useDiscardGuard } from '../app/use-discard-guard';
+import { useFormExit } from '../app/use-form-exit';
 import { FormField } from '../ui/FormField';
 import { FormScreen } from '../ui/FormScreen';
 import { Text } from '../ui/Text';
@@ -20,13 +20,7 @@ function IniOverridesForm({ project }: { project: Project }): ReactElement {
   const { control, formState, handleSubmit, setError } = useForm({
     defaultValues: { text: project.iniOverrides },
   });
-  const { isDirty, isSubmitting, isSubmitSuccessful } = formState;
-
-  // The screen closes in an effect, so that the guard has been lifted by then.
-  useDiscardGuard(isDirty && !isSubmitSuccessful);
-  useEffect(() => {
-    if (isSubmitSuccessful) router.back();
-  }, [isSubmitSuccessful]);
+  useFormExit(formState);
 
   const saveOverrides = async ({ text }: { text: string }): Promise<void> => {
     try {
@@ -43,7 +37,7 @@ function IniOverridesForm({ project }: { project: Project }): ReactElement {
       onClose={() => router.back()}
       submitButton={{
         label: 'Save overrides',
-        isBusy: isSubmitting,
+        isBusy: formState.isSubmitting,
         onPress: () => void handleSubmit(saveOverrides)(),
       }}
     >

@@ -4,10 +4,11 @@ import { confirmRuntimeDeletion } from '../../lib/runtimes/confirm-runtime-delet
 import { getRuntimeName, type Runtime } from '../../lib/runtimes/runtime';
 import { formatByteCount } from '../../lib/text/format';
 import { useServices } from '../app/app-context';
+import type { MenuItem } from '../ui/ActionList';
 import { IconButton } from '../ui/IconButton';
 import { IconTile } from '../ui/IconTile';
 import { ListRow } from '../ui/ListRow';
-import { type MenuItem, MenuSheet } from '../ui/MenuSheet';
+import { MenuSheet } from '../ui/MenuSheet';
 import { Tag } from '../ui/Tag';
 
 export function InstalledRuntimeRow({ runtime }: { runtime: Runtime }): ReactElement {

@@ -16,8 +16,8 @@ export function ManifestStatus({ hasOffers }: { hasOffers: boolean }): ReactElem
     return (
       <Banner
         tone="info"
-        title="No downloads in this build"
-        message="It was made without a download address, so it runs only the versions that are installed."
+        title="No downloads are offered"
+        message="This edition of Howdah runs the PHP versions that are installed."
       />
     );
   }

@@ -1,9 +1,10 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
-import { type StyleProp, View, type ViewStyle } from 'react-native';
+import type { StyleProp, ViewStyle } from 'react-native';
 import type { Project } from '../../lib/projects/project';
 import { useServices } from '../app/app-context';
 import { Banner } from '../ui/Banner';
+import { Bar } from '../ui/Bar';
 
 interface RuntimeFallbackBannerProps {
   project: Project;
@@ -31,13 +32,13 @@ export function RuntimeFallbackBanner({ project, style }: RuntimeFallbackBannerP
     if (answer === 'keep') await projects.updateProject(project.id, { runtimeVersion });
   };
   return (
-    <View style={style}>
+    <Bar style={style}>
       <Banner
         tone="warning"
         title={title}
         message={message}
         action={{ label: 'Choose a version', onPress: () => void chooseVersion().catch(toasts.showError) }}
       />
-    </View>
+    </Bar>
   );
 }

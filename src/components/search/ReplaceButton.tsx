@@ -1,9 +1,7 @@
 import { type ReactElement, useState } from 'react';
-import { StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
 import { summarizeMatches } from '../../lib/search/match-counts';
 import { type ProjectSearch, selectIncludedFiles } from '../../lib/search/project-search';
-import { SCREEN_PADDING } from '../../theme';
 import { useServices } from '../app/app-context';
 import { Button } from '../ui/Button';
 
@@ -27,11 +25,6 @@ export function ReplaceButton({ search }: { search: ProjectSearch }): ReactEleme
       isBusy={isBusy}
       isDisabled={!isPreviewComplete || includedFiles.length === 0}
       onPress={() => void replaceMatches()}
-      style={styles.button}
     />
   );
 }
-
-const styles = StyleSheet.create({
-  button: { minHeight: 48, marginHorizontal: SCREEN_PADDING, marginVertical: 12 },
-});

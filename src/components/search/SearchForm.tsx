@@ -2,10 +2,9 @@ import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 import type { ProjectSearch } from '../../lib/search/project-search';
-import { SCREEN_PADDING } from '../../theme';
 import { IconButton } from '../ui/IconButton';
+import { SearchInput } from '../ui/SearchInput';
 import { QueryToggles, Toggle } from './QueryToggles';
-import { SearchInput } from './SearchInput';
 
 export function SearchForm({
   search,
@@ -74,6 +73,6 @@ export function SearchForm({
 }
 
 const styles = StyleSheet.create({
-  form: { gap: 6, paddingHorizontal: SCREEN_PADDING, paddingTop: 12 },
+  form: { gap: 6 },
   row: { flexDirection: 'row' },
 });

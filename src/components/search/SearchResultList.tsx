@@ -4,8 +4,9 @@ import { useStore } from 'zustand';
 import type { ProjectSearch } from '../../lib/search/project-search';
 import type { TextPosition } from '../../protocol/editor';
 import type { FileMatches } from '../../protocol/search';
+import { Checkbox } from '../ui/Checkbox';
+import { FileCardSegment } from '../ui/FileCardSegment';
 import { Tag } from '../ui/Tag';
-import { CardCheckbox, FileCardSegment } from './FileCardSegment';
 import { MatchRow } from './MatchRow';
 
 interface SearchResultListProps {
@@ -27,10 +28,10 @@ export function SearchResultList({ search, isReplacing, onOpenMatch }: SearchRes
     <>
       <Tag label={String(matches.length)} />
       {isReplacing && (
-        <CardCheckbox
+        <Checkbox
           accessibilityLabel={`Replace in ${path}`}
           isChecked={isIncluded}
-          onPress={() => search.toggleExclusion(path)}
+          onChange={() => search.toggleExclusion(path)}
         />
       )}
     </>

@@ -10,6 +10,7 @@ import { SCREEN_PADDING } from '../../theme';
 import { useServices } from '../app/app-context';
 import { Button } from '../ui/Button';
 import { EmptyState } from '../ui/EmptyState';
+import { ErrorState } from '../ui/ErrorState';
 import { ProgressBar } from '../ui/ProgressBar';
 import { Text } from '../ui/Text';
 
@@ -57,13 +58,7 @@ export function SearchStatus({ search }: { search: ProjectSearch }): ReactElemen
       );
     case 'failed':
       return (
-        <EmptyState
-          icon="alert-triangle"
-          color="error"
-          title="The search failed"
-          message={describeError(progress.error)}
-          action={{ label: 'Try again', icon: 'refresh-cw', onPress: searchAgain }}
-        />
+        <ErrorState title="The search failed" message={describeError(progress.error)} onRetry={searchAgain} />
       );
     case 'replaced':
       return (

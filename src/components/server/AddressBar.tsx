@@ -1,9 +1,11 @@
 import { type ReactElement, useState } from 'react';
-import { TextInput, View } from 'react-native';
+import { View } from 'react-native';
 import { parseTypedAddress } from '../../lib/server/local-address';
-import { MIN_TOUCH_SIZE, RADIUS, SCREEN_PADDING } from '../../theme';
+import { SCREEN_PADDING } from '../../theme';
+import { Bar } from '../ui/Bar';
 import { IconButton } from '../ui/IconButton';
 import { MONO_FONT, Text } from '../ui/Text';
+import { TextInput, useInputFrameStyles } from '../ui/TextInput';
 import { createStylesHook } from '../ui/theme-context';
 
 interface AddressBarProps {
@@ -18,6 +20,7 @@ interface AddressBarProps {
 
 export function AddressBar({ url, port, onSubmit, onBack, onReload }: AddressBarProps): ReactElement {
   const styles = useStyles();
+  const frameStyles = useInputFrameStyles();
   /** What the user has typed while `url` was shown. A navigation discards it. */
   const [draft, setDraft] = useState<{ url: string; text: string; isRefused: boolean }>();
   const currentDraft = draft?.url === url ? draft : undefined;
@@ -30,7 +33,7 @@ export function AddressBar({ url, port, onSubmit, onBack, onReload }: AddressBar
   };
 
   return (
-    <View style={styles.bar}>
+    <Bar style={styles.bar}>
       <View style={styles.controls}>
         <IconButton
           icon="arrow-left"
@@ -43,12 +46,10 @@ export function AddressBar({ url, port, onSubmit, onBack, onReload }: AddressBar
           value={text}
           onChangeText={(typedText) => setDraft({ url, text: typedText, isRefused: false })}
           onSubmitEditing={submitAddress}
-          autoCapitalize="none"
-          autoCorrect={false}
-          spellCheck={false}
+
           inputMode="url"
           enterKeyHint="go"
-          style={[styles.input, currentDraft?.isRefused && styles.refusedInput]}
+          style={[frameStyles.frame, styles.input, currentDraft?.isRefused && frameStyles.invalid]}
         />
         <IconButton icon="rotate-cw" accessibilityLabel="Reload" onPress={onReload} />
       </View>
@@ -57,28 +58,13 @@ export function AddressBar({ url, port, onSubmit, onBack, onReload }: AddressBar
           The preview opens only localhost. Enter a path, such as /about.
         </Text>
       )}
-    </View>
+    </Bar>
   );
 }
 
 const useStyles = createStylesHook(({ colors }) => ({
   bar: { borderBottomWidth: 1, borderBottomColor: colors.border },
   controls: { flexDirection: 'row', padding: 4 },
-  input: {
-    ...MONO_FONT,
-    flex: 1,
-    minWidth: 0,
-    minHeight: MIN_TOUCH_SIZE,
-    paddingHorizontal: 12,
-    borderWidth: 1,
-    borderColor: colors.border,
-    borderRadius: RADIUS,
-    backgroundColor: colors.surface,
-    color: colors.textPrimary,
-    fontSize: 13,
-    outlineStyle: 'solid',
-    outlineWidth: 0,
-  },
-  refusedInput: { borderColor: colors.error },
+  input: { ...MONO_FONT, flex: 1, fontSize: 13 },
   error: { paddingHorizontal: SCREEN_PADDING, paddingBottom: 8 },
 }));

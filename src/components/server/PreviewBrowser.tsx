@@ -87,7 +87,7 @@ export function PreviewBrowser({
           icon="alert-triangle"
           color="error"
           title="The page did not load"
-          message={`Check the address and its port. ${failure}`}
+          message={`Check the address and its port.\n${failure}`}
           action={{ label: 'Open the home page', icon: 'home', onPress: () => loadUrl(getServerUrl(port)) }}
         />
       )}

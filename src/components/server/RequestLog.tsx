@@ -68,7 +68,7 @@ function RequestRow({
   return (
     <View accessible style={styles.row}>
       <Tag label={String(statusCode)} color={STATUS_COLORS[Math.floor(statusCode / 100)]} />
-      <Text variant="code" numberOfLines={1} style={styles.target}>
+      <Text variant="code" numberOfLines={2} style={styles.target}>
         {method} {target}
       </Text>
       <Text variant="detail" color="textTertiary">

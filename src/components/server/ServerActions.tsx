@@ -25,6 +25,6 @@ export function ServerActions({ projectServer }: { projectServer: ProjectServer 
 }
 
 const styles = StyleSheet.create({
-  actions: { flexDirection: 'row', gap: 8, paddingHorizontal: 12, paddingBottom: 12 },
-  previewButton: { flex: 1 },
+  actions: { flexDirection: 'row', flexWrap: 'wrap', gap: 8, paddingHorizontal: 12, paddingBottom: 12 },
+  previewButton: { flexGrow: 1 },
 });

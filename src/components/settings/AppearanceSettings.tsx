@@ -5,6 +5,7 @@ import { MAX_FONT_SIZE, MIN_FONT_SIZE, type Settings, TAB_WIDTHS } from '../../l
 import { useServices } from '../app/app-context';
 import { Card } from '../ui/Card';
 import { CodeBlock } from '../ui/CodeBlock';
+import { MaxFontScaleContext } from '../ui/font-scale';
 import { IconButton } from '../ui/IconButton';
 import { ListRow } from '../ui/ListRow';
 import { Section } from '../ui/Section';
@@ -63,11 +64,13 @@ export function AppearanceSettings(): ReactElement {
       <Section title="Code">
         <Card>
           <ListRow title="Font size" action={fontSizeStepper} />
-          <CodeBlock
-            code={SAMPLE_CODE.replace('\t', ' '.repeat(tabWidth))}
-            fontSize={fontSize}
-            hasLineNumbers
-          />
+          <MaxFontScaleContext value={1}>
+            <CodeBlock
+              code={SAMPLE_CODE.replace('\t', ' '.repeat(tabWidth))}
+              fontSize={fontSize}
+              hasLineNumbers
+            />
+          </MaxFontScaleContext>
           <SwitchRow
             title="Word wrap"
             isOn={wrapsLines}

@@ -1,16 +1,15 @@
-import { BottomSheetScrollView } from '@gorhom/bottom-sheet';
 import { FlashList } from '@shopify/flash-list';
 import { type ReactElement, useCallback, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { readLicenses } from '../../lib/licenses/read-licenses';
 import type { PackageLicense } from '../../protocol/assets';
-import { SCREEN_PADDING } from '../../theme';
 import { usePlatform } from '../app/app-context';
 import { DetailHeader } from '../app/DetailHeader';
 import { AsyncContent } from '../ui/AsyncContent';
 import { Divider } from '../ui/Divider';
 import { ListRow } from '../ui/ListRow';
 import { Sheet } from '../ui/Sheet';
+import { SheetBody } from '../ui/SheetBody';
 import { Text } from '../ui/Text';
 
 export function LicensesScreen(): ReactElement {
@@ -48,12 +47,12 @@ export function LicensesScreen(): ReactElement {
       </AsyncContent>
       {selectedPackage && (
         <Sheet title={selectedPackage.name} height="75%" onClose={() => setSelectedPackage(undefined)}>
-          <BottomSheetScrollView contentContainerStyle={styles.licenseText}>
+          <SheetBody>
             <Text variant="secondary" color="textSecondary" selectable>
               {selectedPackage.text ||
                 `Licensed under ${selectedPackage.license}. The package ships no licence text.`}
             </Text>
-          </BottomSheetScrollView>
+          </SheetBody>
         </Sheet>
       )}
     </>
@@ -63,5 +62,4 @@ export function LicensesScreen(): ReactElement {
 const styles = StyleSheet.create({
   list: { padding: 4 },
   introduction: { padding: 12 },
-  licenseText: { padding: SCREEN_PADDING },
 });

@@ -1,17 +1,17 @@
 import type { ReactElement } from 'react';
-import { TextInput, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
 import { isActive } from '../../lib/sessions/run-session';
 import type { OpenTab } from '../../lib/terminal/terminal-service';
 import { formatPrompt } from '../../lib/terminal/terminal-tab';
 import type { TerminalMode } from '../../protocol/engine';
-import { MIN_TOUCH_SIZE, SCREEN_PADDING } from '../../theme';
+import { SCREEN_PADDING } from '../../theme';
 import { useServices } from '../app/app-context';
 import { StopButton } from '../sessions/StopButton';
-import { VERBATIM_INPUT_PROPS } from '../ui/Field';
+import { Bar } from '../ui/Bar';
 import { IconButton } from '../ui/IconButton';
 import { MONO_FONT, Text } from '../ui/Text';
-import { createStylesHook, useTheme } from '../ui/theme-context';
+import { TextInput } from '../ui/TextInput';
 
 interface CommandInputProps extends Pick<OpenTab, 'tab' | 'inputLine'> {
   onFocusChange?: (hasFocus: boolean) => void;
@@ -19,8 +19,6 @@ interface CommandInputProps extends Pick<OpenTab, 'tab' | 'inputLine'> {
 
 /** The prompt. While a program runs, it takes that program's input and offers Stop. It fills a row. */
 export function CommandInput({ tab, inputLine, onFocusChange }: CommandInputProps): ReactElement {
-  const styles = useStyles();
-  const { colors, isDark } = useTheme();
   const { toasts } = useServices();
   const { session, shellState } = useStore(tab.store);
   const mode = useStore(tab.mode);
@@ -29,12 +27,11 @@ export function CommandInput({ tab, inputLine, onFocusChange }: CommandInputProp
   const submitLine = (): void => void inputLine.submitLine().catch(toasts.showError);
 
   return (
-    <View style={styles.row}>
+    <Bar style={styles.row}>
       <Text variant="code" color="accentText" numberOfLines={1} ellipsizeMode="head" style={styles.prompt}>
         {isRunning ? '›' : formatPrompt(shellState.cwd)}
       </Text>
       <TextInput
-        {...VERBATIM_INPUT_PROPS}
         aria-label={isRunning ? 'Program input' : 'Command'}
         placeholder={isRunning ? describeInput(mode) : 'Type a command'}
         value={text}
@@ -45,9 +42,7 @@ export function CommandInput({ tab, inputLine, onFocusChange }: CommandInputProp
         submitBehavior="submit"
         blurOnSubmit={false}
         disableFullscreenUI
-        keyboardAppearance={isDark ? 'dark' : 'light'}
-        placeholderTextColor={colors.textTertiary}
-        cursorColor={colors.accentFill}
+
         onChangeText={(newText) => inputLine.changeText(newText)}
         onSelectionChange={({ nativeEvent }) => inputLine.changeCaret(nativeEvent.selection.end)}
         onKeyPress={(event) => {
@@ -64,7 +59,7 @@ export function CommandInput({ tab, inputLine, onFocusChange }: CommandInputProp
       />
       {isRunning && <StopButton session={session} />}
       <IconButton icon="corner-down-left" isPrimary accessibilityLabel="Enter" onPress={submitLine} />
-    </View>
+    </Bar>
   );
 }
 
@@ -73,7 +68,7 @@ function describeInput({ isEchoEnabled, isLineBuffered }: TerminalMode): string 
   return isEchoEnabled ? 'Program input' : 'Hidden input';
 }
 
-const useStyles = createStylesHook(({ colors }) => ({
+const styles = StyleSheet.create({
   row: {
     flex: 1,
     flexDirection: 'row',
@@ -83,15 +78,5 @@ const useStyles = createStylesHook(({ colors }) => ({
     paddingLeft: SCREEN_PADDING,
   },
   prompt: { maxWidth: '35%', flexShrink: 0 },
-  input: {
-    ...MONO_FONT,
-    flex: 1,
-    minWidth: 0,
-    minHeight: MIN_TOUCH_SIZE,
-    paddingHorizontal: 4,
-    color: colors.textPrimary,
-    fontSize: 13,
-    outlineStyle: 'solid',
-    outlineWidth: 0,
-  },
-}));
+  input: { ...MONO_FONT, flex: 1, paddingHorizontal: 4, fontSize: 13 },
+});

@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
-import { ScrollView, View } from 'react-native';
+import { ScrollView } from 'react-native';
 import { RADIUS } from '../../theme';
+import { Bar } from '../ui/Bar';
 import { Icon, type IconName } from '../ui/Icon';
 import { Text } from '../ui/Text';
 import { createStylesHook } from '../ui/theme-context';
@@ -16,7 +17,7 @@ export function KeyStrip({
 }): ReactElement {
   const styles = useStyles();
   return (
-    <View
+    <Bar
       role="toolbar"
       aria-label={accessibilityLabel}
       onPointerDown={(event) => event.preventDefault()}
@@ -30,7 +31,7 @@ export function KeyStrip({
       >
         {children}
       </ScrollView>
-    </View>
+    </Bar>
   );
 }
 
@@ -62,7 +63,7 @@ export function Key({
       {icon ? (
         <Icon name={icon} size={16} color="textPrimary" />
       ) : (
-        <Text variant="code" color={isExpanded ? 'textOnAccent' : 'textPrimary'} maxFontSizeMultiplier={1.5}>
+        <Text variant="code" color={isExpanded ? 'textOnAccent' : 'textPrimary'}>
           {label}
         </Text>
       )}

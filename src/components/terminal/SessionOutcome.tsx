@@ -5,6 +5,7 @@ import { describeSessionState, type RunSession } from '../../lib/sessions/run-se
 import { formatDuration } from '../../lib/text/format';
 import { SCREEN_PADDING } from '../../theme';
 import { SESSION_STATE_COLORS } from '../sessions/session-colors';
+import { Bar } from '../ui/Bar';
 import { ProgressBar } from '../ui/ProgressBar';
 import { Tag } from '../ui/Tag';
 import { Text } from '../ui/Text';
@@ -14,14 +15,14 @@ export function SessionOutcome({ session }: { session: RunSession }): ReactEleme
   return (
     <View style={styles.outcome}>
       {error && <Text color="error">{describeError(error)}</Text>}
-      <View style={styles.summary}>
+      <Bar style={styles.summary}>
         <Tag label={describeSessionState(session)} color={SESSION_STATE_COLORS[state]} />
         {durationMs !== undefined && (
           <Text variant="detail" color="textSecondary">
             {formatDuration(durationMs)}
           </Text>
         )}
-      </View>
+      </Bar>
       {state === 'starting' && <ProgressBar accessibilityLabel="Starting" />}
     </View>
   );

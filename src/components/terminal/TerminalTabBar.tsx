@@ -32,6 +32,7 @@ export function TerminalTabBar({ terminal }: { terminal: TerminalService }): Rea
         keyboardShouldPersistTaps="always"
         showsHorizontalScrollIndicator={false}
         contentContainerStyle={styles.chips}
+        onLayout={revealSelectedChip}
       >
         {openTabs.map((openTab) => (
           <View

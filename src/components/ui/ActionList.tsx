@@ -3,17 +3,17 @@ import { Card } from './Card';
 import { Icon, type IconName } from './Icon';
 import { ListRow } from './ListRow';
 
-export interface ListedAction {
+export interface MenuItem {
   label: string;
   icon: IconName;
   isDestructive?: boolean;
-  run: () => unknown;
+  onPress: () => unknown;
 }
 
 interface ActionListProps {
   /** `false` stands for an action that does not apply. */
-  actions: (ListedAction | false)[];
-  onSelect: (action: ListedAction) => void;
+  actions: (MenuItem | false)[];
+  onSelect: (action: MenuItem) => void;
 }
 
 /** A menu inside a sheet. */

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { describeError } from '../../lib/errors/describe-error';
-import { EmptyState } from './EmptyState';
+import { ErrorState } from './ErrorState';
 import { SkeletonRows } from './SkeletonRows';
 import { useAsyncValue } from './use-async-value';
 
@@ -20,13 +20,5 @@ export function AsyncContent<Value>({
   const result = useAsyncValue(loadValue);
   if (result.status === 'loaded') return children(result.value);
   if (result.status === 'loading') return <SkeletonRows accessibilityLabel="Loading" />;
-  return (
-    <EmptyState
-      icon="alert-triangle"
-      color="error"
-      title={errorTitle}
-      message={describeError(result.error)}
-      action={{ label: 'Try again', icon: 'refresh-cw', onPress: result.retry }}
-    />
-  );
+  return <ErrorState title={errorTitle} message={describeError(result.error)} onRetry={result.retry} />;
 }

@@ -13,12 +13,14 @@ const LABEL_COLORS = {
   link: 'accentText',
 } satisfies Record<string, ColorToken>;
 
+type ButtonVariant = keyof typeof LABEL_COLORS;
+
 export interface ButtonProps {
   label: string;
   /** For when `label` does not say which item the button acts on. */
   accessibilityLabel?: string;
   onPress: () => void;
-  variant?: keyof typeof LABEL_COLORS;
+  variant?: ButtonVariant;
   icon?: IconName;
   isDisabled?: boolean;
   isBusy?: boolean;
@@ -26,18 +28,10 @@ export interface ButtonProps {
 }
 
 export function Button(props: ButtonProps): ReactElement {
-  const {
-    label,
-    accessibilityLabel = label,
-    onPress,
-    variant = 'secondary',
-    icon,
-    isDisabled,
-    isBusy,
-    style,
-  } = props;
+  const { label, accessibilityLabel = label, onPress, icon, isDisabled, isBusy, style } = props;
   const styles = useStyles();
   const { colors } = useTheme();
+  const variant = selectVariant(props);
   const color = LABEL_COLORS[variant];
   return (
     <Touchable
@@ -52,11 +46,21 @@ export function Button(props: ButtonProps): ReactElement {
       ) : (
         icon && <Icon name={icon} size={16} color={color} />
       )}
-      <Text variant="strong" color={color} numberOfLines={2} style={styles.label}>
+      <Text
+        variant="strong"
+        color={color}
+        numberOfLines={3}
+        style={[styles.label, variant !== 'link' && styles.centered]}
+      >
         {label}
       </Text>
     </Touchable>
   );
+}
+
+/** The accent is kept for an action that can be taken. */
+function selectVariant({ variant = 'secondary', isDisabled, isBusy }: ButtonProps): ButtonVariant {
+  return variant === 'primary' && isDisabled && !isBusy ? 'secondary' : variant;
 }
 
 const useStyles = createStylesHook(({ colors }) => ({
@@ -71,5 +75,6 @@ const useStyles = createStylesHook(({ colors }) => ({
   secondary: { backgroundColor: colors.surfaceRaised, borderWidth: 1, borderColor: colors.border },
   destructive: { backgroundColor: colors.surfaceRaised, borderWidth: 1, borderColor: colors.border },
   link: { paddingHorizontal: 0 },
-  label: { flexShrink: 1, textAlign: 'center' },
+  label: { flexShrink: 1 },
+  centered: { textAlign: 'center' },
 }));

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { type ColorToken, RADIUS } from '../../theme';
+import { type ColorToken, MAX_FONT_SCALES, RADIUS } from '../../theme';
 import { StatusDot } from './StatusDot';
 import { Text } from './Text';
 import { createStylesHook } from './theme-context';
@@ -32,6 +32,7 @@ export function Chip({
           variant="detail"
           color={isSelected ? 'textPrimary' : 'textSecondary'}
           numberOfLines={1}
+          maxFontSizeMultiplier={MAX_FONT_SCALES.header}
           style={styles.label}
         >
           {label}

@@ -1,8 +1,9 @@
-import { type ReactElement, useMemo } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { type ReactElement, useContext, useMemo } from 'react';
+import { StyleSheet, Text as NativeText, useWindowDimensions, View } from 'react-native';
 import CodeHighlighter from 'react-native-code-highlighter';
 import { CODE_LINE_HEIGHT, type ColorToken } from '../../theme';
-import { MONO_FONT, Text } from './Text';
+import { MaxFontScaleContext } from './font-scale';
+import { MONO_FONT } from './Text';
 import { useTheme } from './theme-context';
 
 export const TOKEN_BY_CLASS_NAME: Record<string, ColorToken> = {
@@ -45,16 +46,23 @@ export function CodeBlock({
       ),
     [colors],
   );
-  const textStyle = { ...MONO_FONT, fontSize, lineHeight: Math.round(fontSize * CODE_LINE_HEIGHT) };
+  // react-native-code-highlighter 1.3 passes no maxFontSizeMultiplier to its text, so the limit is applied to the size.
+  const { fontScale } = useWindowDimensions();
+  const limitedSize = fontSize * Math.min(1, useContext(MaxFontScaleContext) / fontScale);
+  const textStyle = {
+    ...MONO_FONT,
+    fontSize: limitedSize,
+    lineHeight: Math.round(limitedSize * CODE_LINE_HEIGHT),
+  };
   // The highlighter gives an empty line no height.
   const lines = code.split('\n').map((line) => line || ' ');
 
   return (
     <View style={styles.block}>
       {hasLineNumbers && (
-        <Text color="textTertiary" style={[textStyle, styles.lineNumbers]} aria-hidden>
+        <NativeText style={[textStyle, styles.lineNumbers, { color: colors.textTertiary }]} aria-hidden>
           {lines.map((_, index) => index + 1).join('\n')}
-        </Text>
+        </NativeText>
       )}
       <View style={styles.code}>
         <CodeHighlighter

@@ -1,11 +1,13 @@
 import { type ReactElement, useContext } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
 import type { ColorToken } from '../../theme';
 import { Button, type ButtonProps } from './Button';
 import type { IconName } from './Icon';
 import { IconTile } from './IconTile';
 import { IsInSheetContext } from './sheet-context';
 import { Text } from './Text';
+
+const MAX_TEXT_WIDTH = 300;
 
 interface EmptyStateProps {
   icon: IconName;
@@ -24,16 +26,17 @@ export function EmptyState({
   action,
 }: EmptyStateProps): ReactElement {
   const isInSheet = useContext(IsInSheetContext);
+  const textStyle = [styles.text, { maxWidth: MAX_TEXT_WIDTH * useWindowDimensions().fontScale }];
   return (
     <ScrollView
       contentContainerStyle={[styles.container, isInSheet && styles.topAligned]}
       alwaysBounceVertical={false}
     >
       <IconTile icon={icon} color={color} />
-      <Text variant="title" role="heading" style={[styles.text, styles.title]}>
+      <Text variant="title" role="heading" style={[textStyle, styles.title]}>
         {title}
       </Text>
-      <Text color="textSecondary" style={styles.text}>
+      <Text color="textSecondary" style={textStyle}>
         {message}
       </Text>
       {action && <Button {...action} variant="primary" style={styles.action} />}
@@ -44,7 +47,7 @@ export function EmptyState({
 const styles = StyleSheet.create({
   container: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: 8, padding: 24 },
   topAligned: { justifyContent: 'flex-start' },
-  text: { maxWidth: 300, textAlign: 'center' },
+  text: { width: '100%', textAlign: 'center' },
   title: { marginTop: 8 },
   action: { minWidth: 180, maxWidth: '100%', marginTop: 12 },
 });

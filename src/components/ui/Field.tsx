@@ -1,20 +1,9 @@
-import { type ReactElement, type Ref, useEffect, useState } from 'react';
-import { AccessibilityInfo, TextInput, type TextInputProps, View } from 'react-native';
-import { FONTS, MIN_TOUCH_SIZE, RADIUS } from '../../theme';
+import { type ReactElement, useEffect, useState } from 'react';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { MONO_FONT, Text } from './Text';
-import { createStylesHook, useTheme } from './theme-context';
-
-/** Keeps the keyboard from changing what is typed. Without spell checking, iOS also drops smart punctuation. */
-export const VERBATIM_INPUT_PROPS = {
-  autoCapitalize: 'none',
-  autoComplete: 'off',
-  autoCorrect: false,
-  smartInsertDelete: false,
-  spellCheck: false,
-} satisfies TextInputProps;
+import { TextInput, type TextInputProps, useInputFrameStyles } from './TextInput';
 
 interface FieldProps extends Omit<TextInputProps, 'style' | 'onFocus' | 'onBlur'> {
-  ref?: Ref<TextInput>;
   label: string;
   errorMessage?: string;
   /** For code, paths, URLs and secrets. */
@@ -22,8 +11,7 @@ interface FieldProps extends Omit<TextInputProps, 'style' | 'onFocus' | 'onBlur'
 }
 
 export function Field({ label, errorMessage, isMonospaced, ...inputProps }: FieldProps): ReactElement {
-  const styles = useStyles();
-  const { colors, isDark } = useTheme();
+  const frameStyles = useInputFrameStyles();
   const [isFocused, setIsFocused] = useState(false);
   useEffect(() => {
     if (errorMessage) AccessibilityInfo.announceForAccessibility(errorMessage);
@@ -35,20 +23,17 @@ export function Field({ label, errorMessage, isMonospaced, ...inputProps }: Fiel
         {label}
       </Text>
       <TextInput
-        {...VERBATIM_INPUT_PROPS}
         {...inputProps}
         aria-label={label}
-        keyboardAppearance={isDark ? 'dark' : 'light'}
-        placeholderTextColor={colors.textTertiary}
-        cursorColor={colors.accentFill}
+
         onFocus={() => setIsFocused(true)}
         onBlur={() => setIsFocused(false)}
         style={[
-          styles.input,
+          frameStyles.frame,
           inputProps.multiline && styles.multiline,
           isMonospaced && MONO_FONT,
-          isFocused && styles.focused,
-          !!errorMessage && styles.invalid,
+          isFocused && frameStyles.focused,
+          !!errorMessage && frameStyles.invalid,
         ]}
       />
       {errorMessage ? (
@@ -60,22 +45,7 @@ export function Field({ label, errorMessage, isMonospaced, ...inputProps }: Fiel
   );
 }
 
-const useStyles = createStylesHook(({ colors }) => ({
+const styles = StyleSheet.create({
   field: { gap: 8 },
-  input: {
-    minHeight: MIN_TOUCH_SIZE,
-    paddingHorizontal: 12,
-    borderWidth: 1,
-    borderColor: colors.border,
-    borderRadius: RADIUS,
-    backgroundColor: colors.surface,
-    color: colors.textPrimary,
-    fontFamily: FONTS.regular,
-    fontSize: 14,
-    outlineStyle: 'solid',
-    outlineWidth: 0,
-  },
   multiline: { height: 132, paddingVertical: 12, textAlignVertical: 'top' },
-  focused: { borderColor: colors.accentFill },
-  invalid: { borderColor: colors.error },
-}));
+});

@@ -7,11 +7,13 @@ import {
   useKeyboardState,
 } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Bar } from './Bar';
 import { Button, type ButtonProps } from './Button';
-import { Header } from './Header';
-import { IconButton } from './IconButton';
+import { Divider } from './Divider';
+import { ModalHeader } from './ModalHeader';
+import { PinnedNotice } from './PinnedNotice';
 import { Screen } from './Screen';
-import { CONTENT_COLUMN_STYLE } from './ScrollBody';
+import { CONTENT_COLUMN_STYLE, LIST_COLUMN_STYLE } from './ScrollBody';
 import { createStylesHook } from './theme-context';
 
 /** Room between the focused field and the keyboard, for the field's error and the submit button. */
@@ -42,21 +44,17 @@ export function FormScreen(props: FormScreenProps): ReactElement {
 
   return (
     <Screen isModal>
-      <Header
-        title={title}
-        leading={<IconButton icon="x" color="textPrimary" accessibilityLabel="Close" onPress={onClose} />}
-      />
+      <ModalHeader title={title} onClose={onClose} />
       <KeyboardAwareScrollView bottomOffset={FIELD_CLEARANCE} keyboardShouldPersistTaps="handled">
         <View style={CONTENT_COLUMN_STYLE}>{children}</View>
       </KeyboardAwareScrollView>
       <KeyboardStickyView offset={{ opened: insets.bottom }} style={styles.footer}>
-        <View style={CONTENT_COLUMN_STYLE}>
-          {!isKeyboardVisible && notice}
-          <View style={styles.buttons}>
-            {secondaryButton && <Button {...secondaryButton} style={styles.button} />}
-            <Button {...submitButton} variant="primary" style={styles.button} />
-          </View>
-        </View>
+        {hasNotice && !isKeyboardVisible && <PinnedNotice>{notice}</PinnedNotice>}
+        <Divider />
+        <Bar style={[LIST_COLUMN_STYLE, styles.buttons]}>
+          {secondaryButton && <Button {...secondaryButton} style={styles.button} />}
+          <Button {...submitButton} variant="primary" style={styles.button} />
+        </Bar>
       </KeyboardStickyView>
     </Screen>
   );
@@ -64,6 +62,7 @@ export function FormScreen(props: FormScreenProps): ReactElement {
 
 const useStyles = createStylesHook(({ colors }) => ({
   footer: { marginTop: 'auto', backgroundColor: colors.background },
-  buttons: { flexDirection: 'row', gap: 8 },
+
+  buttons: { flexDirection: 'row', gap: 8, paddingVertical: 12 },
   button: { flexGrow: 1, flexShrink: 1, minHeight: 48 },
 }));

@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
-import { SCREEN_PADDING } from '../../theme';
+import { MAX_FONT_SCALES, SCREEN_PADDING } from '../../theme';
 import { Text } from './Text';
 import { createStylesHook } from './theme-context';
 
@@ -18,11 +18,16 @@ export function Header({ title, subtitle, leading, actions }: HeaderProps): Reac
     <View style={styles.header}>
       {leading}
       <View style={[styles.titles, !leading && styles.titlesAtEdge]}>
-        <Text variant="title" role="heading" numberOfLines={1} maxFontSizeMultiplier={1.5}>
+        <Text variant="title" role="heading" numberOfLines={1} maxFontSizeMultiplier={MAX_FONT_SCALES.header}>
           {title}
         </Text>
         {subtitle ? (
-          <Text variant="detail" color="textTertiary" numberOfLines={1} maxFontSizeMultiplier={1.5}>
+          <Text
+            variant="detail"
+            color="textTertiary"
+            numberOfLines={1}
+            maxFontSizeMultiplier={MAX_FONT_SCALES.header}
+          >
             {subtitle}
           </Text>
         ) : null}

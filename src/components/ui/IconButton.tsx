@@ -17,19 +17,21 @@ interface IconButtonProps {
 export function IconButton(props: IconButtonProps): ReactElement {
   const { icon, accessibilityLabel, onPress, color = 'textSecondary', isPrimary, isDisabled } = props;
   const styles = useStyles();
+  const hasAccent = isPrimary && !isDisabled;
   return (
     <Touchable
       aria-label={accessibilityLabel}
       disabled={isDisabled}
       onPress={onPress}
-      style={[styles.button, isPrimary && styles.primary]}
+      style={[styles.button, isPrimary && styles.filled, hasAccent && styles.accent]}
     >
-      <Icon name={icon} color={isPrimary ? 'textOnAccent' : color} />
+      <Icon name={icon} color={hasAccent ? 'textOnAccent' : color} />
     </Touchable>
   );
 }
 
 const useStyles = createStylesHook(({ colors }) => ({
   button: { justifyContent: 'center', borderRadius: RADIUS },
-  primary: { backgroundColor: colors.accentFill },
+  filled: { backgroundColor: colors.surfaceRaised },
+  accent: { backgroundColor: colors.accentFill },
 }));

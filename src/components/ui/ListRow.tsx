@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import { getTint } from '../../theme';
+import { useIsLargeText } from './font-scale';
 import { Icon } from './Icon';
 import { Text } from './Text';
 import { createStylesHook } from './theme-context';
@@ -25,20 +26,27 @@ export function ListRow(props: ListRowProps): ReactElement {
   const { title, detail, leading, trailing, action, hasChevron, isSelected, onPress, onLongPress } = props;
   const { accessibilityLabel = detail ? `${title}, ${detail}` : title } = props;
   const styles = useStyles();
+  const isLargeText = useIsLargeText();
+  const contentStyle = [styles.content, isLargeText && styles.wideContent];
   const content = (
     <>
       {leading}
       <View style={styles.texts}>
-        <Text variant="rowTitle" numberOfLines={1}>
+        <Text variant="rowTitle" numberOfLines={isLargeText ? 2 : 1}>
           {title}
         </Text>
         {detail ? (
-          <Text variant="detail" color={isSelected ? 'textSecondary' : 'textTertiary'} numberOfLines={2}>
+          <Text
+            variant="detail"
+            color={isSelected ? 'textSecondary' : 'textTertiary'}
+            numberOfLines={isLargeText ? 4 : 2}
+          >
             {detail}
           </Text>
         ) : null}
+        {isLargeText && trailing ? <View style={styles.stackedTrailing}>{trailing}</View> : null}
       </View>
-      {trailing}
+      {!isLargeText && trailing}
       {hasChevron && <Icon name="chevron-right" color="textTertiary" />}
     </>
   );
@@ -50,12 +58,12 @@ export function ListRow(props: ListRowProps): ReactElement {
           aria-label={accessibilityLabel}
           onPress={onPress}
           onLongPress={onLongPress}
-          style={styles.content}
+          style={contentStyle}
         >
           {content}
         </Touchable>
       ) : (
-        <View accessible style={styles.content}>
+        <View accessible style={contentStyle}>
           {content}
         </View>
       )}
@@ -65,9 +73,12 @@ export function ListRow(props: ListRowProps): ReactElement {
 }
 
 const useStyles = createStylesHook((theme) => ({
-  row: { flexDirection: 'row', alignItems: 'center' },
+  row: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'flex-end', alignItems: 'center' },
   selected: { backgroundColor: getTint(theme, 'accentFill') },
   content: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: 12, minHeight: 52, padding: 12 },
+  // An action that is wider than an icon then moves to a line of its own.
+  wideContent: { minWidth: '70%' },
   texts: { flex: 1, gap: 2 },
+  stackedTrailing: { alignItems: 'flex-start' },
   action: { paddingRight: 8, paddingVertical: 8 },
 }));

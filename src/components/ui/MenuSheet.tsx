@@ -1,12 +1,8 @@
 import type { ReactElement } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { ActionList, type ListedAction } from './ActionList';
+import { ActionList, type MenuItem } from './ActionList';
 import { Sheet } from './Sheet';
 import { SheetBody } from './SheetBody';
-
-export interface MenuItem extends Omit<ListedAction, 'run'> {
-  onPress: () => void;
-}
 
 interface MenuSheetProps {
   title: string;
@@ -21,14 +17,14 @@ const FRAME_HEIGHT = 96;
 /** The actions of one list item. Choosing one closes the sheet. */
 export function MenuSheet({ title, items, onClose }: MenuSheetProps): ReactElement {
   const insets = useSafeAreaInsets();
-  const runAction = (action: ListedAction): void => {
+  const runAction = (action: MenuItem): void => {
     onClose();
-    action.run();
+    action.onPress();
   };
   return (
     <Sheet title={title} height={FRAME_HEIGHT + items.length * ROW_HEIGHT + insets.bottom} onClose={onClose}>
       <SheetBody>
-        <ActionList actions={items.map((item) => ({ ...item, run: item.onPress }))} onSelect={runAction} />
+        <ActionList actions={items} onSelect={runAction} />
       </SheetBody>
     </Sheet>
   );

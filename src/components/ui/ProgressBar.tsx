@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import Animated, { type CSSAnimationProperties, useReducedMotion } from 'react-native-reanimated';
+import { getTint } from '../../theme';
 import { createStylesHook } from './theme-context';
 
 interface ProgressBarProps {
@@ -42,7 +43,7 @@ export function ProgressBar({ accessibilityLabel, fraction }: ProgressBarProps):
   );
 }
 
-const useStyles = createStylesHook(({ colors }) => ({
-  track: { height: 4, overflow: 'hidden', borderRadius: 2, backgroundColor: colors.surfaceRaised },
-  fill: { height: '100%', borderRadius: 2, backgroundColor: colors.accentFill },
+const useStyles = createStylesHook((theme) => ({
+  track: { height: 4, overflow: 'hidden', borderRadius: 2, backgroundColor: getTint(theme, 'textPrimary') },
+  fill: { height: '100%', borderRadius: 2, backgroundColor: theme.colors.accentFill },
 }));

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { Bar } from './Bar';
 import { Text } from './Text';
 import { createStylesHook } from './theme-context';
 import { Touchable } from './Touchable';
@@ -15,7 +15,7 @@ export function Segments<Value extends string | number>(props: SegmentsProps<Val
   const { accessibilityLabel, options, value: selectedValue, onChange } = props;
   const styles = useStyles();
   return (
-    <View role="tablist" aria-label={accessibilityLabel} style={styles.segments}>
+    <Bar role="tablist" aria-label={accessibilityLabel} style={styles.segments}>
       {options.map(({ value, label }) => (
         <Touchable
           key={value}
@@ -34,7 +34,7 @@ export function Segments<Value extends string | number>(props: SegmentsProps<Val
           </Text>
         </Touchable>
       ))}
-    </View>
+    </Bar>
   );
 }
 

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { type ColorToken, getTint } from '../../theme';
+import { type ColorToken, getTint, MAX_FONT_SCALES } from '../../theme';
 import { Text } from './Text';
 import { useTheme } from './theme-context';
 
@@ -8,7 +8,7 @@ export function Tag({ label, color = 'textSecondary' }: { label: string; color?:
   const theme = useTheme();
   return (
     <View style={[styles.tag, { backgroundColor: getTint(theme, color) }]}>
-      <Text variant="label" color={color} style={styles.label} maxFontSizeMultiplier={1.5}>
+      <Text variant="label" color={color} style={styles.label} maxFontSizeMultiplier={MAX_FONT_SCALES.header}>
         {label}
       </Text>
     </View>

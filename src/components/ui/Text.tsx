@@ -1,11 +1,12 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useContext } from 'react';
 import {
+  StyleSheet,
   Text as NativeText,
   type TextProps as NativeTextProps,
-  StyleSheet,
   type TextStyle,
 } from 'react-native';
 import { type ColorToken, FONTS } from '../../theme';
+import { MaxFontScaleContext } from './font-scale';
 import { useTheme } from './theme-context';
 
 /** Ligatures are off, so that `->` and `!==` look as they are typed. */
@@ -35,5 +36,12 @@ export function Text({
   ...textProps
 }: TextProps): ReactElement {
   const { colors } = useTheme();
-  return <NativeText {...textProps} style={[TEXT_STYLES[variant], { color: colors[color] }, style]} />;
+  const maxFontScale = useContext(MaxFontScaleContext);
+  return (
+    <NativeText
+      maxFontSizeMultiplier={maxFontScale}
+      {...textProps}
+      style={[TEXT_STYLES[variant], { color: colors[color] }, style]}
+    />
+  );
 }

@@ -6,7 +6,7 @@ import type { Toast as ToastContent } from '../../lib/feedback/toast-service';
 import { RADIUS, SCREEN_PADDING } from '../../theme';
 import { Icon } from './Icon';
 import { Text } from './Text';
-import { createStylesHook } from './theme-context';
+import { createStylesHook, useTheme } from './theme-context';
 
 const DURATIONS_MS = { success: 2000, error: 8000 };
 /** Below the header and the editor's tabs, where the keyboard never covers it. */
@@ -14,6 +14,7 @@ const TOP_OFFSET = 112;
 
 export function Toast({ toast, onExpire }: { toast: ToastContent; onExpire: () => void }): ReactElement {
   const styles = useStyles();
+  const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   useEffect(() => {
     AccessibilityInfo.announceForAccessibility(toast.message);
@@ -23,7 +24,11 @@ export function Toast({ toast, onExpire }: { toast: ToastContent; onExpire: () =
 
   return (
     <View style={[styles.overlay, { top: insets.top + TOP_OFFSET }]}>
-      <Animated.View entering={FadeIn.duration(120)} role="alert" style={styles.toast}>
+      <Animated.View
+        entering={FadeIn.duration(120)}
+        role="alert"
+        style={[styles.toast, { borderColor: colors[toast.tone] }]}
+      >
         <Icon
           name={toast.tone === 'success' ? 'check-circle' : 'alert-circle'}
           size={16}
@@ -53,10 +58,10 @@ const useStyles = createStylesHook(({ colors }) => ({
     paddingHorizontal: 16,
     paddingVertical: 12,
     borderWidth: 1,
-    borderColor: colors.border,
+
     borderRadius: RADIUS,
     backgroundColor: colors.surfaceRaised,
-    boxShadow: '0 4px 16px #00000033',
+    boxShadow: `0 6px 24px ${colors.scrim}`,
   },
   message: { flexShrink: 1 },
 }));
