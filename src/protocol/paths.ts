@@ -38,6 +38,11 @@ export function isWithin(path: string, ancestorPath: string): boolean {
   return path === ancestorPath || path.startsWith(`${ancestorPath}/`);
 }
 
+/** Returns where `path` is after the file or directory `previousPath` has been renamed to `newPath`. */
+export function getPathAfterRename(path: string, previousPath: string, newPath: string): string {
+  return isWithin(path, previousPath) ? newPath + path.slice(previousPath.length) : path;
+}
+
 export function isPathSegment(name: string): boolean {
   return name !== '' && name !== '.' && name !== '..' && !name.includes('/') && !name.includes('\0');
 }

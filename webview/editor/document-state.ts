@@ -13,6 +13,7 @@ import {
 } from '@codemirror/view';
 import { clsx } from 'clsx';
 import type { DocumentContent, EditorAppearance } from '../../src/protocol/editor';
+import { createElement } from './create-element';
 import { insertIndent } from './editor-actions';
 import { editorTheme } from './editor-theme';
 import { completionPopup } from './language/completion-popup';
@@ -85,9 +86,7 @@ export function createAppearanceExtension(
 }
 
 function createFoldMarker(isOpen: boolean): HTMLElement {
-  return Object.assign(document.createElement('span'), {
-    className: clsx('cm-foldMarker', { 'cm-open': isOpen }),
-  });
+  return createElement('span', clsx('cm-foldMarker', { 'cm-open': isOpen }));
 }
 
 /** A single leading space is not counted: it is the margin of a doc comment. */

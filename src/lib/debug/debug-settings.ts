@@ -1,6 +1,6 @@
 import { createStore } from 'zustand/vanilla';
 import { shallow } from 'zustand/vanilla/shallow';
-import { isWithin } from '../../protocol/paths';
+import { getPathAfterRename } from '../../protocol/paths';
 import type { BufferChange } from '../editor/tab-list';
 import { type Breakpoint, mapLine, normalizeBreakpoints } from './breakpoint';
 
@@ -65,7 +65,7 @@ export class DebugSettings {
   /** `previousPath` is that of a file or a directory. */
   followRename(previousPath: string, newPath: string): void {
     this.moveBreakpoints(({ path, line }) => ({
-      path: isWithin(path, previousPath) ? newPath + path.slice(previousPath.length) : path,
+      path: getPathAfterRename(path, previousPath, newPath),
       line,
     }));
   }

@@ -6,12 +6,13 @@ import { WriteFailedError } from '../files/errors';
 import type { Volume } from '../files/volume';
 import { applyDraft, type Draft } from './draft';
 import { type EditorTab, getDocument } from './editor-tab';
+import { EditRefusedError } from './errors';
 import { readTabContent, type TabContent } from './tab-content';
 import type { TabList } from './tab-list';
 import type { Encoding } from './text-encoding';
 import { encodeTextFile, type TextFile } from './text-file';
 
-const WRITER_ID = 'editor';
+export const EDITOR_WRITER_ID = 'editor';
 /** A script may append to an open log file thousands of times a second. */
 const RELOAD_DELAY_MS = 200;
 
@@ -37,10 +38,7 @@ export class BufferStorage {
   /** Of the files that others have changed, a clean buffer reloads and a dirty one gets a conflict. */
   refreshStaleTabs(): Promise<void> {
     return this.queue.enqueue(async () => {
-      for (const id of [...this.staleTabIds]) {
-        this.staleTabIds.delete(id);
-        await this.readTab(id, (tab, content) => this.mergeContent(tab, content));
-      }
+      for (const id of [...this.staleTabIds]) await this.refreshTab(id);
     });
   }
 
@@ -67,24 +65,46 @@ export class BufferStorage {
 
   saveTab(id: string, newEncoding?: Encoding): Promise<void> {
     return this.queue.enqueue(async () => {
-      const tab = this.tabList.findById(id);
+      const tab = await this.refreshBeforeSave(id);
       const document = getDocument(tab);
       if (!tab?.isDirty || !document) return;
 
       const file = { ...document.toFile(), encoding: newEncoding ?? document.savedFile.encoding };
       await this.writeFile(toVolumePath(tab.path), file);
-      // An edit made during the write leaves the buffer dirty.
+      // A rename or an edit during the write leaves the buffer dirty.
+      if (this.tabList.findById(id)?.path !== tab.path) return;
       document.savedFile = file;
       this.tabList.updateTab(id, { conflict: undefined, chosenEncoding: newEncoding ?? tab.chosenEncoding });
       for (const observer of this.tabList.observers) observer.onSave?.(tab.path);
     });
   }
 
+  /** Rejects when the file has a conflict that the user has not been asked about. */
+  private async refreshBeforeSave(id: string): Promise<EditorTab | undefined> {
+    const knownTab = this.tabList.findById(id);
+    if (!knownTab) return undefined;
+    // The volume answers in order, so every earlier write has been reported when this resolves.
+    await this.volume.getStatus(toVolumePath(knownTab.path));
+    await this.refreshTab(id);
+    const tab = this.tabList.findById(id);
+    if (tab?.conflict === 'changed' && knownTab.conflict !== 'changed')
+      throw new EditRefusedError('staleText', tab.path);
+    return tab;
+  }
+
+  private async refreshTab(id: string): Promise<void> {
+    if (this.staleTabIds.delete(id))
+      await this.readTab(id, (tab, content) => this.mergeContent(tab, content));
+  }
+
   private async writeFile(path: string, file: TextFile): Promise<void> {
     try {
       const data = encodeTextFile(file);
-      await this.volume.applyOperation({ type: 'createDirectory', path: getParentPath(path) }, WRITER_ID);
-      await this.volume.applyOperation({ type: 'replaceFile', path, data }, WRITER_ID);
+      await this.volume.applyOperation(
+        { type: 'createDirectory', path: getParentPath(path) },
+        EDITOR_WRITER_ID,
+      );
+      await this.volume.applyOperation({ type: 'replaceFile', path, data }, EDITOR_WRITER_ID);
     } catch (error) {
       throw new WriteFailedError(path, error);
     }
@@ -92,7 +112,7 @@ export class BufferStorage {
 
   private handleChange(record: ChangeRecord): void {
     const path = toProjectPath(record.path);
-    if (path === undefined || record.writerId === WRITER_ID) return;
+    if (path === undefined || record.writerId === EDITOR_WRITER_ID) return;
 
     const previousPath = record.previousPath && toProjectPath(record.previousPath);
     if (previousPath) this.tabList.followRename(previousPath, path);

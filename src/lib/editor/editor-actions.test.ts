@@ -4,10 +4,11 @@ import { createEditedProject } from '../../../test/support/editor-fixture';
 import { describeError } from '../errors/describe-error';
 import { ToastService } from '../feedback/toast-service';
 import { EditorActions } from './editor-actions';
+import { createText } from './text-file';
 
 /** `a.txt` has the unsaved text "mine", and the user gives `answer` to each question. */
 async function createActions(answer) {
-  const project = await createEditedProject({ 'a.txt': 'old' });
+  const project = await createEditedProject({ 'a.txt': 'old', 'b.txt': 'old' });
   await project.editFile('a.txt', 'mine');
   const actions = new EditorActions({
     editor: project.editor,
@@ -36,6 +37,13 @@ test('Cancel on closing a tab keeps its buffer', async () => {
   assert.equal(editor.getBufferText('a.txt'), 'mine');
 });
 
+test('text typed while a closing tab is being saved keeps the tab open', async () => {
+  const { actions, editor, volume } = await createActions('save');
+  volume.subscribe(() => editor.replaceBufferText('a.txt', createText('mine too')));
+  await actions.closeTabs(['a.txt']);
+  assert.equal(editor.getBufferText('a.txt'), 'mine too');
+});
+
 test('a failed save says why, and the tab stays open and dirty', async () => {
   const { actions, editor, failWrites } = await createActions('save');
   failWrites('a.txt');
@@ -49,6 +57,20 @@ test('a save does not overwrite an outside change without consent', async () => 
   await writeExternally('a.txt', 'theirs');
   assert.equal(await actions.saveFiles(['a.txt']), false);
   assert.equal(readFile('a.txt'), 'theirs');
+});
+
+test('a save does not overwrite a change that was made while an earlier file was being saved', async () => {
+  const { actions, editor, volume, editFile, readFile } = await createActions(undefined);
+  await editFile('b.txt', 'mine');
+  const operation = { type: 'replaceFile', path: '/project/b.txt', data: btoa('theirs') };
+  const unsubscribe = editor.subscribeToBuffers({
+    onSave: () => {
+      unsubscribe();
+      void volume.applyOperation(operation, 'script');
+    },
+  });
+  await assert.rejects(actions.saveFiles(['a.txt', 'b.txt']), { refusal: 'staleText' });
+  assert.equal(readFile('b.txt'), 'theirs');
 });
 
 test('a file whose encoding lacks a character is converted when the user agrees', async () => {

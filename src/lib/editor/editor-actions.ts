@@ -33,7 +33,7 @@ export function isPhpFile(path: string): boolean {
 
 /** What the editor's controls do, with the questions, feedback and syntax checks around it. */
 export class EditorActions {
-  /** One check at a time, so that an older verdict never replaces a newer one. */
+  /** One check at a time, so that an older result never replaces a newer one. */
   private readonly lintQueue = new TaskQueue();
 
   constructor(private readonly dependencies: Dependencies) {}
@@ -67,7 +67,8 @@ export class EditorActions {
   async closeTabs(paths: string[]): Promise<void> {
     const { editor } = this.dependencies;
     if (!(await this.resolveUnsavedChanges(this.selectDirtyPaths(paths)))) return;
-    for (const path of paths) await editor.closeTab(path);
+    // A tab in which the user has typed since the answer stays open.
+    for (const path of paths) if (!editor.findTab(path)?.isDirty) await editor.closeTab(path);
   }
 
   async reopenWithEncoding(path: string, encoding: Encoding): Promise<void> {

@@ -86,6 +86,13 @@ test('a tab follows the rename of its directory, with its unsaved text', async (
   );
 });
 
+test('a buffer keeps its text when its file is renamed just before its save', async () => {
+  const { editor, editFile, renameExternally } = await createEditedProject({ 'a.php': 'old' });
+  await editFile('a.php', 'mine');
+  await Promise.all([renameExternally('a.php', 'b.php'), editor.saveFile('a.php')]);
+  assert.equal(editor.getBufferText('b.php'), 'mine');
+});
+
 test('a keystroke that crosses a reload on the bridge wins, as a conflict', async () => {
   const { editor, writeExternally } = await createEditedProject({ 'a.php': 'old' });
   const receive = (message) => editor.page.connection.receiveText(JSON.stringify(message));

@@ -100,7 +100,7 @@ export class EditorService {
     if (activePath === path && neighborTab) await this.openFile(neighborTab.path);
   }
 
-  /** Overwrites the file, also in a conflict. Rejects with `WriteFailedError`, and the tab then stays dirty. */
+  /** Overwrites the file, also in a known conflict. After a new conflict or a failed write, rejects and stays dirty. */
   async saveFile(path: string, newEncoding?: Encoding): Promise<void> {
     const tab = this.findTab(path);
     if (tab) await this.storage.saveTab(tab.id, newEncoding);

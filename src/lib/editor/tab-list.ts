@@ -1,7 +1,7 @@
 import { ChangeSet, type Text } from '@codemirror/state';
 import { createStore } from 'zustand/vanilla';
 import type { DocumentUpdate } from '../../protocol/editor';
-import { isWithin } from '../../protocol/paths';
+import { getPathAfterRename, isWithin } from '../../protocol/paths';
 import { type ActiveDocument, EditorPage } from './editor-page';
 import { type EditorTab, getDocument } from './editor-tab';
 import { diffTexts } from './line-diff';
@@ -99,8 +99,7 @@ export class TabList {
 
   /** Tabs follow their files, unless the new path has a tab already. */
   followRename(previousPath: string, newPath: string): void {
-    const mapPath = (path: string): string =>
-      isWithin(path, previousPath) ? newPath + path.slice(previousPath.length) : path;
+    const mapPath = (path: string): string => getPathAfterRename(path, previousPath, newPath);
     const { recentPaths } = this.store.getState();
     if (recentPaths.some((path) => isWithin(path, previousPath)))
       this.store.setState({ recentPaths: [...new Set(recentPaths.map(mapPath))] });

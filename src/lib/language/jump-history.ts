@@ -1,7 +1,7 @@
 import { createStore } from 'zustand/vanilla';
 import type { TextPosition } from '../../protocol/editor';
 import { type SourceLocation, toTextPosition } from '../../protocol/language';
-import { isWithin } from '../../protocol/paths';
+import { getPathAfterRename } from '../../protocol/paths';
 import { type EditorService, selectActiveTab } from '../editor/editor-service';
 
 interface CaretLocation {
@@ -58,7 +58,7 @@ export class JumpHistory {
     return this.editor.subscribeToBuffers({
       onRename: (previousPath, newPath) => {
         const moveLocation = ({ path, cursor }: CaretLocation): CaretLocation => ({
-          path: isWithin(path, previousPath) ? newPath + path.slice(previousPath.length) : path,
+          path: getPathAfterRename(path, previousPath, newPath),
           cursor,
         });
         this.store.setState(({ backLocations, forwardLocations }) => ({

@@ -17,7 +17,7 @@ const MESSAGE_PATTERN = new RegExp(`^(?:PHP )?(${Object.keys(SEVERITY_BY_LEVEL).
 
 export class LintFailedError extends Error {
   constructor(file: string, cause: Error) {
-    super(`php -l gave no verdict on ${file}`, { cause });
+    super(`php -l failed on ${file} without a diagnostic`, { cause });
     this.name = 'LintFailedError';
   }
 }

@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
 import { createStoredProject } from '../../../test/support/storage-fixture';
+import { LINT_SOURCE } from './php-lint';
 import { ProblemList } from './problem-list';
 
 /** Gives `src/a.php` and `src2/b.php` a problem each, and returns the files with problems after `operation`. */
@@ -16,7 +17,7 @@ async function getFilesAfter(operation) {
     severity: 'error',
     message: '',
   }));
-  await list.replaceProblems({ source: 'test' }, findings);
+  await list.replaceProblems({ source: LINT_SOURCE }, findings);
   list.watchVolume(volume, assert.ifError);
 
   const nextState = new Promise((resolve) => list.store.subscribe(resolve));
@@ -27,6 +28,11 @@ async function getFilesAfter(operation) {
 test('problems follow a renamed directory', async () => {
   const files = await getFilesAfter({ type: 'rename', path: '/project/src', targetPath: '/project/lib' });
   assert.deepEqual(files, ['lib/a.php', 'src2/b.php']);
+});
+
+test('the syntax error of a file that something else has rewritten is removed', async () => {
+  const files = await getFilesAfter({ type: 'replaceFile', path: '/project/src/a.php', data: '' });
+  assert.deepEqual(files, ['src2/b.php']);
 });
 
 test('the problems of a deleted file are removed', async () => {

@@ -1,7 +1,10 @@
 import { createStore } from 'zustand/vanilla';
 import { isWithin, toProjectPath } from '../../protocol/paths';
 import { type AppDatabase, createInsertStatement } from '../database/app-database';
+import { EDITOR_WRITER_ID } from '../editor/buffer-storage';
+import type { ChangeRecord } from '../files/change-log';
 import type { Volume } from '../files/volume';
+import { LINT_SOURCE } from './php-lint';
 import type { Finding, Problem } from './problem';
 
 const COLUMNS = ['id', 'projectId', 'file', 'line', 'column', 'severity', 'source', 'message'] as const;
@@ -43,15 +46,10 @@ export class ProblemList {
     await this.loadProblems();
   }
 
-  /** Problems follow a renamed file, and go with a deleted one. Returns a function that stops it. */
+  /** Keeps the problems in step with their files. Returns a function that stops it. */
   watchVolume(volume: Volume, reportError: (error: unknown) => void): () => void {
     return volume.subscribe((records) => {
-      // A removal has one record, and a rename one for each of its two paths.
-      const [oldPath, newPath] = records.map(({ path, isRelinked }) =>
-        isRelinked ? toProjectPath(path) : undefined,
-      );
-      if (oldPath && this.store.getState().problems.some(({ file }) => isWithin(file, oldPath)))
-        this.moveProblems(oldPath, newPath).catch(reportError);
+      for (const record of records) this.followChange(record, records).catch(reportError);
     });
   }
 
@@ -61,6 +59,22 @@ export class ProblemList {
       parameters: [this.projectId],
     });
     await this.loadProblems();
+  }
+
+  /** Problems follow a renamed file and go with a deleted one. A syntax error goes when another writer changes its file. */
+  private async followChange(record: ChangeRecord, operationRecords: ChangeRecord[]): Promise<void> {
+    const path = toProjectPath(record.path);
+    if (!path) return;
+    const problems = this.store.getState().problems.filter(({ file }) => isWithin(file, path));
+    if (record.isRelinked && !record.previousPath && problems.length > 0) {
+      const renameTarget = operationRecords.find(({ previousPath }) => previousPath === record.path);
+      await this.moveProblems(path, renameTarget && toProjectPath(renameTarget.path));
+    } else if (
+      record.writerId !== EDITOR_WRITER_ID &&
+      problems.some(({ source }) => source === LINT_SOURCE)
+    ) {
+      await this.replaceProblems({ source: LINT_SOURCE, file: path }, []);
+    }
   }
 
   /** Without `newPath`, the problems at or under `oldPath` are removed. */

@@ -110,8 +110,10 @@ export async function openWorkspace(
   const quality = new QualityService(toolDetector, { ...dependencies, volume, runner, problems });
 
   const storedEditor = await selectStoredEditor(database, project.id);
-  if (storedEditor.tabs.length > 0) await editor.restoreTabs(storedEditor);
-  else await openEntryFile(volume, editor);
+  // A session of this project may still be running, and may change a file just after its tab has read it.
+  const stopWatchingBuffers = editor.watchVolume();
+  await editor.restoreTabs(storedEditor);
+  if (storedEditor.tabs.length === 0) await openEntryFile(volume, editor);
   await Promise.all([fileTree.refreshRows(), problems.loadProblems(), toolDetector.detectTools()]);
 
   const autosave = startAutosave(editor, database, project.id, toasts.showError);
@@ -124,7 +126,7 @@ export async function openWorkspace(
     problems.watchVolume(volume, toasts.showError),
     composer.manifest.watchVolume(toasts.showError),
     toolDetector.watchVolume(toasts.showError),
-    editor.watchVolume(),
+    stopWatchingBuffers,
     intelligence.watchProject(),
     git.watchProject(),
     showProblemMarks(problems, editor),

@@ -1,5 +1,6 @@
 import { type Extension, RangeSet, StateEffect, StateField, type Text } from '@codemirror/state';
 import { EditorView, gutterLineClass, GutterMarker, ViewPlugin } from '@codemirror/view';
+import { LINE_BREAK_PATTERN } from '../../../src/protocol/editor';
 import { findLineEdits } from '../../engine/git/diff/line-edits';
 
 /** The marks move with an edit at once, and are computed again after this pause in typing. */
@@ -33,7 +34,7 @@ const changeMarkField = StateField.define<ChangeMarkState>({
     if (!textEffect && !effects.some((effect) => effect.is(recomputeMarks)))
       return { ...state, markers: state.markers.map(changes) };
     const committedLines = textEffect
-      ? textEffect.value?.replace(/^\ufeff/, '').split(/\r\n?|\n/)
+      ? textEffect.value?.replace(/^\ufeff/, '').split(LINE_BREAK_PATTERN)
       : state.committedLines;
     return {
       committedLines,

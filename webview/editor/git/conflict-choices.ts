@@ -1,5 +1,6 @@
 import { type Extension, type Range, StateEffect, StateField, type Text } from '@codemirror/state';
 import { Decoration, type DecorationSet, EditorView, WidgetType } from '@codemirror/view';
+import { createElement } from '../create-element';
 import { type ConflictChoice, findConflictBlocks, resolveBlock } from './conflict-blocks';
 
 export const setIsConflicted = StateEffect.define<boolean>();
@@ -8,12 +9,9 @@ const CHOICES: ConflictChoice[] = ['ours', 'theirs', 'both'];
 
 class ChoiceWidget extends WidgetType {
   toDOM(view: EditorView): HTMLElement {
-    const row = document.createElement('div');
-    row.className = 'cm-conflictChoices';
+    const row = createElement('div', 'cm-conflictChoices');
     for (const choice of CHOICES) {
-      const button = row.appendChild(document.createElement('button'));
-      button.className = `cm-conflictChoice-${choice}`;
-      button.textContent = `Use ${choice}`;
+      const button = row.appendChild(createElement('button', `cm-conflictChoice-${choice}`, `Use ${choice}`));
       // Focus in the editor would bring up the keyboard.
       button.onmousedown = (event): void => event.preventDefault();
       button.onclick = (): void => {

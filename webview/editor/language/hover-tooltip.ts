@@ -4,7 +4,7 @@ import type { EditorState, Extension } from '@codemirror/state';
 import { EditorView, hoverTooltip } from '@codemirror/view';
 import { highlightCode } from '@lezer/highlight';
 import type { SymbolDescription } from '../../../src/protocol/language';
-import { createElement } from './create-element';
+import { createElement } from '../create-element';
 import type { LanguageClient } from './language-client';
 
 const codeParser = phpLanguage.parser.configure({ top: 'Program' });

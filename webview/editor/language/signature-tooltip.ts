@@ -9,7 +9,7 @@ import {
 } from '@codemirror/view';
 import type { SignatureHelp } from 'vscode-languageserver-types';
 import { MAX_WHOLE_FILE_BYTES } from '../../../src/protocol/files';
-import { createElement } from './create-element';
+import { createElement } from '../create-element';
 import type { LanguageClient } from './language-client';
 
 const REQUEST_DELAY_MS = 80;

@@ -1,7 +1,7 @@
 import { syntaxTree } from '@codemirror/language';
 import type { EditorState, Extension } from '@codemirror/state';
 import { ViewPlugin } from '@codemirror/view';
-import { createElement } from './create-element';
+import { createElement } from '../create-element';
 
 /** A finger cannot hover. When the caret is put on a name, this button shows that name within reach of the thumb. */
 export function createSymbolButton(onPress: () => void): Extension {

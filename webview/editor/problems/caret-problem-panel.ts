@@ -1,6 +1,7 @@
 import { type Diagnostic, diagnosticCount, forEachDiagnostic } from '@codemirror/lint';
 import { type EditorState, type Extension, StateField } from '@codemirror/state';
 import { type Panel, showPanel } from '@codemirror/view';
+import { createElement } from '../create-element';
 
 /** Shows the message of the problem on the caret's line under the code, since a finger cannot hover. */
 export const caretProblemPanel: Extension = StateField.define<Diagnostic | undefined>({
@@ -21,6 +22,5 @@ function findCaretDiagnostic(state: EditorState): Diagnostic | undefined {
 }
 
 function createPanel({ severity, message }: Diagnostic): Panel {
-  const className = `cm-caretProblem cm-problem-${severity}`;
-  return { dom: Object.assign(document.createElement('div'), { className, textContent: message }) };
+  return { dom: createElement('div', `cm-caretProblem cm-problem-${severity}`, message) };
 }

@@ -1,5 +1,6 @@
 import type { EditorView } from '@codemirror/view';
 import { clsx } from 'clsx';
+import { createElement } from '../create-element';
 import { createCaretPad } from './caret-pad';
 import { createButton, createIcon, listenToPresses } from './key-button';
 import { type Key, KEYS } from './keys';
@@ -11,15 +12,13 @@ const HIDE_KEYBOARD_ICON = 'M3 3h18v12H3zM7 7h.01M12 7h.01M17 7h.01M8 11h8M9 19l
  * in order with the keyboard's input, without a round trip to the app. Its styles are in editor.html.
  */
 export function mountKeyRow(view: EditorView): void {
-  const scrollingKeys = Object.assign(document.createElement('div'), { className: 'scrolling-keys' });
-  scrollingKeys.append(...KEYS.map((key) => createKey(view, key)));
+  const scrollingKeys = createElement('div', 'scrolling-keys', ...KEYS.map((key) => createKey(view, key)));
   const hideKey = createButton('Hide keyboard', createIcon(HIDE_KEYBOARD_ICON));
   listenToPresses(hideKey, () => view.contentDOM.blur());
 
-  const row = Object.assign(document.createElement('div'), { className: 'key-row' });
+  const row = createElement('div', 'key-row', scrollingKeys, createCaretPad(view), hideKey);
   row.setAttribute('role', 'toolbar');
   row.setAttribute('aria-label', 'Code keys');
-  row.append(scrollingKeys, createCaretPad(view), hideKey);
   // The default action of these events would take the focus from the editor.
   for (const type of ['mousedown', 'contextmenu'])
     row.addEventListener(type, (event) => event.preventDefault());

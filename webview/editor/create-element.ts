@@ -1,4 +1,4 @@
-/** A string among `children` becomes a text node, so PHPDoc is never parsed as HTML. */
+/** A string among `children` becomes a text node, so the user's text is never parsed as HTML. */
 export function createElement(
   tagName: 'button' | 'div' | 'span',
   className: string,
