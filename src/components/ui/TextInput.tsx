@@ -1,5 +1,10 @@
 import { type ReactElement, type Ref, useContext } from 'react';
-import { TextInput as NativeTextInput, type TextInputProps as NativeTextInputProps } from 'react-native';
+import {
+  Platform,
+  TextInput as NativeTextInput,
+  type TextInputProps as NativeTextInputProps,
+} from 'react-native';
+import { undoSmartPunctuation } from '../../lib/text/smart-punctuation';
 import { FONTS, MIN_TOUCH_SIZE, RADIUS } from '../../theme';
 import { MaxFontScaleContext } from './font-scale';
 import { createStylesHook, useTheme } from './theme-context';
@@ -12,7 +17,7 @@ export interface TextInputProps extends NativeTextInputProps {
   isProse?: boolean;
 }
 
-/** Keeps the keyboard from changing what is typed. Without spell checking, iOS also drops smart punctuation. */
+/** Keeps the keyboard from changing what is typed. */
 const VERBATIM_INPUT_PROPS = {
   autoCapitalize: 'none',
   autoComplete: 'off',
@@ -22,14 +27,21 @@ const VERBATIM_INPUT_PROPS = {
 } satisfies NativeTextInputProps;
 
 /** The base of every input. It has no frame of its own. */
-export function TextInput({ isProse, style, ...inputProps }: TextInputProps): ReactElement {
+export function TextInput({ isProse, style, onChangeText, ...inputProps }: TextInputProps): ReactElement {
   const styles = useStyles();
   const { colors, isDark } = useTheme();
   const maxFontScale = useContext(MaxFontScaleContext);
+  // React Native 0.86 has no prop that turns off iOS's smart quotes and dashes.
+  const handleChange = (text: string): void =>
+    onChangeText?.(
+      Platform.OS === 'ios' && !isProse ? undoSmartPunctuation(inputProps.value ?? '', text) : text,
+    );
+
   return (
     <NativeTextInput
       {...(!isProse && VERBATIM_INPUT_PROPS)}
       {...inputProps}
+      onChangeText={handleChange}
       maxFontSizeMultiplier={maxFontScale}
       keyboardAppearance={isDark ? 'dark' : 'light'}
       placeholderTextColor={colors.textTertiary}
