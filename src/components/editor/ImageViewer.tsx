@@ -1,22 +1,30 @@
 import mime from 'mime';
-import { type ReactElement, useCallback, useMemo } from 'react';
-import { Image, type ImageSize, View } from 'react-native';
+import { type ReactElement, useCallback, useMemo, useState } from 'react';
+import { Image, type ImageLoadEvent, type ImageSize, Platform, View } from 'react-native';
 import { getByteLength } from '../../lib/encoding/base64';
 import { formatByteCount } from '../../lib/text/format';
 import type { Base64 } from '../../protocol/files';
 import { RADIUS, SCREEN_PADDING } from '../../theme';
 import { EmptyState } from '../ui/EmptyState';
-import { SkeletonRows } from '../ui/SkeletonRows';
 import { Text } from '../ui/Text';
 import { createStylesHook } from '../ui/theme-context';
-import { useAsyncValue } from '../ui/use-async-value';
 
 export function ImageViewer({ path, data }: { path: string; data: Base64 }): ReactElement {
   const styles = useStyles();
   const uri = useMemo(() => `data:${mime.getType(path)};base64,${data}`, [path, data]);
-  const size = useAsyncValue(useCallback(() => measureImage(uri), [uri]));
-  if (size.status === 'loading') return <SkeletonRows accessibilityLabel="Opening the image" />;
-  if (size.status === 'failed') {
+  const [size, setSize] = useState<ImageSize>();
+  const [failedUri, setFailedUri] = useState<string>();
+  const markFailed = useCallback(() => setFailedUri(uri), [uri]);
+  const measureImage = useCallback(
+    ({ nativeEvent }: ImageLoadEvent) => {
+      // In React Native 0.86 `getSize` rejects a data URI on Android, and the event has a scaled size on iOS.
+      if (Platform.OS === 'android') setSize(nativeEvent.source);
+      else Image.getSize(uri, (width, height) => setSize({ width, height }), markFailed);
+    },
+    [uri, markFailed],
+  );
+
+  if (failedUri === uri) {
     return (
       <EmptyState
         icon="image"
@@ -27,7 +35,6 @@ export function ImageViewer({ path, data }: { path: string; data: Base64 }): Rea
     );
   }
 
-  const { width, height } = size.value;
   return (
     <View style={styles.viewer}>
       <View style={styles.backdrop}>
@@ -36,20 +43,17 @@ export function ImageViewer({ path, data }: { path: string; data: Base64 }): Rea
           alt={path}
           aria-label={path}
           resizeMode="contain"
-          style={[styles.image, { maxWidth: width, maxHeight: height }]}
+          onLoad={measureImage}
+          onError={markFailed}
+          style={[styles.image, { maxWidth: size?.width, maxHeight: size?.height }]}
         />
       </View>
       <Text variant="detail" color="textSecondary" style={styles.caption}>
-        {width} × {height} · {formatByteCount(getByteLength(data))}
+        {size && `${size.width} × ${size.height} · `}
+        {formatByteCount(getByteLength(data))}
       </Text>
     </View>
   );
-}
-
-function measureImage(uri: string): Promise<ImageSize> {
-  return new Promise((resolve, reject) => {
-    Image.getSize(uri, (width, height) => resolve({ width, height }), reject);
-  });
 }
 
 const useStyles = createStylesHook(({ colors }) => ({
