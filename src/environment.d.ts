@@ -6,6 +6,11 @@ declare module '*.bin' {
   export default assetId;
 }
 
+declare module '*.ttf' {
+  const assetId: number;
+  export default assetId;
+}
+
 /** Expo provides this on Hermes, for UTF-8 only. */
 declare class TextDecoder {
   constructor(encoding?: 'utf-8', options?: { fatal?: boolean; ignoreBOM?: boolean });

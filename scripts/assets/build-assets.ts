@@ -8,7 +8,8 @@ import { buildDatabaseDriver } from './database-driver';
 import { buildDemoArchive, buildTemplateArchive } from './demo-archive';
 import { buildExtraRuntimes, EXTRA_VERSIONS } from './extra-runtimes';
 import { listFiles } from './list-files';
-import { GENERATED_DIRECTORY, getAssetPath, getPackagePath, REPOSITORY_DIRECTORY } from './locations';
+import { GENERATED_DIRECTORY, getAssetPath, REPOSITORY_DIRECTORY } from './locations';
+import { buildMonoFont } from './mono-font';
 import { collectPackageLicenses } from './package-licenses';
 import { bundlePageScript, NODE_POLYFILLS } from './page-bundles';
 import {
@@ -44,10 +45,7 @@ const ASSET_BUILDERS: Record<AssetName, () => AssetContent | Promise<AssetConten
   'demo.json': () => JSON.stringify(buildDemoArchive()),
   'editor.html': () => readSource('webview/editor/editor.html'),
   'editor-find-worker.js': () => bundlePageScript('webview/editor/find/worker.ts'),
-  'editor-font.ttf': () =>
-    readFileSync(
-      getPackagePath('@expo-google-fonts/jetbrains-mono', '400Regular/JetBrainsMono_400Regular.ttf'),
-    ),
+  'editor-font.ttf': buildMonoFont,
   'editor-page.js': () => bundlePageScript('webview/editor/main.ts'),
   'engine.html': () => readSource('webview/engine/page/engine.html'),
   'engine-page.js': () => bundlePageScript('webview/engine/page/main.ts'),
@@ -92,6 +90,8 @@ export async function buildAssets(missingPackagePolicy: MissingPackagePolicy = '
       writeAtomically(getAssetPath(name as AssetName), await buildAsset());
     }),
   );
+  // expo-font needs the extension.
+  writeAtomically(path.join(GENERATED_DIRECTORY, 'mono-font.ttf'), buildMonoFont());
   await buildExtraRuntimes();
   writeAtomically(INPUT_HASH_PATH, inputHash);
 }

@@ -16,3 +16,13 @@ test('the phone entry shows the first-launch screen and loads the engine from lo
   expect(await screen.findByRole('button', { name: 'Open demo' })).toBeVisible();
   expect(await findEngineUrl()).toMatch(/^http:\/\/127\.0\.0\.1:\d+\/[\da-f-]{36}\/engine\.html$/);
 });
+
+test('a root that Android mounts again uses the services that already run', async () => {
+  const { unmount } = render(<Root />);
+  const firstUrl = await findEngineUrl();
+
+  unmount();
+  render(<Root />);
+
+  expect(await findEngineUrl()).toBe(firstUrl);
+});

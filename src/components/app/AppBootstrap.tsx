@@ -1,16 +1,16 @@
 import { Inter_400Regular } from '@expo-google-fonts/inter/400Regular';
 import { Inter_500Medium } from '@expo-google-fonts/inter/500Medium';
 import { Inter_600SemiBold } from '@expo-google-fonts/inter/600SemiBold';
-import { JetBrainsMono_400Regular } from '@expo-google-fonts/jetbrains-mono/400Regular';
 import Feather from '@expo/vector-icons/Feather';
 import { loadAsync } from 'expo-font';
 import { hide as hideSplashScreen } from 'expo-splash-screen';
 import { type ReactElement, type ReactNode, useCallback, useEffect } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
+import JetBrainsMono_400Regular from '../../../generated/mono-font.ttf';
 import { describeError } from '../../lib/errors/describe-error';
 import type { Platform } from '../../lib/platform/platform';
-import { type Services, startServices } from '../../lib/services';
+import type { Services } from '../../lib/services';
 import { ErrorState } from '../ui/ErrorState';
 import { createStylesHook } from '../ui/theme-context';
 import { useAsyncValue } from '../ui/use-async-value';
@@ -18,27 +18,31 @@ import { AppContext } from './app-context';
 import { EngineHost } from './EngineHost';
 import { ThemeProvider } from './ThemeProvider';
 
-async function startApp(platform: Platform): Promise<{ platform: Platform; services: Services }> {
-  await loadAsync({
+interface AppBootstrapProps {
+  platform: Platform;
+  getServices: () => Promise<Services>;
+  children: ReactNode;
+}
+
+function loadFonts(): Promise<void> {
+  return loadAsync({
     Inter_400Regular,
     Inter_500Medium,
     Inter_600SemiBold,
     JetBrainsMono_400Regular,
     ...Feather.font,
   });
-  return { platform, services: await startServices(platform) };
 }
 
 /** Holds the splash screen until the services run, then provides them to `children`. */
-export function AppBootstrap({
-  platform,
-  children,
-}: {
-  platform: Platform;
-  children: ReactNode;
-}): ReactElement {
+export function AppBootstrap({ platform, getServices, children }: AppBootstrapProps): ReactElement {
   const styles = useStyles();
-  const app = useAsyncValue(useCallback(() => startApp(platform), [platform]));
+  const app = useAsyncValue(
+    useCallback(async () => {
+      await loadFonts();
+      return { platform, services: await getServices() };
+    }, [platform, getServices]),
+  );
   useEffect(() => {
     if (app.status !== 'loading') hideSplashScreen();
   }, [app.status]);

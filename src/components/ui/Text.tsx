@@ -9,8 +9,7 @@ import { type ColorToken, FONTS } from '../../theme';
 import { MaxFontScaleContext } from './font-scale';
 import { useTheme } from './theme-context';
 
-/** Ligatures are off, so that `->` and `!==` look as they are typed. */
-export const MONO_FONT: TextStyle = { fontFamily: FONTS.mono, fontVariant: ['no-contextual'] };
+export const MONO_FONT: TextStyle = { fontFamily: FONTS.mono };
 
 export const TEXT_STYLES = StyleSheet.create({
   heading: { fontFamily: FONTS.semibold, fontSize: 20, lineHeight: 28 },
