@@ -8,7 +8,7 @@ import { rollBackInterruptedCommands } from './undo-log';
 const PROCESS_ID = 101;
 
 async function launchComposer(commandLine, { isOnline = true, version = '2.11.4' } = {}) {
-  const { volume, store, reopenVolume } = await createStoredProject({
+  const { volume, store, database, reopenVolume } = await createStoredProject({
     'composer.json': 'original',
     'vendor/composer/installed.json': '{"packages": [{"install-path": "../a/checkout"}]}',
     'vendor/a/checkout/.git/HEAD': '',
@@ -23,6 +23,7 @@ async function launchComposer(commandLine, { isOnline = true, version = '2.11.4'
   return {
     volume,
     store,
+    database,
     /** Returns composer.json as the next launch shows it. */
     relaunchApp: async () => {
       const reopenedVolume = await reopenVolume();
@@ -89,8 +90,14 @@ test('a kill keeps a package that is a Git checkout', async () => {
 });
 
 test('a rollback needs no free space', async (context) => {
-  const { store, writeFile, kill, readManifest } = await launchComposer('composer require a/b');
+  const { volume, store, database, writeFile, kill, readManifest } =
+    await launchComposer('composer require a/b');
   await writeFile('composer.json', 'changed');
+  await volume.applyOperation(
+    { type: 'setMetadata', path: '/project/composer.json', mode: 0o644 },
+    PROCESS_ID,
+  );
+  context.mock.method(database, 'execute', () => Promise.reject(new Error('database or disk is full')));
   for (const method of ['writeFile', 'appendFile', 'createDirectory'])
     context.mock.method(store, method, () => Promise.reject(new Error('ENOSPC')));
   await kill();

@@ -1,4 +1,4 @@
-import { isVolumePath, resolvePath, toVolumePath } from '../../protocol/paths';
+import { getBaseName, isVolumePath, resolvePath, toVolumePath } from '../../protocol/paths';
 import { readOptionalText } from '../files/read-optional-text';
 import type { Volume } from '../files/volume';
 
@@ -32,9 +32,11 @@ export interface ComposerProject {
   autoloadPaths: string[];
 }
 
-interface InstalledPackage extends ComposerPackage {
+export interface InstalledPackage extends ComposerPackage {
   /** A volume path. Absent for a metapackage. */
   directory?: string;
+  /** The volume paths of its scripts in vendor/bin. */
+  binaryPaths: string[];
 }
 
 type JsonObject = Record<string, unknown>;
@@ -79,7 +81,8 @@ export async function readInstalledPackages(volume: Volume, vendorPath: string):
     if (directory && !(isVolumePath(directory) && (await volume.getStatus(directory)))) continue;
     const name = String(entry.name);
     const version = String(entry.version).replace(/^v(?=\d)/, '');
-    packages.push({ name, version, isDev: devNames.includes(name), directory });
+    const binaryPaths = toStrings(entry.bin).map((path) => `${vendorPath}/bin/${getBaseName(path)}`);
+    packages.push({ name, version, isDev: devNames.includes(name), directory, binaryPaths });
   }
   return packages;
 }

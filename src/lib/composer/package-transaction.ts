@@ -5,6 +5,7 @@ import { getOperationPaths, type Volume } from '../files/volume';
 import {
   getVendorPath,
   INSTALLED_FILE_SUFFIX,
+  type InstalledPackage,
   LOCK_FILE,
   MANIFEST_FILE,
   MAX_MANIFEST_BYTES,
@@ -19,6 +20,9 @@ interface TransactionRequest {
   /** Whether a rollback restores composer.json and composer.lock. */
   includesManifests: boolean;
 }
+
+/** Composer writes a manifest under such a name, and then renames it. */
+const TEMPORARY_SUFFIX_PATTERN = /~\w+\.tmp$/;
 
 /**
  * Decides what to record before each write of one Composer command. The autoloader, vendor/bin and Composer's downloads
@@ -35,7 +39,7 @@ export class PackageTransaction {
     private readonly log: UndoLog,
     private readonly manifestPaths: string[],
     private readonly vendorPath: string,
-    private readonly installedPackagePaths: string[],
+    private readonly installedPackages: InstalledPackage[],
   ) {
     this.removeWriteHook = volume.addWriteHook(async (operation, writerId) => {
       if (typeof writerId !== 'number') return;
@@ -48,13 +52,12 @@ export class PackageTransaction {
     const manifestPath = `${directory}/${MANIFEST_FILE}`;
     const manifestText = await readOptionalText(volume, manifestPath, MAX_MANIFEST_BYTES);
     const vendorPath = resolvePath(directory, getVendorPath(manifestText));
-    const installedPackages = await readInstalledPackages(volume, vendorPath);
     return new PackageTransaction(
       volume,
       new UndoLog(volume, `${Date.now()}-${id}`),
       includesManifests ? [manifestPath, `${directory}/${LOCK_FILE}`] : [],
       vendorPath,
-      installedPackages.flatMap((installed) => installed.directory ?? []),
+      await readInstalledPackages(volume, vendorPath),
     );
   }
 
@@ -75,7 +78,8 @@ export class PackageTransaction {
   }
 
   private async prepareWrite(path: string, operationType: FileOperation['type']): Promise<void> {
-    if (this.manifestPaths.includes(path)) return this.recordOriginal(path);
+    if (this.manifestPaths.includes(path.replace(TEMPORARY_SUFFIX_PATTERN, '')))
+      return this.recordOriginal(path);
     if (!isWithin(path, this.vendorPath)) return;
 
     this.hasInstalledPackages ||= path === this.vendorPath + INSTALLED_FILE_SUFFIX;
@@ -86,10 +90,13 @@ export class PackageTransaction {
 
     const packagePath = `${this.vendorPath}/${vendorName}/${packageName}`;
     await this.recordOriginal(packagePath);
-    // `composer install` takes any existing directory for an installed package, even one that is half removed.
-    const isRemoval = operationType === 'remove' || operationType === 'rename';
-    if (isRemoval && this.installedPackagePaths.includes(packagePath))
-      await this.log.recordDisposable(packagePath);
+    if (operationType === 'remove' || operationType === 'rename') await this.prepareRemoval(packagePath);
+  }
+
+  /** `composer install` takes any existing directory for an installed package, even one that is half removed. */
+  private async prepareRemoval(packagePath: string): Promise<void> {
+    const installedPackage = this.installedPackages.find(({ directory }) => directory === packagePath);
+    if (installedPackage) await this.log.recordDisposable(packagePath, installedPackage.binaryPaths);
   }
 
   private recordOriginal(path: string): Promise<void> {

@@ -1,6 +1,7 @@
 import { type Base64, DEFAULT_FILE_MODE, type FileOperation, type FileStatus } from '../../protocol/files';
 import { getParentPath, HOME_DIRECTORY, isWithin } from '../../protocol/paths';
 import { encodeText } from '../encoding/base64';
+import { ignoreFullDisk } from '../errors/full-disk';
 import type { WriterId } from '../files/change-log';
 import { readOptionalText } from '../files/read-optional-text';
 import { getOperationPaths, type Volume } from '../files/volume';
@@ -30,7 +31,7 @@ export async function rollBackInterruptedCommands(volume: Volume): Promise<void>
 export class UndoLog {
   private readonly stepsByPath = new Map<string, UndoStep>();
   private readonly directory: string;
-  /** One JSON record for each step. The last step of a path applies. */
+  /** Each record is a JSON array of steps. The last step of a path applies. */
   private readonly stepsPath: string;
   private readonly removeWriteHook: () => void;
   private backupCount = 0;
@@ -52,8 +53,7 @@ export class UndoLog {
     const log = new UndoLog(volume, name);
     const text = (await readOptionalText(volume, log.stepsPath, Infinity)) ?? '';
     for (const record of text.split(RECORD_START).filter((candidate) => candidate.endsWith(RECORD_END))) {
-      const step = JSON.parse(record) as UndoStep;
-      log.stepsByPath.set(step.path, step);
+      for (const step of JSON.parse(record) as UndoStep[]) log.stepsByPath.set(step.path, step);
     }
     return log;
   }
@@ -61,14 +61,16 @@ export class UndoLog {
   /** Call it before the first write to `path`. It stores nothing for a directory that exists. */
   async recordOriginal(path: string): Promise<void> {
     const status = await this.volume.getStatus(path);
-    if (!status) await this.appendStep({ action: 'remove', path });
+    if (!status) await this.appendSteps({ action: 'remove', path });
     else if (status.type === 'file') await this.backUpFile(path, status);
   }
 
-  /** Makes the rollback remove `path`, unless it has a step already or is a Git checkout, which may hold work. */
-  async recordDisposable(path: string): Promise<void> {
+  /** Makes the rollback remove all of the paths, unless `path` has a step or is a Git checkout, which may hold work. */
+  async recordDisposable(path: string, dependentPaths: string[]): Promise<void> {
     if (this.stepsByPath.has(path) || (await this.volume.getStatus(`${path}/.git`))) return;
-    await this.appendStep({ action: 'remove', path });
+    await this.appendSteps(
+      ...[path, ...dependentPaths].map((removedPath): UndoStep => ({ action: 'remove', path: removedPath })),
+    );
   }
 
   /** After a rejection the log stays, and the next launch repeats the rollback. */
@@ -94,7 +96,7 @@ export class UndoLog {
     const writtenPaths = getOperationPaths(operation);
     for (const { action, path } of [...this.stepsByPath.values()]) {
       if (action !== 'keep' && writtenPaths.some((writtenPath) => isWithin(writtenPath, path)))
-        await this.appendStep({ action: 'keep', path });
+        await this.appendSteps({ action: 'keep', path });
     }
   }
 
@@ -102,7 +104,7 @@ export class UndoLog {
     this.backupCount += 1;
     const backupPath = `${this.directory}/${this.backupCount}`;
     await this.appendToFile(backupPath, await this.volume.readFile(path, Infinity));
-    await this.appendStep({ action: 'restore', path, backupPath, mode });
+    await this.appendSteps({ action: 'restore', path, backupPath, mode });
   }
 
   private async restoreFile({ path, backupPath, mode }: UndoStep & { action: 'restore' }): Promise<void> {
@@ -111,12 +113,13 @@ export class UndoLog {
     await this.applyOperation({ type: 'createDirectory', path: getParentPath(path) });
     await this.removePath(path);
     await this.applyOperation({ type: 'rename', path: backupPath, targetPath: path });
-    if (mode !== DEFAULT_FILE_MODE) await this.applyOperation({ type: 'setMetadata', path, mode });
+    if (mode !== DEFAULT_FILE_MODE)
+      await this.applyOperation({ type: 'setMetadata', path, mode }).catch(ignoreFullDisk);
   }
 
-  private async appendStep(step: UndoStep): Promise<void> {
-    await this.appendToFile(this.stepsPath, encodeText(RECORD_START + JSON.stringify(step) + RECORD_END));
-    this.stepsByPath.set(step.path, step);
+  private async appendSteps(...steps: UndoStep[]): Promise<void> {
+    await this.appendToFile(this.stepsPath, encodeText(RECORD_START + JSON.stringify(steps) + RECORD_END));
+    for (const step of steps) this.stepsByPath.set(step.path, step);
   }
 
   private async appendToFile(path: string, data: Base64): Promise<void> {

@@ -1,6 +1,7 @@
 import type { FileStatus } from '../../protocol/files';
 import { isWithin } from '../../protocol/paths';
 import { type AppDatabase, createInsertStatement } from '../database/app-database';
+import { isFullDiskError } from '../errors/full-disk';
 
 export type FileMetadata = Partial<Pick<FileStatus, 'mode' | 'modifiedAtMs' | 'linkTarget'>>;
 
@@ -69,10 +70,21 @@ export class MetadataTable {
   }
 
   storeDeferredMetadata(): Promise<void> {
-    return this.applyUpdate(this.deferredUpdate);
+    return this.storeUpdate(this.deferredUpdate);
   }
 
+  /** A full disk defers an update that only removes metadata, so that files can still be deleted. */
   async applyUpdate(update: MetadataUpdate): Promise<void> {
+    try {
+      await this.storeUpdate(update);
+    } catch (error) {
+      if (!isFullDiskError(error) || update.some(([, metadata]) => metadata)) throw error;
+      for (const [path] of update) this.metadataByPath.delete(path);
+      this.deferredUpdate = [...this.deferredUpdate, ...update];
+    }
+  }
+
+  private async storeUpdate(update: MetadataUpdate): Promise<void> {
     if (update.length === 0) return;
     const finalMetadata = new Map([...this.deferredUpdate, ...update]);
     const rows = [...finalMetadata].flatMap(([path, metadata]) =>
