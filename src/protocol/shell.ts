@@ -12,17 +12,16 @@ export const BUILTIN_NAMES = [
 /** Utilities that are part of the shell's own script. */
 // prettier-ignore
 export const UTILITY_NAMES = [
-  'bash', 'cat', 'clear', 'cp', 'diff', 'env', 'find', 'grep', 'head', 'ln', 'ls', 'mkdir', 'mv', 'nproc', 'printenv',
-  'realpath', 'rm', 'seq', 'sh', 'sleep', 'sort', 'stty', 'tail', 'tee', 'timeout', 'uname', 'wc', 'which', 'whoami',
-  'xargs', 'yes',
+  'awk', 'bash', 'cat', 'clear', 'cp', 'cut', 'diff', 'env', 'find', 'grep', 'head', 'ln', 'ls', 'mkdir', 'mv', 'nproc',
+  'printenv', 'realpath', 'rm', 'sed', 'seq', 'sh', 'sleep', 'sort', 'stty', 'tac', 'tail', 'tee', 'timeout', 'tr',
+  'uname', 'uniq', 'wc', 'which', 'whoami', 'xargs', 'yes',
 ] as const;
 
 /** Utilities that are loaded on first use, and read all of their input before they write. */
 // prettier-ignore
 export const BUFFERED_UTILITY_NAMES = [
-  'awk', 'base64', 'basename', 'chmod', 'comm', 'cut', 'date', 'dirname', 'du', 'expr', 'jq', 'md5sum',
-  'mktemp', 'nl', 'paste', 'readlink', 'rev', 'rmdir', 'sed', 'sha1sum', 'sha256sum', 'stat', 'tac', 'touch', 'tr',
-  'tree', 'uniq',
+  'base64', 'basename', 'chmod', 'comm', 'date', 'dirname', 'du', 'expr', 'jq', 'md5sum', 'mktemp', 'nl', 'paste',
+  'readlink', 'rev', 'rmdir', 'sha1sum', 'sha256sum', 'stat', 'touch', 'tree',
 ] as const;
 
 export type BuiltinName = (typeof BUILTIN_NAMES)[number];

@@ -35,9 +35,13 @@ test('npm says that there is no Node', async () => {
   assert.deepEqual([stderr, exitCode], ['sh: npm: command not found\nHowdah has no Node.js.\n', 127]);
 });
 
-test('tail -f passes on what is saved later', async () => {
+test('tail -f passes what is saved later through each filter', async () => {
   const project = createProject({ 'app.log': 'error one\n' });
-  const tail = project.startCommand(['sh', '-c', 'tail -f app.log | grep error']);
+  const tail = project.startCommand([
+    'sh',
+    '-c',
+    `tail -f app.log | grep error | sed s/^/1:/ | awk '{ print $1, $2 }' | tr : , | cut -d, -f2 | uniq`,
+  ]);
   await tail.waitForOutput('error one');
 
   await project.saveFile('app.log', 'error one\nnotice\nerror two\n');
@@ -45,6 +49,20 @@ test('tail -f passes on what is saved later', async () => {
 
   assert.equal(tail.getOutput(), 'error one\nerror two\n');
 });
+
+for (const script of [
+  `awk '{ getline; print }'`,
+  `awk -v RS= 1`,
+  `sed 's/a/b/w out'`,
+  'date +%-d',
+  'declare -A map; echo continued',
+]) {
+  test(`an unsupported feature is refused: ${script}`, async () => {
+    const { stdout, exitCode } = await runScript(`echo a | { ${script}; }`);
+
+    assert.deepEqual([stdout, exitCode > 0], ['', true]);
+  });
+}
 
 test('grep -r reads 200 files with one request', async () => {
   const files = Object.fromEntries(
@@ -68,7 +86,7 @@ test('endless recursion ends at the nesting limit', async () => {
 });
 
 test('a substitution with endless output ends at the size limit', async () => {
-  assert.equal((await runScript('echo $(yes)')).stderr, 'sh: $(yes): input is larger than 32 MiB\n');
+  assert.equal((await runScript('echo $(yes)')).stderr, 'sh: $(yes): data is larger than 32 MiB\n');
 });
 
 test('a variable that keeps doubling ends at the size limit', async () => {

@@ -9,7 +9,8 @@ export interface ParsedArguments {
 
 /**
  * Parses `args` as GNU's getopt does. `syntax` lists the options, separated by spaces: `q|quiet` is a flag with two
- * names, and `n|lines=` takes a value. With `stopsAtOperand`, everything from the first operand on is an operand.
+ * names, `n|lines=` takes a value, and `i?` takes one only when it is attached. With `stopsAtOperand`, everything from
+ * the first operand on is an operand.
  */
 export function parseArguments(
   args: string[],
@@ -22,10 +23,10 @@ export function parseArguments(
 
   /** Returns whether the option took a value. */
   const addOption = (name: string, attachedValue: string | undefined): boolean => {
-    const { key, takesValue } = findOption(syntax, name);
+    const { key, valueMarker } = findOption(syntax, name);
     const values = options.get(key) ?? [];
     options.set(key, values);
-    if (!takesValue) return false;
+    if (!valueMarker || (valueMarker === '?' && attachedValue === undefined)) return false;
     const value = attachedValue ?? remainingArguments.next().value;
     if (value === undefined)
       throw new CommandError(`option ${formatOption(name)} needs a value`, USAGE_EXIT_CODE);
@@ -49,10 +50,10 @@ export function parseArguments(
   return { options, operands: [...operands, ...remainingArguments] };
 }
 
-function findOption(syntax: string, name: string): { key: string; takesValue: boolean } {
+function findOption(syntax: string, name: string): { key: string; valueMarker?: string } {
   const declarations = (syntax.match(/\S+/g) ?? []).map((declaration) => {
-    const [key = '', ...otherNames] = declaration.replace('=', '').split('|');
-    return { key, otherNames, takesValue: declaration.endsWith('=') };
+    const [key = '', ...otherNames] = declaration.replace(/[=?]$/, '').split('|');
+    return { key, otherNames, valueMarker: /[=?]$/.exec(declaration)?.[0] };
   });
   const option = declarations.find(({ key, otherNames }) => key === name || otherNames.includes(name));
   if (option) return option;

@@ -21,6 +21,7 @@ export class ShellProcess {
   readonly inheritedStreams: ReadonlyMap<number, Stream>;
   /** Ends every subshell. */
   readonly abortController = new AbortController();
+  readonly startedAtMs = Date.now();
   subshellCount = 0;
   lastJobId: number;
   private sliceStartedAtMs = performance.now();

@@ -11,7 +11,7 @@ import { encodeText } from './io/text-codec';
 import { parseSource } from './parse-source';
 import type { ShellProcess } from './shell-process';
 
-export type ShellOption = 'allexport' | 'errexit' | 'noglob' | 'nounset' | 'pipefail' | 'xtrace';
+export type ShellOption = 'allexport' | 'errexit' | 'errtrace' | 'noglob' | 'nounset' | 'pipefail' | 'xtrace';
 
 /** A subshell that runs in the background. */
 export interface Job {
@@ -39,6 +39,8 @@ export class Shell {
   readonly jobs = new Map<number, Job>();
   lastJobId?: number;
   lastExitCode = 0;
+  /** The value of PIPESTATUS. */
+  pipelineExitCodes = [0];
   /** The exit code of a command that consists only of assignments. */
   substitutionExitCode = 0;
   commandDepth = 0;
@@ -46,6 +48,7 @@ export class Shell {
   /** Above 0 while a failure is being tested, which `set -e` then ignores. */
   conditionDepth = 0;
   exitTrap?: string;
+  errorTrap?: string;
   /** Called after each pipeline that is not part of another command. */
   onPipelineEnd?: () => void;
 
@@ -71,7 +74,7 @@ export class Shell {
     return input;
   }
 
-  /** Returns a copy without jobs, trap or listener. */
+  /** Returns a copy without jobs, traps or listener. */
   fork(signal: AbortSignal = this.signal): Shell {
     return Object.assign(new Shell(this.process, this.cwd, new Map(this.descriptors), signal), {
       variables: new Map(this.variables),
@@ -83,6 +86,7 @@ export class Shell {
       callFrames: this.callFrames.map((frame) => new Map(frame)),
       lastJobId: this.lastJobId,
       lastExitCode: this.lastExitCode,
+      pipelineExitCodes: this.pipelineExitCodes,
       conditionDepth: this.conditionDepth,
     } satisfies Partial<Shell>);
   }
@@ -139,8 +143,11 @@ export class Shell {
     return this.process.executor.runStatements(this, parseSource(source));
   }
 
-  async writeOutput(data: string | Uint8Array, descriptor: number = STDOUT_HANDLE): Promise<void> {
-    const writeBytes = this.descriptors.get(descriptor)?.writeBytes;
+  writeOutput(data: string | Uint8Array, descriptor: number = STDOUT_HANDLE): Promise<void> {
+    return this.writeToStream(this.descriptors.get(descriptor) ?? {}, data);
+  }
+
+  async writeToStream({ writeBytes }: Stream, data: string | Uint8Array): Promise<void> {
     if (!writeBytes) throw new CommandError('write error: Bad file descriptor');
     await this.process.yieldIfDue();
     this.signal.throwIfAborted();

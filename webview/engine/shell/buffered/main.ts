@@ -1,21 +1,17 @@
-// The script of the buffered utilities. It is ten times the size of the shell, which loads it only on demand.
+// The script of the buffered utilities. It is five times the size of the shell, which loads it only on demand.
 import { Buffer } from 'buffer';
 import { Bash, defineCommand, type ExecResult } from 'just-bash/browser';
 import { SYSTEM_DIRECTORY } from '../../../../src/protocol/commands';
-import type { BufferedUtilityName } from '../../../../src/protocol/shell';
-import { decodeText, encodeText, hasEscapedBytes } from '../io/text-codec';
+import { encodeText, hasEscapedBytes } from '../io/text-codec';
 import type { UtilityScope } from './buffered-run';
 import { createFileSystemAdapter } from './file-system-adapter';
 
-const TEXT_FILTER_NAMES: BufferedUtilityName[] = ['awk', 'sed', 'tr'];
 /** just-bash's defaults are meant for untrusted scripts on a server, and would reject a file of ordinary size. */
 const MAX_STEP_COUNT = 100_000_000;
 const EXECUTION_LIMITS = {
-  maxAwkIterations: MAX_STEP_COUNT,
   maxCommandCount: MAX_STEP_COUNT,
   maxJqIterations: MAX_STEP_COUNT,
   maxLoopIterations: MAX_STEP_COUNT,
-  maxSedIterations: MAX_STEP_COUNT,
 };
 
 (globalThis as UtilityScope).runJustBashCommand = async ({ name, args, cwd, env, stdin, files }) => {
@@ -38,7 +34,7 @@ const EXECUTION_LIMITS = {
 
   const { stderr, exitCode } = await bash.exec(name, {
     args,
-    stdin: encodeInput(name, stdin),
+    stdin: Buffer.from(stdin).toString('latin1'),
     stdinKind: 'bytes',
   });
   return {
@@ -47,15 +43,6 @@ const EXECUTION_LIMITS = {
     exitCode,
   };
 };
-
-/**
- * just-bash 3.6.5 reads input that is not UTF-8 as Latin-1, and a text filter then writes it as UTF-8. It leaves text
- * with escaped bytes alone, so in that form the bytes come out as they went in.
- */
-function encodeInput(name: BufferedUtilityName, bytes: Uint8Array): string {
-  const text = TEXT_FILTER_NAMES.includes(name) ? decodeText(bytes) : '';
-  return hasEscapedBytes(text) ? text : Buffer.from(bytes).toString('latin1');
-}
 
 function encodeOutput({ stdout, stdoutKind, stdoutEncoding }: ExecResult): Uint8Array {
   const isBinary = (stdoutKind === 'bytes' || stdoutEncoding === 'binary') && !hasEscapedBytes(stdout);

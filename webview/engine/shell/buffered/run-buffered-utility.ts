@@ -1,16 +1,23 @@
 import type { AssetName } from '../../../../src/protocol/assets';
 import { FileError } from '../../../../src/protocol/files';
 import type { BufferedUtilityName } from '../../../../src/protocol/shell';
-import { STDIN_OPERAND } from '../io/open-stream';
+import { CommandError } from '../errors';
 import type { Shell } from '../shell';
-import { copyPath } from '../utilities/copy-path';
 import type { UtilityScope } from './buffered-run';
-import { findInputOperands } from './input-operands';
+import { readsStandardInput } from './input-operands';
 
 declare function importScripts(name: AssetName): void;
 
 /** Every operand of these is a path, and just-bash would take an empty one for the working directory. */
 const FILE_UTILITY_NAMES: BufferedUtilityName[] = ['chmod', 'rmdir', 'touch'];
+/** For an argument that matches, just-bash 3.6.5 would give a wrong result and no error. */
+const UNSUPPORTED_ARGUMENTS: Partial<Record<BufferedUtilityName, RegExp>> = {
+  chmod: /^[ugoa]*[-+=].*X/,
+  date: /^-I|^--iso|%[^%aAbBdDeFHIjmMpsSTuyYzZ]/,
+  expr: /^(:|match)$/,
+  paste: /\\/,
+  stat: /%[^aAFns]/,
+};
 
 export async function runBufferedUtility(
   shell: Shell,
@@ -18,8 +25,8 @@ export async function runBufferedUtility(
   args: string[],
 ): Promise<number> {
   if (FILE_UTILITY_NAMES.includes(name) && args.includes('')) throw new FileError('ENOENT', "''");
-  const inputOperands = findInputOperands(name, args);
-  if (name === 'sed') createBackups(shell, args, inputOperands);
+  const unsupportedArgument = args.find((argument) => UNSUPPORTED_ARGUMENTS[name]?.test(argument));
+  if (unsupportedArgument) throw new CommandError(`${unsupportedArgument}: not supported`);
 
   const scope = globalThis as UtilityScope;
   if (!scope.runJustBashCommand) importScripts('shell-utilities.js');
@@ -30,20 +37,18 @@ export async function runBufferedUtility(
     args,
     cwd: shell.cwd,
     env: shell.getEnvironment(),
-    stdin: inputOperands.includes(STDIN_OPERAND)
-      ? await shell.stdin.readAllBytes(shell.signal)
-      : new Uint8Array(),
+    stdin: readsStandardInput(name, args) ? await shell.stdin.readAllBytes(shell.signal) : new Uint8Array(),
     files: shell.files,
   });
-  if (output.length > 0) await shell.writeOutput(output);
+  await shell.writeOutput(output);
   if (errorText) await shell.writeErrorLine(errorText.trimEnd());
+  // just-bash passes a list that has no valid line, such as one whose expected checksum is an unset variable.
+  if (exitCode === 0 && output.length === 0 && listsCheckedFiles(name, args))
+    throw new CommandError('no properly formatted checksum lines found');
   return exitCode;
 }
 
-/** just-bash 3.6.5 accepts `sed -i.bak`, and overwrites the files without the backups that it asks for. */
-function createBackups(shell: Shell, args: string[], operands: string[]): void {
-  const suffix = args.map((argument) => /^(?:-i|--in-place=)(.+)/.exec(argument)?.[1]).find(Boolean);
-  if (!suffix) return;
-  for (const path of operands.map((operand) => shell.resolvePath(operand)))
-    copyPath(shell.files, path, path + suffix, {});
+function listsCheckedFiles(name: BufferedUtilityName, args: string[]): boolean {
+  const hasOption = (...options: string[]): boolean => options.some((option) => args.includes(option));
+  return name.endsWith('sum') && hasOption('-c', '--check') && !hasOption('--quiet', '--status');
 }

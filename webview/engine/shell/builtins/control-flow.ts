@@ -46,10 +46,11 @@ export async function sourceFile({ shell, args }: Invocation): Promise<number> {
   }
 }
 
-/** Only EXIT ever occurs: a process is stopped without a signal. */
+/** Only EXIT and ERR ever occur: a process is stopped without a signal. */
 export function setTrap({ shell, args: [action, ...conditions] }: Invocation): number {
-  if (conditions.includes('EXIT') || conditions.includes('0'))
-    shell.exitTrap = action === '-' ? undefined : action;
+  const source = action === '-' ? undefined : action;
+  if (conditions.includes('EXIT') || conditions.includes('0')) shell.exitTrap = source;
+  if (conditions.includes('ERR')) shell.errorTrap = source;
   return 0;
 }
 

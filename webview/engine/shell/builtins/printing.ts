@@ -1,21 +1,7 @@
 import type { Invocation } from '../command';
 import { CommandError, USAGE_EXIT_CODE } from '../errors';
-import { decodeByte } from '../io/text-codec';
+import { expandEscapes } from '../io/escapes';
 
-const CHARACTER_ESCAPES: Record<string, string> = {
-  a: '\x07',
-  b: '\b',
-  e: '\x1b',
-  f: '\f',
-  n: '\n',
-  r: '\r',
-  t: '\t',
-  v: '\v',
-  '\\': '\\',
-};
-/** The two differ in octal escapes, which start with a zero in the arguments of `echo -e` and `%b`. */
-const ARGUMENT_ESCAPE = /\\(0[0-7]{0,3}|x[\da-fA-F]{1,2}|u[\da-fA-F]{1,4}|[abefnrtv\\])/g;
-const FORMAT_ESCAPE = /\\([0-7]{1,3}|x[\da-fA-F]{1,2}|u[\da-fA-F]{1,4}|[abefnrtv\\])/g;
 /** A directive with its flags, width, precision and conversion, or the text between two directives. */
 const FORMAT_TOKEN = /%([-+ 0]*)(\*|\d*)(?:\.(\*|\d*))?l*(.?)|[^%]+/gs;
 const RADIX_BY_CONVERSION: Record<string, number> = { o: 8, u: 10, x: 16, X: 16 };
@@ -26,7 +12,7 @@ export async function printArguments({ shell, args }: Invocation): Promise<numbe
   const flagCount = firstOperandIndex < 0 ? args.length : firstOperandIndex;
   const flags = args.slice(0, flagCount).join('');
   const text = args.slice(flagCount).join(' ') + (flags.includes('n') ? '' : '\n');
-  await shell.writeOutput(/e[^E]*$/.test(flags) ? expandEscapes(text, ARGUMENT_ESCAPE) : text);
+  await shell.writeOutput(/e[^E]*$/.test(flags) ? expandEscapes(text, 'argument') : text);
   return 0;
 }
 
@@ -38,29 +24,37 @@ export async function printFormatted({ shell, args }: Invocation): Promise<numbe
 
   let usedValueCount = 0;
   const takeValue = (): string => values[usedValueCount++] ?? '';
-  const takeNumber = (text: string): number => Number(text === '*' ? takeValue() : text);
   let output = '';
   do {
-    for (const [token, flags = '', width = '', precision, conversion] of format.matchAll(FORMAT_TOKEN)) {
-      if (conversion === undefined || conversion === '%') {
-        output += conversion ?? expandEscapes(token, FORMAT_ESCAPE);
-        continue;
-      }
-      const minLength = takeNumber(width);
-      const digitCount = precision === undefined ? undefined : takeNumber(precision);
-      output += padValue(convertValue(takeValue(), conversion, digitCount), flags, minLength, conversion);
-    }
+    output += applyFormat(format, takeValue, (text) => expandEscapes(text, 'string'));
   } while (usedValueCount > 0 && usedValueCount < values.length);
   await shell.writeOutput(output);
   return 0;
 }
 
-function expandEscapes(text: string, escapePattern: RegExp): string {
-  return text.replace(escapePattern, (_escape, code: string) => {
-    if (code.startsWith('u')) return String.fromCharCode(parseInt(code.slice(1), 16));
-    if (code.startsWith('x')) return decodeByte(parseInt(code.slice(1), 16));
-    return CHARACTER_ESCAPES[code] ?? decodeByte(parseInt(code, 8) & 0xff);
-  });
+/** `takeValue` returns the next argument for a conversion such as `d`. `expandText` gets the text between directives. */
+export function applyFormat(
+  format: string,
+  takeValue: (conversion: string) => string,
+  expandText = (text: string): string => text,
+): string {
+  const takeNumber = (text: string): number => Number(text === '*' ? takeValue('d') : text);
+  let output = '';
+  for (const [token, flags = '', width = '', precision, conversion] of format.matchAll(FORMAT_TOKEN)) {
+    if (conversion === undefined || conversion === '%') {
+      output += conversion ?? expandText(token);
+      continue;
+    }
+    const minLength = takeNumber(width);
+    const digitCount = precision === undefined ? undefined : takeNumber(precision);
+    output += padValue(
+      convertValue(takeValue(conversion), conversion, digitCount),
+      flags,
+      minLength,
+      conversion,
+    );
+  }
+  return output;
 }
 
 function convertValue(value: string, conversion: string, precision: number | undefined): string {
@@ -68,7 +62,7 @@ function convertValue(value: string, conversion: string, precision: number | und
     case 's':
       return value.slice(0, precision);
     case 'b':
-      return expandEscapes(value, ARGUMENT_ESCAPE).slice(0, precision);
+      return expandEscapes(value, 'argument').slice(0, precision);
     case 'c':
       return value.charAt(0);
     case 'q':

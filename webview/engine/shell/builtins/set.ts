@@ -6,6 +6,7 @@ import type { Shell, ShellOption } from '../shell';
 const OPTIONS: { option: ShellOption; letter?: string }[] = [
   { option: 'allexport', letter: 'a' },
   { option: 'errexit', letter: 'e' },
+  { option: 'errtrace', letter: 'E' },
   { option: 'noglob', letter: 'f' },
   { option: 'nounset', letter: 'u' },
   { option: 'pipefail' },
@@ -14,13 +15,8 @@ const OPTIONS: { option: ShellOption; letter?: string }[] = [
 
 export async function setOptions({ shell, args }: Invocation): Promise<number> {
   if (args.length === 0) {
-    const lines = [...shell.variables].flatMap(
-      ([
-        name,
-        {
-          values: [value],
-        },
-      ]) => (value === undefined ? [] : `${name}=${quoteWord(value)}`),
+    const lines = [...shell.variables].flatMap(([name, { values }]) =>
+      values[0] === undefined ? [] : `${name}=${quoteWord(values[0])}`,
     );
     return printLines(shell, lines.sort());
   }

@@ -1,5 +1,5 @@
 import { forEachOperand, type Invocation, printLines, splitAssignment } from '../command';
-import { CommandError } from '../errors';
+import { CommandError, UnsupportedSyntaxError } from '../errors';
 import { parseArguments } from '../options';
 import { quoteWord } from '../parse-source';
 import { UNSET_VARIABLE } from '../shell';
@@ -25,7 +25,10 @@ export function declareVariables(invocation: Invocation): Promise<number> {
   const { shell, args } = invocation;
   const callFrame = invocation.name === 'readonly' ? undefined : shell.callFrames.at(-1);
   if (!callFrame && invocation.name === 'local') throw new CommandError('can only be used in a function');
-  const { options, operands } = parseArguments(args, 'a r x');
+  const { options, operands } = parseArguments(args, 'a r x A i n');
+  // A script that went on without these would compute wrong values.
+  const unsupportedOption = ['A', 'i', 'n'].find((option) => options.has(option));
+  if (unsupportedOption) throw new UnsupportedSyntaxError(`${invocation.name} -${unsupportedOption}`);
   return forEachOperand(invocation, operands, (operand) => {
     const [name, value] = parseDeclaration(operand);
     if (callFrame && !callFrame.has(name)) {

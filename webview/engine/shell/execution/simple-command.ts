@@ -6,6 +6,9 @@ import { quoteWord } from '../parse-source';
 import type { SavedVariables, Shell } from '../shell';
 import { applyRedirections, withRedirections } from './redirections';
 
+/** `$_` is part of the state that a terminal keeps, so a huge argument is not recorded. */
+const MAX_LAST_ARGUMENT_LENGTH = 4096;
+
 /** Runs a command name with its assignments, arguments and redirections. */
 export async function runSimpleCommand(shell: Shell, node: Command): Promise<number> {
   shell.substitutionExitCode = 0;
@@ -35,10 +38,18 @@ export async function runSimpleCommand(shell: Shell, node: Command): Promise<num
       alias === undefined ? runFunctionOrCommand(shell, name, args) : runAlias(shell, name, alias, args),
     );
     for (const argument of node.args.filter(isArrayAssignment)) await applyAssignment(shell, argument);
+    recordLastArgument(shell, args.at(-1) ?? name);
     return exitCode;
   } finally {
     shell.restoreVariables(savedVariables);
   }
+}
+
+function recordLastArgument({ variables }: Shell, argument: string): void {
+  variables.set('_', {
+    values: argument.length > MAX_LAST_ARGUMENT_LENGTH ? [] : [argument],
+    isExported: false,
+  });
 }
 
 /** `local` and `export` get a scalar assignment as one field. Of an array they get the name, and it is assigned later. */

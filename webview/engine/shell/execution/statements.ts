@@ -66,16 +66,23 @@ async function runAndOrList(shell: Shell, list: PipelineNode | AndOr): Promise<n
     shell.lastExitCode = await (isTested
       ? runAsCondition(shell, () => runNode(shell, node))
       : runNode(shell, node));
+    if (node.type !== 'Pipeline') shell.pipelineExitCodes = [shell.lastExitCode];
     if (shell.commandDepth === 0) shell.onPipelineEnd?.();
-    if (!isTested) exitOnFailure(shell, node);
+    if (!isTested && shell.lastExitCode !== 0) await handleFailure(shell, node);
   }
   return shell.lastExitCode;
 }
 
-function exitOnFailure({ lastExitCode, options, conditionDepth }: Shell, node: PipelineNode): void {
-  if (lastExitCode === 0 || !options.has('errexit') || conditionDepth > 0) return;
+/** Runs the ERR trap, and applies `set -e`. */
+async function handleFailure(shell: Shell, node: PipelineNode): Promise<void> {
+  const { lastExitCode, errorTrap, options, conditionDepth, callFrames } = shell;
   const { type } = node.type === 'Redirected' ? node.command : node;
-  if (ERREXIT_NODE_TYPES.includes(type)) throw new ExitRequest(lastExitCode);
+  if (conditionDepth > 0 || !ERREXIT_NODE_TYPES.includes(type)) return;
+  if (errorTrap && (callFrames.length === 0 || options.has('errtrace'))) {
+    await runAsCondition(shell, () => shell.runSource(errorTrap));
+    shell.lastExitCode = lastExitCode;
+  }
+  if (options.has('errexit')) throw new ExitRequest(lastExitCode);
 }
 
 function isNegated(node: PipelineNode): boolean {
@@ -162,6 +169,7 @@ async function runStages(shell: Shell, { commands, operators }: Pipeline): Promi
       return exitCode;
     }),
   );
+  shell.pipelineExitCodes = exitCodes;
   return (
     (shell.options.has('pipefail') ? exitCodes.filter((exitCode) => exitCode !== 0) : exitCodes).at(-1) ?? 0
   );

@@ -73,6 +73,10 @@ function lookUpParameter(shell: Shell, name: string): readonly string[] {
       return [String(shell.process.context.description.processId)];
     case '!':
       return shell.lastJobId === undefined ? [] : [String(shell.lastJobId)];
+    case 'PIPESTATUS':
+      return shell.pipelineExitCodes.map(String);
+    case 'SECONDS':
+      return [String(Math.floor((Date.now() - shell.process.startedAtMs) / 1000))];
     case 'RANDOM':
       return [String(Math.floor(Math.random() * RANDOM_VALUE_COUNT))];
     default:

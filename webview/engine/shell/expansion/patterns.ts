@@ -6,6 +6,7 @@ const CHARACTER_CLASSES = new Map([
   ['[:blank:]', ' \\t'],
   ['[:cntrl:]', '\\p{Cc}'],
   ['[:digit:]', '0-9'],
+  ['[:graph:]', '!-~\\p{L}'],
   ['[:lower:]', '\\p{Ll}'],
   ['[:print:]', '\\P{C}'],
   ['[:punct:]', '!-\\/:-@\\[-`\\{-~'],

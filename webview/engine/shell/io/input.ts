@@ -8,6 +8,11 @@ export const MAX_BUFFERED_MEBIBYTES = 32;
 /** The most that a command may hold of an input that it cannot process piece by piece. */
 export const MAX_BUFFERED_BYTES = MAX_BUFFERED_MEBIBYTES * 1024 * 1024;
 
+export function assertBufferSize(byteCount: number): void {
+  if (byteCount > MAX_BUFFERED_BYTES)
+    throw new CommandError(`data is larger than ${MAX_BUFFERED_MEBIBYTES} MiB`);
+}
+
 /** The reading side of a stream. What one command leaves unread stays for the next. */
 export class Input {
   private readonly chunks: Uint8Array[] = [];
@@ -44,13 +49,19 @@ export class Input {
     return decodeText(await this.readThrough((chunk) => chunk.indexOf(delimiter), signal));
   }
 
-  /** Yields the lines that have arrived, without their line feeds. */
-  async *readLineBatches(signal: AbortSignal): AsyncGenerator<string[]> {
+  /** Yields the text of the lines that have arrived. Only the last line of the stream may lack its line feed. */
+  async *readWholeLines(signal: AbortSignal): AsyncGenerator<string> {
     for (;;) {
       const bytes = await this.readThrough((chunk) => chunk.lastIndexOf(LINE_FEED), signal);
       if (bytes.length === 0) return;
-      yield decodeText(bytes.at(-1) === LINE_FEED ? bytes.subarray(0, -1) : bytes).split('\n');
+      yield decodeText(bytes);
     }
+  }
+
+  /** Yields the lines that have arrived, without their line feeds. */
+  async *readLineBatches(signal: AbortSignal): AsyncGenerator<string[]> {
+    for await (const text of this.readWholeLines(signal))
+      yield (text.endsWith('\n') ? text.slice(0, -1) : text).split('\n');
   }
 
   /** Reads up to and including the first index that `findLastIndex` returns for a chunk, or else to the end. */
@@ -69,8 +80,7 @@ export class Input {
       }
       pieces.push(chunk);
       byteCount += chunk.length;
-      if (byteCount > MAX_BUFFERED_BYTES)
-        throw new CommandError(`input is larger than ${MAX_BUFFERED_MEBIBYTES} MiB`);
+      assertBufferSize(byteCount);
     }
     return concatenateBytes(pieces);
   }

@@ -36,6 +36,7 @@ export function removePaths(invocation: Invocation): Promise<number> {
     const path = shell.resolvePath(operand);
     const entry = shell.files.findEntry(path, { followsLink: false });
     if (!entry && isForced) return;
+    if (entry?.status.type === 'file' && operand.endsWith('/')) throw new FileError('ENOTDIR', operand);
     if (entry?.status.type === 'directory' && !isRecursive && !options.has('d'))
       throw new FileError('EISDIR', operand);
     shell.files.removePath(path, { isRecursive });

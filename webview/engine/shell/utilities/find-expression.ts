@@ -54,6 +54,6 @@ export function parseSearch(shell: Shell, args: string[]): { search: Search; eva
   if (args.includes('-prune') && args.includes('-delete'))
     throw new CommandError('-prune cannot be used with -delete');
   if (search.hasAction) return { search, evaluate: matches };
-  const print = createPrimary('-print', takeToken, search);
-  return { search, evaluate: async (file) => (await matches(file)) && print(file) };
+  const printPath = createPrimary('-print', takeToken, search);
+  return { search, evaluate: async (file) => (await matches(file)) && printPath(file) };
 }

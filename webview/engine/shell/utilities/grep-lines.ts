@@ -2,11 +2,13 @@ import { parseInteger } from '../command';
 import type { ParsedArguments } from '../options';
 import { colorText, type TextColor } from './terminal-text';
 
-export interface SearchSettings extends Pick<ParsedArguments, 'options'> {
+export interface LineSearch extends Pick<ParsedArguments, 'options'> {
   /** Has the flag `g`. */
   matcher: RegExp;
   showsPath: boolean;
   isColored: boolean;
+  /** Whether a line of an earlier file was selected. */
+  hasMatched: boolean;
 }
 
 /** Decides, line by line, what `grep` prints for one file. */
@@ -22,10 +24,10 @@ export class LineSelector {
 
   constructor(
     private readonly label: string,
-    private readonly settings: SearchSettings,
+    private readonly search: LineSearch,
   ) {
     const getCount = (option: string): number | undefined =>
-      settings.options.get(option)?.map(parseInteger).at(-1);
+      search.options.get(option)?.map(parseInteger).at(-1);
     this.maxMatchCount = getCount('m') ?? Infinity;
     this.leadingContextCount = getCount('B') ?? getCount('C') ?? 0;
     this.trailingContextCount = getCount('A') ?? getCount('C') ?? 0;
@@ -37,7 +39,7 @@ export class LineSelector {
 
   /** Returns the lines to print. */
   processLine(line: string): string[] {
-    const { matcher, options } = this.settings;
+    const { matcher, options } = this.search;
     this.lineNumber += 1;
     const isMatch = line.search(matcher) >= 0;
     if (isMatch !== options.has('v') && this.matchCount < this.maxMatchCount) return this.selectLine(line);
@@ -55,9 +57,10 @@ export class LineSelector {
   }
 
   private selectLine(line: string): string[] {
-    const { matcher, options, isColored } = this.settings;
+    const { matcher, options, isColored } = this.search;
     const hasContext = this.leadingContextCount + this.trailingContextCount > 0;
-    const separator = hasContext && this.hasSkippedLine && this.matchCount > 0 ? ['--'] : [];
+    const startsNewGroup = this.matchCount > 0 ? this.hasSkippedLine : this.search.hasMatched;
+    const separator = hasContext && startsNewGroup ? ['--'] : [];
     this.matchCount += 1;
     this.hasSkippedLine = false;
     this.remainingTrailingCount = this.trailingContextCount;
@@ -73,7 +76,7 @@ export class LineSelector {
   }
 
   private formatLine(text: string, separator: string): string {
-    const { options, showsPath, isColored } = this.settings;
+    const { options, showsPath, isColored } = this.search;
     const formatField = (field: string, color: TextColor): string =>
       (isColored ? colorText(field, color) : field) + separator;
     const path = showsPath ? formatField(this.label, 'magenta') : '';

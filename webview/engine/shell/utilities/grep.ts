@@ -7,7 +7,7 @@ import { compileRegExp, translatePosixRegExp } from '../expansion/posix-regexp';
 import { openOperand, STDIN_OPERAND } from '../io/open-stream';
 import { parseArguments, type ParsedArguments } from '../options';
 import type { Shell } from '../shell';
-import { LineSelector, type SearchSettings } from './grep-lines';
+import { LineSelector, type LineSearch } from './grep-lines';
 import { compareNames } from './ls';
 
 type Options = ParsedArguments['options'];
@@ -15,29 +15,30 @@ type Options = ParsedArguments['options'];
 const SYNTAX = `E|extended-regexp F|fixed-strings P|perl-regexp e|regexp= i|ignore-case v|invert-match w|word-regexp
   x|line-regexp c|count l|files-with-matches L|files-without-match m|max-count= o|only-matching q|quiet s|no-messages
   n|line-number h|no-filename H|with-filename A|after-context= B|before-context= C|context= a|text I r|R|recursive
-  include= exclude= exclude-dir= color line-buffered`;
+  include= exclude= exclude-dir= color? line-buffered`;
+const WORD_CHARACTER = '[\\p{L}\\d_]';
 
 export async function searchFiles({ shell, name, args }: Invocation): Promise<number> {
   const { options, operands } = parseArguments(args, SYNTAX);
   const patterns = options.get('e') ?? operands.splice(0, 1);
   if (patterns.length === 0) throw new CommandError('usage: grep [options] pattern [files]', USAGE_EXIT_CODE);
   const searchesDirectory = options.has('r') && findDirectory(shell, operands[0] ?? '.') !== undefined;
-  const settings: SearchSettings = {
+  const search: LineSearch = {
     options,
     matcher: compileMatcher(
       patterns.flatMap((pattern) => pattern.split('\n')),
       options,
     ),
     showsPath: options.has('H') || (!options.has('h') && (operands.length > 1 || searchesDirectory)),
-    isColored: shell.getTerminalSize() !== undefined,
+    isColored: shell.getTerminalSize() !== undefined && !options.get('color')?.includes('never'),
+    hasMatched: false,
   };
 
-  let hasMatched = false;
   let hasFailed = false;
   for (const path of listSearchedPaths(shell, operands, options)) {
     try {
-      hasMatched = (await searchFile(shell, path, settings)) || hasMatched;
-      if (hasMatched && options.has('q')) return 0;
+      if (await searchFile(shell, path, search)) search.hasMatched = true;
+      if (search.hasMatched && options.has('q')) return 0;
     } catch (error) {
       const failure = toCommandError(error, shell.cwd);
       if (!options.has('s')) await shell.reportFailure(name, failure);
@@ -45,28 +46,28 @@ export async function searchFiles({ shell, name, args }: Invocation): Promise<nu
     }
   }
   if (hasFailed) return USAGE_EXIT_CODE;
-  return hasMatched ? 0 : 1;
+  return search.hasMatched ? 0 : 1;
 }
 
 function compileMatcher(patterns: string[], options: Options): RegExp {
-  const translate = (pattern: string): string => {
+  const translatePattern = (pattern: string): string => {
     if (options.has('F')) return escapeRegExp(pattern);
     // Perl lets a backslash quote any punctuation, which JavaScript's `u` flag rejects.
     if (options.has('P'))
       return pattern.replace(/\\(\W)/gu, (_escape, character: string) => escapeRegExp(character));
     return translatePosixRegExp(pattern, options.has('E') ? 'extended' : 'basic');
   };
-  let source = `(?:${patterns.map(translate).join('|')})`;
-  if (options.has('w')) source = `(?<!\\w)${source}(?!\\w)`;
+  let source = `(?:${patterns.map(translatePattern).join('|')})`;
+  if (options.has('w')) source = `(?<!${WORD_CHARACTER})${source}(?!${WORD_CHARACTER})`;
   if (options.has('x')) source = `^${source}$`;
   return compileRegExp(source, options.has('i') ? 'gisu' : 'gsu');
 }
 
 /** Returns whether a line was selected. */
-async function searchFile(shell: Shell, path: string, settings: SearchSettings): Promise<boolean> {
-  const { options, showsPath } = settings;
+async function searchFile(shell: Shell, path: string, search: LineSearch): Promise<boolean> {
+  const { options, showsPath } = search;
   const label = path === STDIN_OPERAND ? '(standard input)' : path;
-  const selector = new LineSelector(label, settings);
+  const selector = new LineSelector(label, search);
   const needsOnlyFirstMatch = ['q', 'l', 'L'].some((option) => options.has(option));
   let isBinary = false;
 
@@ -93,7 +94,7 @@ async function searchFile(shell: Shell, path: string, settings: SearchSettings):
 
 function* listSearchedPaths(shell: Shell, operands: string[], options: Options): Generator<string> {
   const [includes, excludes, directoryExcludes] = ['include', 'exclude', 'exclude-dir'].map((option) =>
-    options.get(option)?.map(compilePattern),
+    options.get(option)?.map((pattern) => compilePattern(pattern.replace(/\/+$/, ''))),
   );
   const matchesAny = (name: string, matchers: RegExp[] = []): boolean =>
     matchers.some((matcher) => matcher.test(name));

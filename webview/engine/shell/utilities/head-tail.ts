@@ -36,7 +36,7 @@ export async function printTail(invocation: Invocation): Promise<number> {
   const { extent, paths, options, writeHeading } = parseInvocation(invocation, 'f|F|follow');
   const printedSizes = new Map<string, number>();
   const exitCode = await forEachOperand(invocation, paths, async (path) => {
-    const isFile = path !== STDIN_OPERAND;
+    const isFile = path !== STDIN_OPERAND && !path.startsWith('/dev/');
     const startOffset = isFile && extent.sign !== '+' ? await findFileTailOffset(shell, path, extent) : 0;
     const input = isFile ? createFileInput(shell.files, shell.resolvePath(path), startOffset) : shell.stdin;
     if (isFile) printedSizes.set(path, getFileSize(shell, path));

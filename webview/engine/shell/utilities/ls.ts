@@ -42,6 +42,7 @@ export async function listFiles(invocation: Invocation): Promise<number> {
     const children = sortFiles(listChildren(shell, path, options), options);
     const heading = operands.length > 1 || options.has('R') ? [`${isFirstSection ? '' : '\n'}${path}:`] : [];
     isFirstSection = false;
+    if (options.has('l') && !shell.getTerminalSize()) heading.push(formatTotal(children));
     await printLines(shell, [...heading, ...formatFiles(shell, children, options)]);
     for (const { name, status } of options.has('R') ? children : []) {
       if (status.type === 'directory' && name !== '.' && name !== '..')
@@ -85,7 +86,9 @@ function formatFiles(shell: Shell, files: ListedFile[], options: Options): strin
     return terminalSize && !options.has('1') ? arrangeInColumns(names, terminalSize.columnCount) : names;
   }
 
-  // A volume has no owners or hard links, so their columns are left out.
+  // A volume has no owners or hard links. Their columns would crowd a phone, but a script counts on them.
+  const owner = shell.getValue('USER') || 'user';
+  const ownerColumns = terminalSize ? '' : ` 1 ${owner} ${owner}`;
   const formatSize = ({ size }: FileStatus): string =>
     options.has('h') ? abbreviateSize(size) : String(size);
   const sizeWidth = files.reduce((width, { status }) => Math.max(width, formatSize(status).length), 0);
@@ -93,8 +96,12 @@ function formatFiles(shell: Shell, files: ListedFile[], options: Options): strin
     const { status } = file;
     const target = status.linkTarget === undefined ? '' : ` -> ${status.linkTarget}`;
     const size = formatSize(status).padStart(sizeWidth);
-    return `${formatMode(status)} ${size} ${formatTime(status.modifiedAtMs)} ${formatName(file)}${target}`;
+    return `${formatMode(status)}${ownerColumns} ${size} ${formatTime(status.modifiedAtMs)} ${formatName(file)}${target}`;
   });
+}
+
+function formatTotal(files: ListedFile[]): string {
+  return `total ${files.reduce((kibibytes, { status }) => kibibytes + Math.ceil(status.size / 1024), 0)}`;
 }
 
 function getFileKind({ type, mode }: FileStatus): (typeof FILE_KINDS)['file'] {

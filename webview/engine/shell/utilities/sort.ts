@@ -92,5 +92,6 @@ function getKeyValue(line: string, { startIndex, endIndex, flags }: SortKey, sep
 
 function compareValues(first: KeyValue, second: KeyValue, flags: string): number {
   if (first === second) return 0;
-  return first < second === flags.includes('r') ? 1 : -1;
+  const order = first < second ? -1 : 1;
+  return flags.includes('r') ? -order : order;
 }

@@ -69,7 +69,7 @@ export function createLinks(invocation: Invocation): Promise<number> {
 function forEachTransfer(
   invocation: Invocation,
   { options, operands }: ParsedArguments,
-  transfer: (source: string, targetPath: string) => void,
+  transferFile: (source: string, targetPath: string) => void,
 ): Promise<number> {
   const { shell } = invocation;
   const sources = operands.slice(0, -1);
@@ -81,12 +81,16 @@ function forEachTransfer(
   const needsDirectory = sources.length > 1 || (destination.endsWith('/') && !sources.every(isDirectory));
   if (needsDirectory && !isIntoDirectory) throw new FileError('ENOTDIR', destination);
 
+  const usedTargets = new Set<string>();
   return forEachOperand(invocation, sources, async (source) => {
     const target = isIntoDirectory
       ? `${destination.replace(/\/+$/, '')}/${getBaseName(source.replace(/\/+$/, ''))}`
       : destination;
+    if (usedTargets.has(target) && !isDirectory(source))
+      throw new CommandError(`${source}: will not overwrite just-created ${target}`);
     // `cp -r .. backup` copies into `backup`, not into its parent.
-    transfer(source, shell.resolvePath(target.replace(/\/\.\.$/, '')));
+    transferFile(source, shell.resolvePath(target.replace(/\/\.\.$/, '')));
+    usedTargets.add(target);
     if (options.has('v')) await printLines(shell, [`'${source}' -> '${target}'`]);
   });
 }

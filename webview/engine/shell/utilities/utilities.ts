@@ -1,6 +1,8 @@
 import type { UtilityName } from '../../../../src/protocol/shell';
+import { runAwkProgram } from '../awk/awk';
 import { printCommandPaths } from '../builtins/command-names';
 import { type Command, printLines } from '../command';
+import { editStreams } from '../sed/sed';
 import { compareFiles } from './diff';
 import { createDirectories, printRealPaths, removePaths } from './file-commands';
 import { findFiles } from './find';
@@ -8,20 +10,24 @@ import { printSequence, repeatLine } from './generators';
 import { searchFiles } from './grep';
 import { printHead, printTail } from './head-tail';
 import { runNewShell, runWithEnvironment, runWithTimeout, sleepForDuration } from './launchers';
+import { removeRepeatedLines, reverseLines, selectColumns } from './line-filters';
 import { listFiles } from './ls';
 import { sortLines } from './sort';
 import { concatenateFiles, countContent, duplicateInput } from './stream-commands';
 import { configureTerminal } from './stty';
 import { printEnvironment, printSystemName } from './system-information';
 import { clearScreen } from './terminal-text';
+import { translateBytes } from './tr';
 import { copyFiles, createLinks, moveFiles } from './transfer-commands';
 import { runWithInputArguments } from './xargs';
 
 export const UTILITIES: Record<UtilityName, Command> = {
+  awk: runAwkProgram,
   bash: runNewShell,
   cat: concatenateFiles,
   clear: clearScreen,
   cp: copyFiles,
+  cut: selectColumns,
   diff: compareFiles,
   env: runWithEnvironment,
   find: findFiles,
@@ -36,15 +42,19 @@ export const UTILITIES: Record<UtilityName, Command> = {
   printenv: printEnvironment,
   realpath: printRealPaths,
   rm: removePaths,
+  sed: editStreams,
   seq: printSequence,
   sh: runNewShell,
   sleep: sleepForDuration,
   sort: sortLines,
   stty: configureTerminal,
+  tac: reverseLines,
   tail: printTail,
   tee: duplicateInput,
   timeout: runWithTimeout,
+  tr: translateBytes,
   uname: printSystemName,
+  uniq: removeRepeatedLines,
   wc: countContent,
   which: printCommandPaths,
   whoami: (invocation) => printEnvironment({ ...invocation, args: ['USER'] }),
