@@ -31,6 +31,14 @@ describe('SQLite', () => {
     assert.deepEqual(getPageTexts(), [['2.5']]);
   });
 
+  test('deletes the row whose key is infinite, and not that whose key is 0', async () => {
+    const { runScript, openTable } = await openDatabase(VALUES);
+    await runScript('CREATE TABLE tiers (minimum REAL PRIMARY KEY); INSERT INTO tiers VALUES (-9e999), (0)');
+    const { browser, getPage, getPageTexts } = await openTable('tiers');
+    await browser.deleteRow(browser.findRowKey(getPage().rows[0]));
+    assert.deepEqual(getPageTexts(), [['0.0']]);
+  });
+
   test('says that a file is not a database, and leaves it unchanged', async () => {
     const project = createProject({ 'test.sqlite': 'These are my notes.' });
     const { runScript } = await openDatabase(VALUES, project);

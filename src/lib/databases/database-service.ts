@@ -61,7 +61,7 @@ export class DatabaseService {
   async openDatabase(values: ConnectionValues): Promise<OpenDatabase | undefined> {
     const { current: previous, openCount } = this.store.getState();
     if (shallow(values, previous?.values)) return previous;
-    if (previous && !(await previous.confirmDisconnection())) return undefined;
+    if (!(await this.confirmDisconnection())) return undefined;
 
     this.disconnect();
     const current = new OpenDatabase(values, this.driverDependencies, this.history, this.prompts);
@@ -72,6 +72,11 @@ export class DatabaseService {
   async testConnection(input: ConnectionValues): Promise<void> {
     const driver = new Driver(await CONNECTION_SCHEMA.validate(input), this.driverDependencies);
     await driver.runQuery({ sql: 'SELECT 1' }).finally(() => driver.close());
+  }
+
+  /** Resolves to false when the user wants to keep an open transaction. */
+  async confirmDisconnection(): Promise<boolean> {
+    return this.store.getState().current?.confirmDisconnection() ?? true;
   }
 
   readonly disconnect = (): void => this.store.getState().current?.connection.disconnect();

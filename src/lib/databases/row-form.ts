@@ -13,10 +13,19 @@ export function isEditable(cell: Cell | undefined): boolean {
   return !cell || (cell.type !== 'blob' && cell.fullByteCount === undefined);
 }
 
-/** A database converts bound text to the column's type. An SQLite column without a type converts nothing. */
+/**
+ * A database converts bound text to the column's type, with two exceptions: an SQLite column without a type keeps the
+ * text, and MySQL's BIT takes its bytes.
+ */
 export function parseColumnValue(text: string, column: Column | undefined): Value {
-  const isNumber = column?.type === '' && /^-?(0|[1-9]\d*)(\.\d+)?$/.test(text);
-  return { type: isNumber ? 'number' : 'text', text };
+  const needsNumber = column !== undefined && (column.type === '' || column.type.startsWith('bit('));
+  return { type: needsNumber && isExactNumber(text) ? 'number' : 'text', text };
+}
+
+/** An integer of over 64 bits would be stored as a float, and lose digits. */
+function isExactNumber(text: string): boolean {
+  const integerText = /^(-?(?:0|[1-9]\d*))(\.\d+)?$/.exec(text)?.[1];
+  return integerText !== undefined && BigInt.asIntN(64, BigInt(integerText)) === BigInt(integerText);
 }
 
 /** `storedCell` is undefined in a new row. */

@@ -72,8 +72,13 @@ test('the history lists a repeated script once, as the latest', async () => {
   assert.deepEqual(await readHistory(), ['SELECT 1', 'SELECT 2']);
 });
 
-test('the history leaves out a script that sets a password', async () => {
-  const { runScript, readHistory } = await createConsole();
-  await runScript(`CREATE USER shop IDENTIFIED BY 'secret'`);
-  assert.deepEqual(await readHistory(), []);
-});
+for (const script of [
+  `CREATE USER shop IDENTIFIED BY 'secret'`,
+  `SELECT dblink_connect('postgres://shop:secret@db/shop')`,
+]) {
+  test(`the history leaves out a script with a password: ${script}`, async () => {
+    const { runScript, readHistory } = await createConsole();
+    await runScript(script);
+    assert.deepEqual(await readHistory(), []);
+  });
+}

@@ -20,15 +20,12 @@ export class WorkspaceService {
     projects.store.subscribe(() => this.refreshProject());
   }
 
-  /** Returns false when the user chooses to stay with the unsaved changes of the open project. */
+  /** Returns false when the user chooses to keep the unsaved changes or the transaction of the open project. */
   openProject(project: Project): Promise<boolean> {
     return this.switchQueue.enqueue(async () => {
       const { workspace } = this.store.getState();
       if (workspace?.project.id !== project.id) {
-        const mayClose = await workspace?.editorActions.resolveUnsavedChanges(
-          workspace.editor.getDirtyPaths(),
-        );
-        if (mayClose === false) return false;
+        if (workspace && !(await confirmClose(workspace))) return false;
         await this.replaceWorkspace(project);
       }
       await this.projects.markOpened(project.id);
@@ -70,4 +67,10 @@ export class WorkspaceService {
     this.store.getState().workspace?.close();
     this.store.setState({ workspace });
   }
+}
+
+async function confirmClose({ databases, editor, editorActions }: Workspace): Promise<boolean> {
+  return (
+    (await databases.confirmDisconnection()) && editorActions.resolveUnsavedChanges(editor.getDirtyPaths())
+  );
 }

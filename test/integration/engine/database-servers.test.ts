@@ -6,6 +6,7 @@ import { rootCertificates } from 'node:tls';
 import { DEFAULT_CONNECTION_VALUES } from '../../../src/lib/databases/connection-form';
 import { Driver } from '../../../src/lib/databases/driver';
 import { DatabaseConnectionError, QueryError, QueryStoppedError } from '../../../src/lib/databases/errors';
+import { parseColumnValue } from '../../../src/lib/databases/row-form';
 import { testDatabaseDriver } from '../../contracts/database-driver-contract';
 import { createFakeTunnel } from '../../fakes/fake-tunnel';
 import { answerPrompts } from '../../support/answer-prompts';
@@ -190,6 +191,14 @@ describe('database servers', () => {
       CREATE PROCEDURE report() BEGIN SELECT 1; SELECT 2; END;
       CALL report(); SELECT 3`;
     assert.deepEqual(await selectTexts(script), [['3']]);
+  });
+
+  test('MySQL stores the number that is typed for a BIT column, not its character code', async () => {
+    const { runScript, openTable } = await openDatabase(getServerValues('mysql'));
+    await runScript('DROP TABLE IF EXISTS flags; CREATE TABLE flags (mask BIT(8))');
+    const { browser, getPage, getPageTexts } = await openTable('flags');
+    await browser.insertRow([['mask', parseColumnValue('1', getPage().columns[0])]]);
+    assert.deepEqual(getPageTexts(), [['1']]);
   });
 
   test('notices that MySQL has committed implicitly', async () => {

@@ -1,3 +1,4 @@
+import { redactCredentials } from '../../text/redact-credentials';
 import type { Statement } from './statements';
 import { EXECUTABLE_COMMENT_TOKEN, QUOTED_TOKEN } from './tokens';
 
@@ -32,7 +33,9 @@ export function changesRows({ tokens: [keyword = ''] }: Statement): boolean {
   return ['INSERT', 'UPDATE', 'DELETE', 'REPLACE', 'MERGE', 'WITH'].includes(keyword);
 }
 
-/** Such as `CREATE USER … IDENTIFIED BY '…'` or `ALTER ROLE … PASSWORD '…'`. */
+/** Such as `CREATE USER … IDENTIFIED BY '…'`, `ALTER ROLE … PASSWORD '…'` or a URL with credentials. */
 export function mayHoldPassword({ sql, tokens }: Statement): boolean {
-  return tokens.includes(QUOTED_TOKEN) && /password|identified/i.test(sql);
+  return (
+    tokens.includes(QUOTED_TOKEN) && (/password|identified/i.test(sql) || redactCredentials(sql) !== sql)
+  );
 }

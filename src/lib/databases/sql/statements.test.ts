@@ -2,10 +2,11 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { splitStatements } from './statements';
 
-const split = (script: string, driver = 'sqlite') => splitStatements(script, driver).map(({ sql }) => sql);
+const splitScript = (script: string, driver = 'sqlite') =>
+  splitStatements(script, driver).map(({ sql }) => sql);
 
 test('leaves out empty statements and the comments between statements', () => {
-  assert.deepEqual(split('-- first;\nSELECT 1;; /* ; */ SELECT 2; -- last'), ['SELECT 1', 'SELECT 2']);
+  assert.deepEqual(splitScript('-- first;\nSELECT 1;; /* ; */ SELECT 2; -- last'), ['SELECT 1', 'SELECT 2']);
 });
 
 for (const [description, driver, sql] of [
@@ -16,6 +17,11 @@ for (const [description, driver, sql] of [
     'a trigger',
     'sqlite',
     'CREATE TRIGGER t AFTER INSERT ON a BEGIN SELECT CASE WHEN NEW.end THEN 1 END; END',
+  ],
+  [
+    'a trigger on a column named begin',
+    'sqlite',
+    'CREATE TRIGGER t AFTER INSERT ON a BEGIN SELECT begin FROM a; END',
   ],
   ['a table named event', 'sqlite', 'CREATE TABLE event (begin TEXT)'],
   ['BEGIN', 'sqlite', 'BEGIN'],
@@ -33,10 +39,10 @@ for (const [description, driver, sql] of [
   ['a name with dollar signs', 'pgsql', 'SELECT a$b$ FROM t'],
 ]) {
   test(`${driver}: finds the end of a statement with ${description}`, () => {
-    assert.deepEqual(split(`${sql}; SELECT 0`, driver), [sql, 'SELECT 0']);
+    assert.deepEqual(splitScript(`${sql}; SELECT 0`, driver), [sql, 'SELECT 0']);
   });
 }
 
 test('an unclosed string takes the rest of the script', () => {
-  assert.deepEqual(split(`SELECT 'a; DROP TABLE t`), [`SELECT 'a; DROP TABLE t`]);
+  assert.deepEqual(splitScript(`SELECT 'a; DROP TABLE t`), [`SELECT 'a; DROP TABLE t`]);
 });

@@ -18,7 +18,7 @@ export function splitStatements(script: string, driver: DriverName): Statement[]
   const tokens = tokenizeSql(script, driver);
   const statements: Statement[] = [];
   for (let startIndex = 0; startIndex < tokens.length;) {
-    const endIndex = findStatementEnd(tokens, startIndex);
+    const endIndex = findStatementEnd(tokens, startIndex, driver);
     if (endIndex > startIndex) {
       statements.push({
         sql: script.slice(tokens[startIndex]?.start, tokens[endIndex - 1]?.end),
@@ -31,7 +31,7 @@ export function splitStatements(script: string, driver: DriverName): Statement[]
 }
 
 /** Returns the index of the statement's semicolon, or the token count. */
-function findStatementEnd(tokens: Token[], startIndex: number): number {
+function findStatementEnd(tokens: Token[], startIndex: number, driver: DriverName): number {
   const isCreate = tokens[startIndex]?.text === 'CREATE';
   let objectType = '';
   let blockDepth = 0;
@@ -39,7 +39,9 @@ function findStatementEnd(tokens: Token[], startIndex: number): number {
     const text = tokens[index]?.text ?? '';
     if (text === ';' && blockDepth <= 0) return index;
     if (isCreate && !objectType && OBJECT_TYPES.includes(text)) objectType = text;
-    if (ROUTINE_TYPES.includes(objectType)) {
+    // Only MySQL nests blocks. Elsewhere a second BEGIN is the name of a column.
+    const isColumnName = text === 'BEGIN' && blockDepth > 0 && driver !== 'mysql';
+    if (ROUTINE_TYPES.includes(objectType) && !isColumnName) {
       blockDepth += getDepthChange(tokens[index - 1]?.text, text, tokens[index + 1]?.text);
     }
   }

@@ -43,7 +43,9 @@ function decodeParameter(?object $cell): int|string|null
         null => null,
         'text' => $cell->text,
         'blob' => hex2bin($cell->text),
-        'number' => filter_var($cell->text, FILTER_VALIDATE_INT, FILTER_NULL_ON_FAILURE) ?? $cell->text,
+        // SQLite reads PHP's name for infinity as 0.
+        'number' => filter_var($cell->text, FILTER_VALIDATE_INT, FILTER_NULL_ON_FAILURE)
+            ?? str_replace('INF', '9e999', $cell->text),
     };
 }
 
