@@ -25,7 +25,7 @@ export interface ResponseHead {
 }
 
 export type PhpResponseMessage =
+  /** It may follow the start of the body, which must wait for it. */
   | { type: 'head'; head: ResponseHead }
-  | { type: 'fatalError' }
   /** Without a `head` before it, the router has returned false and there is no script. */
   | { type: 'end'; bodyByteCount: number; memoryByteCount: number };

@@ -8,6 +8,7 @@ const SEVERITY_BY_LEVEL: Record<string, Severity> = {
   Deprecated: 'warning',
   Notice: 'info',
 };
+const ENTRY_END = / on line \d+\n/g;
 const MAX_PENDING_LENGTH = 64 * 1024;
 
 /** Finds the errors in PHP's log, which arrives in arbitrary pieces. */
@@ -16,9 +17,16 @@ export class PhpErrorLog {
 
   /** Returns the errors in project files that `text` completes. */
   parseText(text: string): Finding[] {
-    const entries = (this.pendingText + text).split(/( on line \d+\n)/);
-    this.pendingText = (entries.pop() ?? '').slice(-MAX_PENDING_LENGTH);
-    return entries.flatMap((entry, index) => (index % 2 === 0 ? parseEntry(entry + entries[index + 1]) : []));
+    const logText = this.pendingText + text;
+    const findings: Finding[] = [];
+    let entryStartIndex = 0;
+    for (const match of logText.matchAll(ENTRY_END)) {
+      const entryEndIndex = match.index + match[0].length;
+      findings.push(...parseEntry(logText.slice(entryStartIndex, entryEndIndex)));
+      entryStartIndex = entryEndIndex;
+    }
+    this.pendingText = logText.slice(entryStartIndex).slice(-MAX_PENDING_LENGTH);
+    return findings;
   }
 }
 

@@ -5,7 +5,6 @@ import { ConditionVariable } from '../async/condition-variable';
 import { getByteLength } from '../encoding/base64';
 import { ProgramEndedError } from '../engine/errors';
 import type { SpawnedProcess } from '../engine/spawn';
-import { DelayedResponse } from './delayed-response';
 import { RequestTimeoutError } from './errors';
 import type { ResponseWriter } from './response-writer';
 
@@ -19,8 +18,9 @@ export interface WorkerDependencies {
 export type WorkerRequest = Omit<PhpRequest, 'relinkedPaths'>;
 
 interface Exchange {
-  response: DelayedResponse;
-  isClientConnected: () => boolean;
+  response: ResponseWriter;
+  /** The part of the body that has arrived before the head. */
+  heldChunks: Base64[];
   receivedByteCount: number;
   /** Known when the worker has finished. The last of the body may still be on its way. */
   bodyByteCount?: number;
@@ -59,8 +59,8 @@ export class PhpWorker {
   /** Writes nothing to `response` when the router declines. Rejects when the worker ends or times out. */
   async serveRequest(request: WorkerRequest, response: ResponseWriter): Promise<void> {
     const exchange: Exchange = {
-      response: new DelayedResponse(response),
-      isClientConnected: () => response.isClientConnected,
+      response,
+      heldChunks: [],
       receivedByteCount: 0,
       lastOutputAtMs: Date.now(),
     };
@@ -70,11 +70,7 @@ export class PhpWorker {
       this.relinkedPaths.size > MAX_RELINKED_PATH_COUNT ? [PROJECT_DIRECTORY] : [...this.relinkedPaths];
     this.relinkedPaths.clear();
     this.process.sendMessage({ ...request, relinkedPaths } satisfies PhpRequest);
-    try {
-      await this.waitForCompletion(exchange);
-    } finally {
-      exchange.response.flush();
-    }
+    await this.waitForCompletion(exchange);
   }
 
   stop(): void {
@@ -94,8 +90,12 @@ export class PhpWorker {
 
   private handleMessage(message: PhpResponseMessage): void {
     if (!this.exchange) return;
-    if (message.type === 'head') return this.exchange.response.writeHead(message.head);
-    if (message.type === 'fatalError') return this.exchange.response.reportFatalError();
+    if (message.type === 'head') {
+      const { response, heldChunks } = this.exchange;
+      void response.writeHead(message.head);
+      for (const data of heldChunks.splice(0)) void response.writeBody(data);
+      return;
+    }
     this.exchange.bodyByteCount = message.bodyByteCount;
     this.memoryByteCount = message.memoryByteCount;
     this.stateChanges.notifyAll();
@@ -112,10 +112,12 @@ export class PhpWorker {
   }
 
   private async forwardBody(exchange: Exchange, data: Base64): Promise<void> {
-    await exchange.response.writeBody(data);
+    const { response, heldChunks } = exchange;
+    if (response.statusCode === undefined) heldChunks.push(data);
+    else await response.writeBody(data);
     exchange.receivedByteCount += getByteLength(data);
     // An endless stream whose client has left must time out too.
-    if (exchange.isClientConnected()) exchange.lastOutputAtMs = Date.now();
+    if (response.isClientConnected) exchange.lastOutputAtMs = Date.now();
     this.stateChanges.notifyAll();
   }
 }

@@ -13,12 +13,13 @@ import { freeSessionSlot } from '../sessions/free-session-slot';
 import type { SessionService } from '../sessions/session-service';
 import type { TerminalService } from '../terminal/terminal-service';
 import { findFreePort } from './find-free-port';
+import { PreviewCookies } from './preview-cookies';
 import { createServerCommand, loadFormValues, type ServerFormValues, storeFormValues } from './server-form';
 import type { RunningServer, ServerService } from './server-service';
 import type { WebServer } from './web-server';
 
 interface Dependencies {
-  device: Pick<Device, 'sockets'>;
+  device: Pick<Device, 'sockets' | 'createUuid'>;
   database: AppDatabase;
   project: Pick<Project, 'id' | 'rootPath'>;
   volume: Volume;
@@ -47,8 +48,11 @@ export class ProjectServer {
     previewRequest: { path: '/' },
     reloadsOnSave: true,
   }));
+  readonly previewCookies: PreviewCookies;
 
-  constructor(private readonly dependencies: Dependencies) {}
+  constructor(private readonly dependencies: Dependencies) {
+    this.previewCookies = new PreviewCookies(dependencies.device.createUuid());
+  }
 
   /** Keeps the store and the project's problems current. Returns a function that stops it. */
   watchServers(): () => void {
@@ -58,6 +62,7 @@ export class ProjectServer {
       if (server === this.store.getState().server) return;
       unwatchFindings?.();
       unwatchFindings = server && this.watchFindings(server);
+      if (server) server.previewCookies = this.previewCookies;
       this.store.setState({ server });
     };
     refreshServer();
@@ -85,7 +90,7 @@ export class ProjectServer {
 
     const values = { ...chosenValues, port: String(port) };
     await storeFormValues(database, project.id, values);
-    const { process } = terminal.runCommand(createServerCommand(values), 'server');
+    const { process } = terminal.runCommand(createServerCommand(values), 'server', { port });
     await process.started;
     if (!this.findRunningServer()) throw (await process.result).error ?? new PortInUseError(port);
     return true;

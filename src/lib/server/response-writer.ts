@@ -12,12 +12,15 @@ export class ResponseWriter {
   isClientConnected = true;
   /** Set for a HEAD request. */
   omitsBody = false;
+  onHead?: (head: ResponseHead) => void;
   private lastWrite = Promise.resolve();
 
   constructor(private readonly socket: TcpSocket) {}
 
-  writeHead({ statusCode, headerLines }: ResponseHead): Promise<void> {
+  writeHead(head: ResponseHead): Promise<void> {
+    const { statusCode, headerLines } = head;
     this.statusCode = statusCode;
+    this.onHead?.(head);
     const lines = [
       `HTTP/1.1 ${statusCode} ${statuses.message[statusCode] ?? 'Unknown Status Code'}`,
       ...(headerLines.some((line) => /^date:/i.test(line)) ? [] : [`Date: ${new Date().toUTCString()}`]),

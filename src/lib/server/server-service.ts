@@ -30,6 +30,7 @@ const ADDRESS_PATTERN = /^(localhost|127\.0\.0\.1|0\.0\.0\.0|\[::1?\]):(\d+)$/;
 /** Runs `php -S` for the engine, since PHP itself cannot listen. The Server screen spawns the same command. */
 export class ServerService {
   readonly store = createStore<{ servers: RunningServer[] }>(() => ({ servers: [] }));
+  /** Unlike the store, it also has the servers that are still starting. */
   private readonly portByRootPath = new Map<string, number>();
 
   constructor(

@@ -7,6 +7,7 @@ import type { ParsedRequest } from '../http/request-parser';
 import { LOOPBACK_ADDRESS, type Sockets, type TcpListener, type TcpSocket } from '../platform/sockets';
 import { RequestTimeoutError } from './errors';
 import { PhpWorker, type WorkerDependencies, type WorkerRequest } from './php-worker';
+import type { PreviewCookies } from './preview-cookies';
 import type { ResponseWriter } from './response-writer';
 import { routeRequest, type RoutingContext } from './route-request';
 import { serveConnection } from './serve-connection';
@@ -25,6 +26,8 @@ const SILENCE_TIMEOUT_MS = 60_000;
 
 /** One running server: a listener on loopback, and its PHP workers. */
 export class WebServer {
+  /** Set by the `ProjectServer` of its project. */
+  previewCookies: PreviewCookies | undefined;
   private readonly pool: WorkerPool;
   private readonly routingContext: RoutingContext;
   private readonly connections = new Set<TcpSocket>();
@@ -76,9 +79,20 @@ export class WebServer {
 
   private acceptConnection(socket: TcpSocket): void {
     this.connections.add(socket);
-    void serveConnection(socket, (request, response) => this.answerRequest(request, response)).then(() =>
+    void serveConnection(socket, (request, response) => this.receiveRequest(request, response)).then(() =>
       this.connections.delete(socket),
     );
+  }
+
+  /** The preview's entry request holds a token, so it is not logged. */
+  private receiveRequest(request: ParsedRequest, response: ResponseWriter): Promise<void> {
+    const { previewCookies } = this;
+    const entryHead = previewCookies?.answerEntryRequest(request.target, this.site.port);
+    if (entryHead) return response.writeHead(entryHead);
+
+    const previewRequest = previewCookies?.removeMarker(request);
+    if (previewRequest) response.onHead = (head): void => previewCookies?.recordCookies(request.target, head);
+    return this.answerRequest(previewRequest ?? request, response);
   }
 
   private async answerRequest(request: ParsedRequest, response: ResponseWriter): Promise<void> {

@@ -12,7 +12,7 @@ const storedProject = createStoredProject({
   'vendor/bin/phpunit': '',
 });
 
-async function complete(text: string, cwd = '/project') {
+async function completeText(text: string, cwd = '/project') {
   const { completedText, candidates } = await completeWord(
     text,
     { cwd, aliases: [] },
@@ -36,15 +36,18 @@ for (const [behavior, text, expected] of [
   ['nothing outside the volume is offered', 'ls ../../', 'ls ../../'],
 ]) {
   test(behavior, async () => {
-    assert.equal((await complete(text)).completedText, expected);
+    assert.equal((await completeText(text)).completedText, expected);
   });
 }
 
 test('paths are relative to the working directory', async () => {
-  assert.deepEqual((await complete('cat ', '/project/src')).labels, ['Cart.php', 'Catalog.php']);
+  assert.deepEqual((await completeText('cat ', '/project/src')).labels, ['Cart.php', 'Catalog.php']);
 });
 
-test('hidden files are left out until a dot is typed', async () => {
-  assert.deepEqual((await complete('cat ')).labels, ['my notes.txt', 'seed.php', 'src/', 'vendor/']);
-  assert.deepEqual((await complete('cat .')).labels, ['.env']);
+test('hidden files are left out', async () => {
+  assert.deepEqual((await completeText('cat ')).labels, ['my notes.txt', 'seed.php', 'src/', 'vendor/']);
+});
+
+test('a typed dot offers the hidden files', async () => {
+  assert.deepEqual((await completeText('cat .')).labels, ['.env']);
 });

@@ -32,7 +32,7 @@ test('closing a tab stops its run', async () => {
   assert.equal(sessions.store.getState().lastEndedSession.state, 'stopped');
 });
 
-test('a new shell takes the place of the last tab', async () => {
+test('a new shell replaces the last tab', async () => {
   const { terminal } = await createScriptedTerminal();
 
   await terminal.closeTab(terminal.selectedTab.id);
@@ -40,20 +40,29 @@ test('a new shell takes the place of the last tab', async () => {
   assert.deepEqual(getTitles(terminal), ['shell']);
 });
 
-test('a fourth line lists the three that run, and stays typed when the user cancels', async () => {
+async function cancelFourthLine() {
   const { terminal, prompts, enterLine } = await createScriptedTerminal();
   for (const line of ['cat a', 'cat b', 'cat c']) {
     await enterLine(line);
     terminal.openShell();
   }
-
   const submission = enterLine('ls');
   await waitUntil(() => prompts.store.getState().prompt);
   const { choices, submitAnswer } = prompts.store.getState().prompt;
   submitAnswer(undefined);
   await submission;
+  return { terminal, choices };
+}
+
+test('a fourth line offers to stop each of the three that run', async () => {
+  const { choices } = await cancelFourthLine();
 
   assert.deepEqual(choices.map(({ label }) => label).sort(), ['Stop cat a', 'Stop cat b', 'Stop cat c']);
+});
+
+test('a fourth line stays typed when the user cancels', async () => {
+  const { terminal } = await cancelFourthLine();
+
   assert.equal(terminal.selectedTab.inputLine.store.getState().text, 'ls');
 });
 

@@ -98,7 +98,7 @@ export class TerminalService {
     this.store.setState({ selectedTabId: tabId });
   }
 
-  /** Also stops what runs in the tab. A new shell takes the place of the last tab. */
+  /** Also stops what runs in the tab. A new shell replaces the last tab. */
   async closeTab(tabId: string): Promise<void> {
     const { openTabs } = this.store.getState();
     const index = openTabs.findIndex(({ id }) => id === tabId);

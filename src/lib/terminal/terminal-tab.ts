@@ -16,7 +16,7 @@ export interface TabDependencies {
   sessions: SessionService;
 }
 
-export interface TabRunOptions extends Pick<SpawnOptions, 'onMessage'> {
+export interface TabRunOptions extends Pick<SpawnOptions, 'onMessage'>, Pick<RunSession, 'port'> {
   env?: Record<string, string>;
   /** Sees each chunk of output, and returns whether the tab shows it. */
   filterChunk?: (chunk: OutputChunk) => boolean;
@@ -86,13 +86,14 @@ export class TerminalTab {
   private startRun(
     command: string[],
     fields: Pick<RunSession, 'command' | 'kind'>,
-    { env, filterChunk, onMessage }: TabRunOptions,
+    { env, filterChunk, onMessage, port }: TabRunOptions,
   ): StartedSession {
     const { projectId, spawn, sessions } = this.dependencies;
     const { buffer, mode } = this;
     this.activeRun = sessions.startSession({
       ...fields,
       projectId,
+      port,
       spawnProcess: () => {
         void buffer.write(
           `\x1b[33m${formatPrompt(this.store.getState().shellState.cwd)}\x1b[0m ${fields.command}\n`,

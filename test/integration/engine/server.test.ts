@@ -27,6 +27,22 @@ test('flushed output arrives while the script still runs', async () => {
   await reader.cancel();
 });
 
+test('a fatal error long after the first output still answers 500', async () => {
+  const server = await startServer(
+    createProject({ 'index.php': '<?php echo "start"; usleep(500000); missing();' }),
+  );
+
+  assert.equal((await server.request('/')).status, 500);
+});
+
+test('a fatal error answers 500 when PHP does not log it', async () => {
+  const server = await startServer(
+    createProject({ 'index.php': '<?php ini_set("log_errors", 0); missing();' }),
+  );
+
+  assert.equal((await server.request('/')).status, 500);
+});
+
 test('a slow request does not block the request that it waits for', async () => {
   const server = await startServer(
     createProject({ 'wait.php': WAITING_SCRIPT, 'go.php': '<?php touch("go");' }),

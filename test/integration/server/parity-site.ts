@@ -36,6 +36,7 @@ export const SITE_FILES = {
   'public/json.php': '<?php header("Content-Type: application/json"); header("X-Name: é\\t\\\\"); echo "[]";',
   'public/large.php': '<?php echo str_repeat("0123456789", 300000);',
   'public/exit.php': '<?php register_shutdown_function(fn () => print " and after"); echo "before"; exit(3);',
+  'public/flush.php': '<?php ini_set("open_basedir", __DIR__); flush(); echo "a"; flush(); echo "b";',
   'public/session.php':
     '<?php session_start(["save_path" => dirname(__DIR__), "use_strict_mode" => 0]); echo $_SESSION["n"] = ($_SESSION["n"] ?? 0) + 1;',
 };
@@ -120,6 +121,7 @@ export const REQUESTS = [
   ['/json.php'],
   ['/large.php'],
   ['/exit.php'],
+  ['/flush.php'],
   ['/session.php?first', SESSION],
   ['/session.php?second', SESSION],
 ];

@@ -82,6 +82,16 @@ test('Run on a file under the document root offers its page', async ({ app }) =>
   await expect(getPreviewFrame(app).locator('body')).toHaveText('page');
 });
 
+test('cookies return when the preview is opened again', async ({ app }) => {
+  const { preview } = await previewSite(app, { 'index.php': VISIT_COUNTER });
+  await expect(preview.locator('body')).toHaveText('visit 1');
+
+  await app.tapButton('Back');
+  await app.tapButton('Open preview');
+
+  await expect(preview.locator('body')).toHaveText('visit 2');
+});
+
 test('the cookies of one project do not reach the next', async ({ app }) => {
   await app.seedProject('other', { 'index.php': VISIT_COUNTER });
   const { preview } = await previewSite(app, { 'index.php': VISIT_COUNTER });

@@ -41,6 +41,19 @@ namespace {
         return getallheaders();
     }
 
+    // The SAPI does not report a flush, which response-capture.ts needs to know of.
+    function flush(): void
+    {
+        file_put_contents('php://stderr', 'Howdah-Flush');
+    }
+
+    function ob_implicit_flush(bool $enable = true): void
+    {
+        if ($enable) {
+            flush();
+        }
+    }
+
     Howdah\Request::prepare();
 
     // The router is required here, so that its variables are global.

@@ -4,14 +4,24 @@ import { type EmscriptenFs, type FsStream, viewBytes } from '../php/emscripten';
 import type { ProcessContext } from '../process/serve-program';
 
 const DEVICE_MAJOR_NUMBER = 120;
-/** Set by prelude.php. */
+/** prelude.php writes these two. */
+const FLUSH_LOG_ENTRY = 'Howdah-Flush';
 const DECLINED_HEADER_LINE = 'Howdah-Declined: 1';
+/** A script may turn the log off, and an error during shutdown leaves the exit code alone, so both are checked. */
 const FATAL_ERROR_PATTERN = /^PHP (Fatal|Parse) error: /m;
+const FATAL_ERROR_EXIT_CODE = 255;
+const MAX_HELD_BODY_BYTES = 1024 * 1024;
 
-/** Turns what the web SAPI writes to its three devices into a response for the app. */
+/**
+ * Turns what the web SAPI writes to its devices into a response for the app. PHP answers 200 to a fatal error while it
+ * displays errors. So that such a page can become a 500, the head is held back until the script ends or calls
+ * `flush()`, or the body passes `MAX_HELD_BODY_BYTES`.
+ */
 export class ResponseCapture {
   private headText = '';
-  private state: 'pending' | 'sent' | 'declined' = 'pending';
+  private isHeadSent = false;
+  private isFlushRequested = false;
+  private hasFatalError = false;
   private bodyByteCount = 0;
 
   constructor(private readonly context: ProcessContext) {}
@@ -38,30 +48,49 @@ export class ResponseCapture {
     fs.chmod('/request', 0o555);
   }
 
-  endResponse(memoryByteCount: number): void {
+  endResponse(exitCode: number, memoryByteCount: number): void {
+    this.hasFatalError ||= exitCode === FATAL_ERROR_EXIT_CODE;
     this.sendHead();
     this.sendMessage({ type: 'end', bodyByteCount: this.bodyByteCount, memoryByteCount });
     this.context.host.flushOperations();
-    Object.assign(this, { headText: '', state: 'pending', bodyByteCount: 0 });
+    this.headText = '';
+    this.isHeadSent = false;
+    this.isFlushRequested = false;
+    this.hasFatalError = false;
+    this.bodyByteCount = 0;
+  }
+
+  private get isDeclined(): boolean {
+    return this.headText.includes(`"${DECLINED_HEADER_LINE}"`);
   }
 
   private writeBody(bytes: Uint8Array): void {
-    this.sendHead();
-    if (this.state === 'declined') return;
+    if (this.isDeclined) return;
     this.bodyByteCount += bytes.length;
+    if (this.isFlushRequested || this.bodyByteCount > MAX_HELD_BODY_BYTES) this.sendHead();
     this.writeAllBytes(STDOUT_HANDLE, bytes);
   }
 
   private writeLog(bytes: Uint8Array): void {
-    if (FATAL_ERROR_PATTERN.test(new TextDecoder().decode(bytes))) this.sendMessage({ type: 'fatalError' });
+    const text = new TextDecoder().decode(bytes);
+    if (text === FLUSH_LOG_ENTRY) return this.requestFlush();
+    this.hasFatalError ||= FATAL_ERROR_PATTERN.test(text);
     this.writeAllBytes(STDERR_HANDLE, bytes);
   }
 
+  private requestFlush(): void {
+    this.isFlushRequested = true;
+    // The SAPI writes the head with the first byte of the body.
+    if (this.bodyByteCount > 0) this.sendHead();
+    this.context.host.flushOperations();
+  }
+
   private sendHead(): void {
-    if (this.state !== 'pending') return;
+    if (this.isHeadSent || this.isDeclined) return;
+    this.isHeadSent = true;
     const head = parseHead(this.headText);
-    this.state = head.headerLines.includes(DECLINED_HEADER_LINE) ? 'declined' : 'sent';
-    if (this.state === 'sent') this.sendMessage({ type: 'head', head });
+    if (this.hasFatalError && head.statusCode === 200) head.statusCode = 500;
+    this.sendMessage({ type: 'head', head });
   }
 
   private sendMessage(message: PhpResponseMessage): void {

@@ -9,16 +9,17 @@ const SERVER_INI_PATH = '/etc/php-server.ini';
 const PRELUDE_PATH = '/etc/server-prelude.php';
 /** The SAPI needs a script even when only the router runs. */
 const EMPTY_SCRIPT_PATH = '/etc/server-empty.php';
+/** They follow the project's settings. The prelude defines the two functions again. */
+const PRELUDE_INI_LINES = [
+  `auto_prepend_file = ${PRELUDE_PATH}`,
+  'disable_functions = "${disable_functions},flush,ob_implicit_flush"',
+];
 const READ_ONLY = { mode: 0o444 };
 
 /** `iniLines` are the `-d` options of `php -S`. */
 export function createSapiFiles(fs: EmscriptenFs, iniLines: string[]): void {
   const projectIni = fs.readFile(PHP_INI_PATH, { encoding: 'utf8' });
-  fs.writeFile(
-    SERVER_INI_PATH,
-    [projectIni, ...iniLines, `auto_prepend_file = ${PRELUDE_PATH}`].join('\n'),
-    READ_ONLY,
-  );
+  fs.writeFile(SERVER_INI_PATH, [projectIni, ...iniLines, ...PRELUDE_INI_LINES].join('\n'), READ_ONLY);
   fs.writeFile(PRELUDE_PATH, prelude, READ_ONLY);
   fs.writeFile(EMPTY_SCRIPT_PATH, '', READ_ONLY);
 }
@@ -30,7 +31,8 @@ export function startSapi(php: PhpInstance): void {
   if (php.callWithStrings('php_wasm_init') !== 0) throw new Error('php_wasm_init failed');
 }
 
-export async function handleRequest(php: PhpInstance, cwd: string, request: PhpRequest): Promise<void> {
+/** Returns the script's exit code. */
+export async function handleRequest(php: PhpInstance, cwd: string, request: PhpRequest): Promise<number> {
   const { exports } = php;
   php.fs.chdir(cwd);
   describeRequest(php, request);
@@ -41,8 +43,9 @@ export async function handleRequest(php: PhpInstance, cwd: string, request: PhpR
   new Uint8Array(exports.memory.buffer).set(body, bodyAddress);
   exports.wasm_set_request_body(bodyAddress);
   exports.wasm_set_content_length(body.length);
-  await php.callEntryPoint('wasm_sapi_handle_request');
+  const exitCode = await php.callEntryPoint('wasm_sapi_handle_request');
   exports.free(bodyAddress);
+  return exitCode;
 }
 
 function describeRequest(php: PhpInstance, request: PhpRequest): void {

@@ -25,7 +25,7 @@ serveProgram(async (getRuntime) => {
     return new Promise((_, reject) => {
       context.onMessage = (request): void => {
         handleRequest(php, cwd, request as PhpRequest)
-          .then(() => capture.endResponse(php.exports.memory.buffer.byteLength))
+          .then((exitCode) => capture.endResponse(exitCode, php.exports.memory.buffer.byteLength))
           .catch(reject);
       };
     });
