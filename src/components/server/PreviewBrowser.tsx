@@ -69,10 +69,10 @@ export function PreviewBrowser({
         <View style={styles.page}>
           <PreviewWebView
             ref={webViewRef}
-            initialUrl={page.url}
+            initialUrl={server.previewCookies.createEntryUrl(page.url, port)}
             isAllowedUrl={isLocalUrl}
             onBlockedUrl={setOutsideUrl}
-            onNavigate={setPage}
+            onNavigate={(state) => setPage({ ...state, url: server.previewCookies.toPageUrl(state.url) })}
             onProgress={setProgress}
             onLoadFailure={setFailure}
           />
