@@ -1,6 +1,6 @@
 import type { BottomTabBarProps } from 'expo-router/js-tabs';
-import type { ReactElement } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { type ReactElement, useEffect } from 'react';
+import { Keyboard, useWindowDimensions, View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import { BREAKPOINTS, MAX_FONT_SCALES } from '../../theme';
 import { Icon, type IconName } from '../ui/Icon';
@@ -24,6 +24,8 @@ export function MainTabBar({ state, navigation, insets }: BottomTabBarProps): Re
   const { width, fontScale } = useWindowDimensions();
   const maxLabelScale = Math.max(1, Math.min(width / MIN_BAR_WIDTH, MAX_FONT_SCALES.bar));
   const hasNumbers = width / Math.min(fontScale, maxLabelScale) >= BREAKPOINTS.numberedTabs;
+  // A hidden tab stays mounted, and its input would keep the focus.
+  useEffect(() => Keyboard.dismiss(), [state.index]);
   if (useKeyboardState((keyboard) => keyboard.isVisible)) return null;
 
   const selectTab = (routeName: string, isSelected: boolean): void => {

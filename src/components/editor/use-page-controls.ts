@@ -1,5 +1,5 @@
-import { router } from 'expo-router';
-import { useEffect, useEffectEvent, useState } from 'react';
+import { router, useFocusEffect } from 'expo-router';
+import { useCallback, useEffect, useEffectEvent, useState } from 'react';
 import { isPhpFile } from '../../lib/editor/editor-actions';
 import { MAX_FONT_SIZE, MIN_FONT_SIZE } from '../../lib/settings/settings-service';
 import type { ControlMessage, Shortcut } from '../../protocol/editor-controls';
@@ -49,6 +49,9 @@ export function usePageControls({ workspace, filePanel }: EditorPartProps): { is
       onPageLoad: () => setIsCodeFocused(false),
     });
   }, [editor]);
+
+  // The page stays attached under another screen, where it must not take keystrokes.
+  useFocusEffect(useCallback(() => (): void => editor.page.runAction('blur'), [editor]));
 
   return { isCodeFocused };
 }
