@@ -1,6 +1,7 @@
 import { act, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
-import { StyleSheet } from 'react-native';
+import { DeviceEventEmitter, Platform, StyleSheet } from 'react-native';
+import { webViewCommands } from '../fakes/fake-web-view';
 import { pressControl, renderApp } from '../support/render-app';
 
 const listAncestors = ({ parent }) => (parent ? [parent, ...listAncestors(parent)] : []);
@@ -26,3 +27,28 @@ test('the symbol search leaves the editor attached, since its page runs the lang
   const ancestors = listAncestors(await screen.findByLabelText('Class, function or member'));
   expect(ancestors.map(({ props }) => props.stackPresentation)).toContain('containedTransparentModal');
 });
+
+test('the editor gives up the keyboard when another tab is shown', async () => {
+  await renderApp();
+  await pressControl('button', 'Open demo');
+  await screen.findByLabelText('Code editor');
+  webViewCommands.postMessage.mockClear();
+
+  await pressControl('tab', 'Settings');
+
+  expect(webViewCommands.postMessage).toHaveBeenCalledWith('{"type":"runAction","action":"blur"}');
+});
+
+if (Platform.OS === 'android') {
+  test('Back closes the find bar and stays in the editor', async () => {
+    await renderApp();
+    await pressControl('button', 'Open demo');
+    await pressControl('button', 'Find and replace');
+    await screen.findByLabelText('Find');
+
+    act(() => DeviceEventEmitter.emit('hardwareBackPress'));
+
+    expect(screen.queryByLabelText('Find')).toBeNull();
+    expect(screen.getByRole('tab', { name: 'Editor' })).toBeSelected();
+  });
+}
