@@ -64,8 +64,8 @@ export class MetadataTable {
   }
 
   /** Takes effect at once, and is stored with the next `applyUpdate` or `storeDeferredMetadata`. */
-  deferMetadata(path: string, metadata: FileMetadata): void {
-    this.metadataByPath.set(path, metadata);
+  deferMetadata(path: string, metadata: FileMetadata | null): void {
+    this.cacheMetadata(path, metadata);
     this.deferredUpdate.push([path, metadata]);
   }
 
@@ -79,8 +79,7 @@ export class MetadataTable {
       await this.storeUpdate(update);
     } catch (error) {
       if (!isFullDiskError(error) || update.some(([, metadata]) => metadata)) throw error;
-      for (const [path] of update) this.metadataByPath.delete(path);
-      this.deferredUpdate = [...this.deferredUpdate, ...update];
+      for (const [path] of update) this.deferMetadata(path, null);
     }
   }
 
@@ -98,10 +97,12 @@ export class MetadataTable {
       createInsertStatement('fileMetadata', ['rootPath', 'path', 'mode', 'modifiedAtMs', 'linkTarget'], rows),
     );
     this.deferredUpdate = [];
-    for (const [path, metadata] of finalMetadata) {
-      if (metadata) this.metadataByPath.set(path, metadata);
-      else this.metadataByPath.delete(path);
-    }
+    for (const [path, metadata] of finalMetadata) this.cacheMetadata(path, metadata);
+  }
+
+  private cacheMetadata(path: string, metadata: FileMetadata | null): void {
+    if (metadata) this.metadataByPath.set(path, metadata);
+    else this.metadataByPath.delete(path);
   }
 
   private findEntries(path: string, isDirectory: boolean): [string, FileMetadata][] {
