@@ -2,6 +2,7 @@
 export type GitErrorCode =
   | 'authorUnknown'
   | 'failed'
+  | 'incompletePack'
   | 'notARepository'
   | 'packTooLarge'
   | 'pushRejected'

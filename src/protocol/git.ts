@@ -184,7 +184,7 @@ export interface GitFunctions {
 
 export interface GitProgress {
   phase: 'connecting' | 'preparing' | 'receiving' | 'indexing' | 'writingFiles' | 'sending';
-  /** Bytes while receiving or sending, and otherwise objects or files. */
+  /** Bytes while receiving, and otherwise objects or files. */
   completedCount: number;
   totalCount?: number;
 }

@@ -1,4 +1,5 @@
 // A sandbox is a directory with one implementation of Git.
+import assert from 'node:assert/strict';
 import { existsSync, lstatSync, readdirSync, readFileSync, readlinkSync } from 'node:fs';
 import path from 'node:path';
 import type { Volume } from '../../../src/lib/files/volume';
@@ -50,6 +51,23 @@ export type Sandbox = ReturnType<typeof createNativeSandbox>;
 
 export function createInProcessSandbox(directory = createTemporaryDirectory()): Sandbox {
   return { ...createNativeSandbox(directory), runGit: (command) => runInProcessGit(directory, command) };
+}
+
+/** Its `runGit` resolves to the output, and fails the test when the command fails. */
+export async function cloneInProcess(url: string, ...options: string[]) {
+  const directory = createTemporaryDirectory();
+  const runGit = async (command: string | string[]) => {
+    const { exitCode, stdout, stderr } = await runInProcessGit(directory, command);
+    assert.equal(exitCode, 0, `git ${command} failed: ${stderr}`);
+    return stdout;
+  };
+  const commitFiles = async (edits: FileEdits) => {
+    editFiles(directory, edits);
+    await runGit('add --all');
+    await runGit('commit -m change');
+  };
+  await runGit(['clone', ...options, url, '.']);
+  return { directory, runGit, commitFiles };
 }
 
 /** Its modes and symlinks exist only in the volume, so it reads and writes through that. */

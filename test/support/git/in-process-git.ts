@@ -1,6 +1,7 @@
 // The Git program's code in Node, on real files. A command takes a few milliseconds, so tests can run thousands.
 import fs from 'node:fs';
 import path from 'node:path';
+import { TEST_TOKEN } from '../../../dev/git/git-http-server';
 import { RemoteAccess } from '../../../src/lib/git/remote-access';
 import { adaptFetch } from '../../../src/lib/platform/fetch-adapter';
 import { runCommandLine } from '../../../webview/engine/git/cli/command-line';
@@ -19,9 +20,9 @@ function getStatus(filePath: string) {
 function createNodeFiles(beforeWrite: () => void) {
   const createParent = (filePath) => fs.mkdirSync(path.dirname(filePath), { recursive: true });
   const writers = {
-    writeFile: (filePath, content) => {
+    writeFile: (filePath, ...parts) => {
       createParent(filePath);
-      fs.writeFileSync(filePath, content);
+      fs.writeFileSync(filePath, Buffer.concat(parts));
     },
     createSymlink: (filePath, linkTarget) => {
       createParent(filePath);
@@ -55,7 +56,11 @@ function createNodeFiles(beforeWrite: () => void) {
 
 /** `beforeWrite` may throw, to stand for a kill. */
 export async function runInProcessGit(directory: string, command: string | string[], beforeWrite = () => {}) {
-  const access = new RemoteAccess({ network: { fetch: adaptFetch(fetch) } });
+  const access = new RemoteAccess({
+    network: { fetch: adaptFetch(fetch) },
+    findCredential: async () => undefined,
+    credentials: { readHttpsLogin: async () => ({ username: 'developer', password: TEST_TOKEN }) },
+  });
   const doNothing = async () => undefined;
   const app = {
     lockRepositories: doNothing,

@@ -89,3 +89,17 @@ export function compareHistories(
 export function isReachable(repository: Repository, oid: string, tipOids: string[]): boolean {
   return tipOids.length > 0 && !compareHistories(repository, [oid], tipOids).leftOnlyOids.includes(oid);
 }
+
+/** Returns the commits of `oids`, each after those of its parents that are among them. */
+export function sortParentsFirst(repository: Repository, oids: string[]): Commit[] {
+  const unsortedOids = new Set(oids);
+  const sortedCommits: Commit[] = [];
+  const stack = [...oids];
+  for (let oid = stack.pop(); oid; oid = stack.pop()) {
+    const commit = repository.readCommit(oid);
+    const parentOid = commit.parentOids.find((candidate) => unsortedOids.has(candidate));
+    if (parentOid) stack.push(oid, parentOid);
+    else if (unsortedOids.delete(oid)) sortedCommits.push(commit);
+  }
+  return sortedCommits;
+}

@@ -13,7 +13,7 @@ import {
 import { runTransaction } from '../transaction';
 import { type Advertisement, withConnection } from '../transport/connection';
 import { type DownloadedPack, downloadPack } from '../transport/download-pack';
-import { createPackIndex } from '../transport/pack-codec';
+import { createPackIndex } from '../transport/index-pack';
 import { locateRemote } from './remotes';
 
 /** The depth with which Git asks for all of the history. */

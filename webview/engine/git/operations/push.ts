@@ -1,16 +1,13 @@
-import { GitError } from '../../../../src/protocol/git-error';
-import { compareHistories, isReachable } from '../history/commit-walk';
+import { GitError, isGitError } from '../../../../src/protocol/git-error';
+import { isReachable } from '../history/commit-walk';
+import { listMissingOids } from '../history/missing-objects';
 import { createTracking, findTracking, planTracking } from '../history/upstream';
 import type { Repository } from '../repository';
-import { concatenateBytes } from '../storage/bytes';
-import { peelTags } from '../storage/commits';
 import { ZERO_OID } from '../storage/git-object';
 import { BRANCH_PREFIX, shortenRefName, TAG_PREFIX } from '../storage/ref-store';
-import { MODES } from '../storage/snapshot';
-import { readTree } from '../storage/trees';
 import { runTransaction } from '../transaction';
 import { type Connection, selectCapabilities, withConnection } from '../transport/connection';
-import { createPack } from '../transport/pack-codec';
+import { encodePack } from '../transport/encode-pack';
 import { encodePackets, PacketReader } from '../transport/packets';
 import { locateRemote } from './remotes';
 
@@ -45,23 +42,16 @@ export function createBranchPush(repository: Repository, remoteName: string): Pu
 }
 
 export async function pushRef(repository: Repository, request: PushRequest): Promise<PushResult> {
-  const { environment } = repository;
   const { remoteName, remoteRef, oid, trackingBranch } = request;
   const location = await locateRemote(repository, remoteName, { isPush: true });
-  const result = await withConnection(environment, location, 'git-receive-pack', async (connection) => {
-    const previousOid = connection.refs.get(remoteRef);
-    if (previousOid === oid) return { previousOid, serverMessage: '' };
-    if (previousOid) assertReplaceable(repository, request, previousOid);
-
-    environment.reportProgress({ phase: 'preparing', completedCount: 0 });
-    const packs = oid
-      ? [await createPack(repository.objects, listMissingOids(repository, oid, connection))]
-      : [];
-    const capabilities = selectCapabilities(connection, ['report-status', 'side-band-64k', 'quiet']);
-    const command = `${previousOid ?? ZERO_OID} ${oid ?? ZERO_OID} ${remoteRef}\0${capabilities}`;
-    environment.reportProgress({ phase: 'sending', completedCount: 0 });
-    const reader = await connection.sendRequest(concatenateBytes([encodePackets([command, null]), ...packs]));
-    return { previousOid, serverMessage: await readReport(reader, connection, remoteRef) };
+  const attemptPush = (trustsTrackingRefs: boolean): Promise<PushResult> =>
+    withConnection(repository.environment, location, 'git-receive-pack', (connection) => {
+      const fetchedOids = trustsTrackingRefs ? listFetchedOids(repository, remoteName, connection) : [];
+      return sendUpdate(repository, connection, request, [...connection.refs.values(), ...fetchedOids]);
+    });
+  const result = await attemptPush(true).catch((error: unknown) => {
+    if (!isGitError(error, 'incompletePack')) throw error;
+    return attemptPush(false);
   });
 
   const tracking = createTracking(remoteName, remoteRef);
@@ -72,6 +62,37 @@ export async function pushRef(repository: Repository, request: PushRequest): Pro
     }));
   }
   return result;
+}
+
+/**
+ * Returns the last fetched commit of each branch of the remote. A branch that has moved since then nearly always
+ * still holds that commit, and assuming so spares sending the whole history.
+ */
+function listFetchedOids({ refs }: Repository, remoteName: string, connection: Connection): string[] {
+  return [...connection.refs.keys()]
+    .filter((ref) => ref.startsWith(BRANCH_PREFIX))
+    .flatMap((ref) => refs.resolveRef(createTracking(remoteName, ref).trackingRef) ?? []);
+}
+
+async function sendUpdate(
+  repository: Repository,
+  connection: Connection,
+  request: PushRequest,
+  presentOids: string[],
+): Promise<PushResult> {
+  const { remoteRef, oid } = request;
+  const previousOid = connection.refs.get(remoteRef);
+  if (previousOid === oid) return { previousOid, serverMessage: '' };
+  if (previousOid) assertReplaceable(repository, request, previousOid);
+
+  function* encodeRequest(): Generator<Uint8Array> {
+    const missingOids = oid && listMissingOids(repository, oid, presentOids);
+    const capabilities = selectCapabilities(connection, ['report-status', 'side-band-64k', 'quiet']);
+    yield encodePackets([`${previousOid ?? ZERO_OID} ${oid ?? ZERO_OID} ${remoteRef}\0${capabilities}`, null]);
+    if (missingOids) yield* encodePack(repository, missingOids);
+  }
+  const reader = await connection.sendRequest(encodeRequest());
+  return { previousOid, serverMessage: await readReport(reader, connection, remoteRef) };
 }
 
 function assertReplaceable(
@@ -90,42 +111,6 @@ function assertReplaceable(
   );
 }
 
-/** Returns the objects that `oid` needs and that the remote's refs do not lead to. */
-function listMissingOids(repository: Repository, oid: string, { refs }: Connection): string[] {
-  const { objects } = repository;
-  const remoteCommitOids = [...new Set(refs.values())].filter(
-    (remoteOid) => objects.hasObject(remoteOid) && objects.readObject(remoteOid).type === 'commit',
-  );
-  const commitOid = peelTags(objects, oid);
-  const commitOids = compareHistories(repository, [commitOid], remoteCommitOids).leftOnlyOids;
-  if (commitOids.some((missingOid) => repository.readShallowOids().has(missingOid)))
-    throw new GitError(
-      'This shallow clone lacks history that the remote needs. Fetch the full history first.',
-    );
-
-  const missingOids = new Set(oid === commitOid ? commitOids : [oid, ...commitOids]);
-  // The remote has, or is about to get, everything in a commit's parents.
-  const addTree = (treeOid: string, parentTreeOids: string[]): void => {
-    if (missingOids.has(treeOid) || parentTreeOids.includes(treeOid)) return;
-    missingOids.add(treeOid);
-    const parentTrees = parentTreeOids.map((parentTreeOid) => readTree(objects, parentTreeOid));
-    for (const [name, entry] of readTree(objects, treeOid)) {
-      const parentOids = parentTrees
-        .flatMap((tree) => tree.get(name) ?? [])
-        .filter(({ mode }) => mode === entry.mode)
-        .map((parentEntry) => parentEntry.oid);
-      if (entry.mode === MODES.directory) addTree(entry.oid, parentOids);
-      else if (entry.mode !== MODES.submodule && !parentOids.includes(entry.oid)) missingOids.add(entry.oid);
-    }
-  };
-  for (const { treeOid, parentOids } of commitOids.map((missingOid) => repository.readCommit(missingOid)))
-    addTree(
-      treeOid,
-      parentOids.map((parentOid) => repository.readCommit(parentOid).treeOid),
-    );
-  return [...missingOids];
-}
-
 /** Returns the server's message, or throws its reason for refusing. */
 async function readReport(
   reader: PacketReader,
@@ -139,5 +124,6 @@ async function readReport(
   if (lines.includes(`ok ${remoteRef}`)) return serverMessage;
 
   const reason = lines.at(-1)?.replace(`ng ${remoteRef} `, '') ?? 'no reason given';
-  throw new GitError(`The server refused the push: ${reason}\n${serverMessage}`.trim());
+  const isIncomplete = lines[0] !== 'unpack ok' || reason === 'missing necessary objects';
+  throw new GitError(`The server refused the push: ${reason}\n${serverMessage}`.trim(), isIncomplete ? 'incompletePack' : 'failed');
 }

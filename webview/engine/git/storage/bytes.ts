@@ -50,7 +50,21 @@ export function createView(bytes: Uint8Array): DataView {
   return new DataView(bytes.buffer, bytes.byteOffset, bytes.length);
 }
 
+/** In network byte order. */
+export function encodeUint32s(values: number[]): Uint8Array {
+  const view = new DataView(new ArrayBuffer(values.length * 4));
+  for (const [index, value] of values.entries()) view.setUint32(index * 4, value);
+  return new Uint8Array(view.buffer);
+}
+
 const CONTINUATION_BIT = 0x80;
+
+/** The inverse of `ByteReader.readSize`. */
+export function encodeSize(size: number): Uint8Array {
+  if (size < CONTINUATION_BIT) return Uint8Array.of(size);
+  const higherBytes = encodeSize(Math.floor(size / CONTINUATION_BIT));
+  return Uint8Array.of(CONTINUATION_BIT + (size % CONTINUATION_BIT), ...higherBytes);
+}
 
 /** Reads the variable-length fields of packs, deltas and the index. */
 export class ByteReader {

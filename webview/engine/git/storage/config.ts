@@ -1,7 +1,5 @@
 import { GitConfigManager } from 'isomorphic-git/managers';
-import { FileSystem } from 'isomorphic-git/models';
 import { GitError } from '../../../../src/protocol/git-error';
-import { createLibraryFiles, LIBRARY_DIRECTORY } from './library-files';
 
 /** The last value of each key. Section and variable names are in lower case. */
 export type ConfigValues = ReadonlyMap<string, string>;
@@ -30,11 +28,9 @@ export function isFalseValue(value: string | undefined): boolean {
   return /^(false|no|off|0)$/i.test(value ?? '');
 }
 
+/** isomorphic-git reads the config from a file system, of which it uses only `read`. */
 function openConfig(text: string): ReturnType<typeof GitConfigManager.get> {
-  const fs = new FileSystem(
-    createLibraryFiles({ readFile: (path) => (path === 'config' ? text : undefined) }),
-  );
-  return GitConfigManager.get({ fs, gitdir: LIBRARY_DIRECTORY });
+  return GitConfigManager.get({ fs: { read: async () => text }, gitdir: '' });
 }
 
 export async function parseConfig(text: string): Promise<ConfigValues> {

@@ -10,8 +10,8 @@ export interface GitFiles {
   readRange(path: string, start: number, end: number): Uint8Array;
   /** Yields `items`, and reads their files in batches ahead of the caller. */
   prefetchFiles<Item>(items: Item[], getPath: (item: Item) => string): Iterable<Item>;
-  /** Replaces the file atomically, and creates its directory if needed. */
-  writeFile(path: string, content: Uint8Array): void;
+  /** Replaces the file atomically with `parts` in order, and creates its directory if needed. */
+  writeFile(path: string, ...parts: Uint8Array[]): void;
   setMode(path: string, mode: number): void;
   createSymlink(path: string, linkTarget: string): void;
   createDirectory(path: string): void;

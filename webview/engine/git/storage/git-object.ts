@@ -13,6 +13,8 @@ export interface GitObject {
 export const OID_BYTES = 20;
 export const ZERO_OID = '0'.repeat(2 * OID_BYTES);
 
+const MIN_WEB_CRYPTO_BYTES = 16 * 1024;
+
 export function isOid(text: string): boolean {
   return /^[0-9a-f]{40}$/.test(text);
 }
@@ -25,8 +27,15 @@ export function hashObject(object: GitObject): string {
   return bytesToHex(sha1.create().update(encodeHeader(object)).update(object.content).digest());
 }
 
-export function encodeLooseObject(object: GitObject, compressionLevel: 0 | 1): Uint8Array {
-  return zlibSync(concatenateBytes([encodeHeader(object), object.content]), { level: compressionLevel });
+/** WebCrypto hashes several times faster than `hashObject`, but each call costs as much as a few KiB do. */
+export async function hashObjectAsync(object: GitObject): Promise<string> {
+  if (object.content.length < MIN_WEB_CRYPTO_BYTES) return hashObject(object);
+  const digest = await crypto.subtle.digest('SHA-1', concatenateBytes([encodeHeader(object), object.content]));
+  return bytesToHex(new Uint8Array(digest));
+}
+
+export function encodeLooseObject(object: GitObject): Uint8Array {
+  return zlibSync(concatenateBytes([encodeHeader(object), object.content]), { level: 1 });
 }
 
 export function decodeLooseObject(storedBytes: Uint8Array): GitObject {

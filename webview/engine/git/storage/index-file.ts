@@ -2,7 +2,7 @@
 import { sha1 } from '@noble/hashes/legacy.js';
 import { bytesToHex, hexToBytes } from '@noble/hashes/utils.js';
 import { GitError } from '../../../../src/protocol/git-error';
-import { ByteReader, concatenateBytes, createView, decodeUtf8, encodeUtf8 } from './bytes';
+import { ByteReader, concatenateBytes, createView, decodeUtf8, encodeUint32s, encodeUtf8 } from './bytes';
 import { OID_BYTES } from './git-object';
 import { comparePaths, type FileVersion, type MergeSides, type Snapshot } from './snapshot';
 import { assertSafeName } from './trees';
@@ -35,6 +35,7 @@ interface IndexEntry {
 }
 
 const SIGNATURE = 0x44495243;
+const WRITTEN_VERSION = 2;
 const HEADER_BYTES = 12;
 const FIELD_OFFSETS = { seconds: 8, nanoseconds: 12, mode: 24, size: 36, oid: 40, flags: 60, end: 62 };
 const FLAGS = { assumeValid: 0x8000, extended: 0x4000, pathLengthMask: 0xfff };
@@ -121,8 +122,7 @@ export function encodeIndex({ files, conflicts, stamps, assumedUnchangedPaths }:
   }
   entries.sort((first, second) => comparePaths(first.path, second.path));
 
-  const header = new Uint8Array(HEADER_BYTES);
-  [SIGNATURE, 2, entries.length].forEach((value, index) => createView(header).setUint32(index * 4, value));
+  const header = encodeUint32s([SIGNATURE, WRITTEN_VERSION, entries.length]);
   const body = concatenateBytes([header, ...entries.map(encodeEntry)]);
   return concatenateBytes([body, sha1(body)]);
 }

@@ -1,6 +1,7 @@
 import { bytesToHex } from '@noble/hashes/utils.js';
 import { abbreviateOid } from '../../../../src/protocol/git';
 import { GitError } from '../../../../src/protocol/git-error';
+import type { BlockBuffer } from './block-buffer';
 import type { GitFiles } from './git-files';
 import {
   decodeLooseObject,
@@ -51,19 +52,17 @@ export class ObjectStore {
   writeObject(type: ObjectType, content: Uint8Array): string {
     const oid = hashObject({ type, content });
     if (!this.hasObject(oid))
-      this.files.writeFile(this.getLoosePath(oid), encodeLooseObject({ type, content }, 1));
+      this.files.writeFile(this.getLoosePath(oid), encodeLooseObject({ type, content }));
     return oid;
   }
 
   /** The index is written last, because a pack without one is not seen. */
-  addPack(pack: Uint8Array, index: Uint8Array): void {
-    const basePath = `${this.directory}/pack/pack-${bytesToHex(pack.subarray(-OID_BYTES))}`;
-    this.files.writeFile(`${basePath}.pack`, pack);
+  addPack(pack: BlockBuffer, index: Uint8Array): void {
+    const checksum = bytesToHex(pack.readRange(pack.length - OID_BYTES, pack.length));
+    const basePath = `${this.directory}/pack/pack-${checksum}`;
+    this.files.writeFile(`${basePath}.pack`, ...pack.iterateParts());
     this.files.writeFile(`${basePath}.idx`, index);
-    const packFile = new PackFile(new PackIndex(index), pack.length, (start, end) =>
-      pack.subarray(start, end),
-    );
-    this.packsByPath.set(`${basePath}.pack`, packFile);
+    this.packsByPath.set(`${basePath}.pack`, new PackFile(new PackIndex(index), pack.length, pack.readRange));
   }
 
   /** `prefix` has at least two digits. */

@@ -1,12 +1,22 @@
-import { bytesToHex } from '@noble/hashes/utils.js';
+import { sha1 } from '@noble/hashes/legacy.js';
+import { bytesToHex, hexToBytes } from '@noble/hashes/utils.js';
 import { GitError } from '../../../../src/protocol/git-error';
-import { createView } from './bytes';
+import { concatenateBytes, createView, encodeUint32s } from './bytes';
 import { OID_BYTES } from './git-object';
 
 const SIGNATURE = 0xff744f63;
+const VERSION = 2;
 const FANOUT_OFFSET = 8;
-const OID_TABLE_OFFSET = FANOUT_OFFSET + 256 * 4;
+const FANOUT_LENGTH = 256;
+const OID_TABLE_OFFSET = FANOUT_OFFSET + FANOUT_LENGTH * 4;
 const CRC_BYTES = 4;
+
+export interface IndexedObject {
+  oid: string;
+  offset: number;
+  /** The CRC-32 of the object's bytes in the pack. */
+  checksum: number;
+}
 
 /** A version 2 `.idx` file, of a pack under 2 GiB. */
 export class PackIndex {
@@ -55,6 +65,22 @@ export class PackIndex {
   private getOffset(position: number): number {
     return this.view.getUint32(OID_TABLE_OFFSET + this.objectCount * (OID_BYTES + CRC_BYTES) + position * 4);
   }
+}
+
+export function encodePackIndex(unsortedObjects: IndexedObject[], packChecksum: Uint8Array): Uint8Array {
+  const objects = [...unsortedObjects].sort((first, second) => (first.oid < second.oid ? -1 : 1));
+  const oidTable = hexToBytes(objects.map(({ oid }) => oid).join(''));
+  const fanout = Array.from({ length: FANOUT_LENGTH }, (_, firstByte) =>
+    findPartitionPoint(objects.length, (position) => (oidTable[position * OID_BYTES] ?? 0) <= firstByte),
+  );
+  const body = concatenateBytes([
+    encodeUint32s([SIGNATURE, VERSION, ...fanout]),
+    oidTable,
+    encodeUint32s(objects.map(({ checksum }) => checksum)),
+    encodeUint32s(objects.map(({ offset }) => offset)),
+    packChecksum,
+  ]);
+  return concatenateBytes([body, sha1(body)]);
 }
 
 /** A binary search for the first index at which `isBefore` is false. */

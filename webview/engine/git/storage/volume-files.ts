@@ -4,6 +4,9 @@ import { PathFileSystem } from '../../files/path-file-system';
 import type { ProcessContext } from '../../process/serve-program';
 import type { GitFiles } from './git-files';
 
+/** A process caches what it writes, and Git seldom reads that again. */
+const MAX_CACHED_WRITTEN_BYTES = 8 * 1024 * 1024;
+
 /** The files of a process's volume. */
 export function createVolumeFiles({ files: entries, host }: ProcessContext): GitFiles {
   const paths = new PathFileSystem(entries);
@@ -11,6 +14,14 @@ export function createVolumeFiles({ files: entries, host }: ProcessContext): Git
   // The change log replaces a status when another writer changes the file. This process's writes edit it in place.
   const renewStatus = (entry: Entry): void => {
     entry.status = { ...entry.status };
+  };
+  let cachedByteCount = 0;
+  const appendPart = (entry: Entry, part: Uint8Array): void => {
+    entries.contents.writeBytes(entry, entry.status.size, part);
+    cachedByteCount += part.length;
+    if (cachedByteCount < MAX_CACHED_WRITTEN_BYTES) return;
+    entries.tree.dropContent();
+    cachedByteCount = 0;
   };
 
   return {
@@ -32,9 +43,11 @@ export function createVolumeFiles({ files: entries, host }: ProcessContext): Git
         yield item;
       }
     },
-    writeFile: (path, content) => {
+    writeFile: (path, ...parts) => {
       paths.createDirectory(getParentPath(path));
-      renewStatus(paths.writeFile(path, content));
+      const entry = paths.writeFile(path, new Uint8Array());
+      for (const part of parts) appendPart(entry, part);
+      renewStatus(entry);
     },
     setMode: (path, mode) => {
       const entry = paths.getEntry(path);

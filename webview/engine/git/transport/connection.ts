@@ -15,14 +15,14 @@ export interface Advertisement {
 
 export interface Connection extends Advertisement {
   /** May be called once. Resolves to the reader of the response. */
-  sendRequest: (body: Uint8Array) => Promise<PacketReader>;
+  sendRequest: (bodyParts: Iterable<Uint8Array>) => Promise<PacketReader>;
 }
 
 export async function withConnection<Result>(
   environment: GitEnvironment,
   location: RemoteLocation,
   service: GitServiceName,
-  converse: (connection: Connection) => Promise<Result>,
+  runExchange: (connection: Connection) => Promise<Result>,
 ): Promise<Result> {
   const { app } = environment;
   await app.assertOnline();
@@ -33,9 +33,9 @@ export async function withConnection<Result>(
       ? openSshTransport(environment, location, service)
       : openHttpTransport(app, location.url, service));
     const { readChunk, sendRequest } = transport;
-    return await converse({
+    return await runExchange({
       ...(await readAdvertisement(new PacketReader(readChunk))),
-      sendRequest: (body) => sendRequest(body).then(() => new PacketReader(readChunk)),
+      sendRequest: (bodyParts) => sendRequest(bodyParts).then(() => new PacketReader(readChunk)),
     });
   } catch (error) {
     // A network that has gone away meanwhile explains the failure better than the transport's error does.

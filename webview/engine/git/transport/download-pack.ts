@@ -1,10 +1,10 @@
 import { GitError } from '../../../../src/protocol/git-error';
 import type { GitEnvironment } from '../environment';
-import { concatenateBytes } from '../storage/bytes';
+import { BlockBuffer } from '../storage/block-buffer';
 import { type Connection, selectCapabilities } from './connection';
 import { encodePackets } from './packets';
 
-/** A pack is indexed in memory, which takes several times its size. */
+/** A pack stays in memory until its files are checked out. */
 const MAX_PACK_MEGABYTES = 200;
 
 interface PackRequest {
@@ -16,7 +16,7 @@ interface PackRequest {
 }
 
 export interface DownloadedPack {
-  pack: Uint8Array<ArrayBuffer>;
+  pack: BlockBuffer;
   /** The commits whose parents are now left out, and those whose parents no longer are. */
   shallowOids: string[];
   unshallowOids: string[];
@@ -34,7 +34,7 @@ export async function downloadPack(
     'ofs-delta',
     'no-progress',
   ]);
-  const reader = await connection.sendRequest(
+  const reader = await connection.sendRequest([
     encodePackets([
       ...requestedOids.map((oid, index) => (index === 0 ? `want ${oid} ${capabilities}` : `want ${oid}`)),
       ...shallowOids.map((oid) => `shallow ${oid}`),
@@ -43,22 +43,20 @@ export async function downloadPack(
       ...presentOids.map((oid) => `have ${oid}`),
       'done',
     ]),
-  );
+  ]);
   const shallowLines = depth === undefined ? [] : await reader.readLines();
   const selectOids = (prefix: string): string[] =>
     shallowLines.filter((line) => line.startsWith(prefix)).map((line) => line.slice(prefix.length));
 
-  const chunks: Uint8Array[] = [];
-  let byteCount = 0;
+  const pack = new BlockBuffer();
   await reader.readSideBand((data) => {
-    chunks.push(data);
-    byteCount += data.length;
-    if (byteCount > MAX_PACK_MEGABYTES * 1024 * 1024)
+    pack.appendBytes(data);
+    if (pack.length > MAX_PACK_MEGABYTES * 1024 * 1024)
       throw new GitError(`This download is over the limit of ${MAX_PACK_MEGABYTES} MB.`, 'packTooLarge');
-    reportProgress({ phase: 'receiving', completedCount: byteCount });
+    reportProgress({ phase: 'receiving', completedCount: pack.length });
   });
   return {
-    pack: concatenateBytes(chunks),
+    pack,
     shallowOids: selectOids('shallow '),
     unshallowOids: selectOids('unshallow '),
   };

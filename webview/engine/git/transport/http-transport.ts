@@ -2,6 +2,7 @@ import { fromByteArray, toByteArray } from 'base64-js';
 import type { GitAppFunctions } from '../../../../src/protocol/git';
 import { GitError } from '../../../../src/protocol/git-error';
 import { AuthenticationError } from '../../../../src/protocol/ssh';
+import { concatenateBytes } from '../storage/bytes';
 import type { GitServiceName, Transport } from './transport';
 
 const MAX_REDIRECT_COUNT = 5;
@@ -24,11 +25,7 @@ export async function openHttpTransport(
       const chunk = await app.readHttpChunk();
       return chunk === null ? undefined : toByteArray(chunk);
     },
-    sendRequest: async (body) => {
-      if (body.length > MAX_REQUEST_MEGABYTES * 1024 * 1024)
-        throw new GitError(
-          `A push over HTTPS can send up to ${MAX_REQUEST_MEGABYTES} MB. Use SSH for this one.`,
-        );
+    sendRequest: async (bodyParts) => {
       const url = `${repositoryUrl}/${service}`;
       const resultType = `application/x-${service}-result`;
       const headers = {
@@ -41,11 +38,23 @@ export async function openHttpTransport(
         url,
         method: 'POST',
         headers,
-        body: fromByteArray(body),
+        body: fromByteArray(collectBody(bodyParts)),
       });
       assertSuccess(response, url, resultType);
     },
   };
+}
+
+function collectBody(bodyParts: Iterable<Uint8Array>): Uint8Array {
+  const parts: Uint8Array[] = [];
+  let byteCount = 0;
+  for (const part of bodyParts) {
+    parts.push(part);
+    byteCount += part.length;
+    if (byteCount > MAX_REQUEST_MEGABYTES * 1024 * 1024)
+      throw new GitError(`A push over HTTPS can send up to ${MAX_REQUEST_MEGABYTES} MB. Use SSH for this one.`);
+  }
+  return concatenateBytes(parts);
 }
 
 /** Returns the URL of the repository after any redirects. */
@@ -79,6 +88,7 @@ function assertSuccess({ status, headers }: ResponseHead, url: string, expectedT
     throw new GitError(
       `${host} has no repository at this URL. Check the URL, and that your credential may read it.`,
     );
+  if (status === 413) throw new GitError(`${host} does not accept this much over HTTPS. Use SSH instead.`);
   if (status !== 200) throw new GitError(`${host} answered with error ${status}. Try again later.`);
   if (!headers['content-type']?.startsWith(expectedType))
     throw new GitError(`This URL on ${host} is not a Git repository.`);

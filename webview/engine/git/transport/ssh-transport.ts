@@ -4,11 +4,8 @@ import { BrokenHandleError } from '../../process/async-streams';
 import type { GitEnvironment } from '../environment';
 import type { GitServiceName, Transport } from './transport';
 
-/** The size of one step of the progress bar. */
-const SENT_SLICE_BYTES = 256 * 1024;
-
 export async function openSshTransport(
-  { app, connectSsh, reportProgress }: GitEnvironment,
+  { app, connectSsh }: GitEnvironment,
   { url, path, host, port, username }: Extract<RemoteLocation, { protocol: 'ssh' }>,
   service: GitServiceName,
 ): Promise<Transport> {
@@ -22,11 +19,8 @@ export async function openSshTransport(
     const channel = await client.executeCommand(`${service} '${path.replaceAll("'", "'\\''")}'`);
     return {
       readChunk: () => channel.readChunk(),
-      sendRequest: async (body) => {
-        for (let start = 0; start < body.length; start += SENT_SLICE_BYTES) {
-          if (start > 0) reportProgress({ phase: 'sending', completedCount: start, totalCount: body.length });
-          await channel.writeBytes(body.subarray(start, start + SENT_SLICE_BYTES));
-        }
+      sendRequest: async (bodyParts) => {
+        for (const part of bodyParts) await channel.writeBytes(part);
       },
       close: () => client.close(),
     };

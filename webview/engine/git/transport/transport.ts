@@ -4,6 +4,6 @@ export type GitServiceName = 'git-upload-pack' | 'git-receive-pack';
 export interface Transport {
   /** Resolves to undefined at the end of what the server sends. */
   readChunk: () => Promise<Uint8Array | undefined>;
-  sendRequest: (body: Uint8Array) => Promise<void>;
+  sendRequest: (bodyParts: Iterable<Uint8Array>) => Promise<void>;
   close?: () => void;
 }
