@@ -7,7 +7,11 @@ export type RemoteLocation = { url: string; host: string; path: string } & (
 );
 
 const SCP_LIKE_PATTERN = /^([\w.-]+)@(\w[\w.-]*):(.+)$/;
+/** Before Chrome 130, `URL` finds no host in an ssh:// URL. */
+const SSH_URL_PATTERN = /^ssh:\/\/(?:([^:/]+)@)?(\w[\w.-]*|\[[\da-f:.]+\])(?::(\d+))?(\/.+)$/i;
+const HTTP_URL_PATTERN = /^https?:\/\/[^/?#]+\/[^?#]+$/i;
 const DEFAULT_SSH_USERNAME = 'git';
+const MAX_PORT = 65_535;
 
 /** Accepts http(s)://, ssh:// and user@host:path. Returns undefined for anything else. */
 export function parseRemoteUrl(url: string): RemoteLocation | undefined {
@@ -15,38 +19,41 @@ export function parseRemoteUrl(url: string): RemoteLocation | undefined {
   const [, username, host, path] = SCP_LIKE_PATTERN.exec(url) ?? [];
   if (username && host && path) return { protocol: 'ssh', url, username, host, port: DEFAULT_SSH_PORT, path };
   try {
-    return /^(https?|ssh):\/\/[^/?#]+\/[^?#]+$/i.test(url) ? locateUrl(new URL(url)) : undefined;
+    return HTTP_URL_PATTERN.test(url) ? parseHttpUrl(new URL(url)) : parseSshUrl(url);
   } catch (error) {
     if (error instanceof TypeError || error instanceof URIError) return undefined;
     throw error;
   }
 }
 
-function locateUrl(url: URL): RemoteLocation | undefined {
-  const path = decodeURIComponent(url.pathname);
-  const username = decodeURIComponent(url.username);
-  const password = decodeURIComponent(url.password);
-  if (url.protocol !== 'ssh:') {
-    const login = findLogin(username, password);
-    return { protocol: 'http', url: url.origin + url.pathname, host: url.host, path, login };
-  }
-  if (password) return undefined;
+function parseHttpUrl({ origin, host, pathname, username, password }: URL): RemoteLocation {
+  const login = findLogin(decodeURIComponent(username), decodeURIComponent(password));
+  return { protocol: 'http', url: origin + pathname, host, path: decodeURIComponent(pathname), login };
+}
+
+function parseSshUrl(url: string): RemoteLocation | undefined {
+  const [, username = DEFAULT_SSH_USERNAME, host, port = DEFAULT_SSH_PORT, path] =
+    SSH_URL_PATTERN.exec(url) ?? [];
+  if (!host || !path || Number(port) > MAX_PORT) return undefined;
   return {
     protocol: 'ssh',
-    url: url.href,
-    username: username || DEFAULT_SSH_USERNAME,
-    host: url.hostname.replace(/^\[(.*)\]$/, '$1'),
-    port: Number(url.port || DEFAULT_SSH_PORT),
-    path: path.replace(/^\/~/, '~'),
+    url,
+    username: decodeURIComponent(username),
+    host: host.replace(/^\[(.*)\]$/, '$1'),
+    port: Number(port),
+    path: decodeURIComponent(path).replace(/^\/~/, '~'),
   };
 }
 
-/** GitHub takes a token in place of the user name, while Bitbucket's URLs hold a real user name there. */
-const MIN_TOKEN_LENGTH = 20;
+/** The length of GitHub's shortest token. Bitbucket's and Azure's URLs hold a shorter account name in its position. */
+const MIN_TOKEN_LENGTH = 40;
+/** The password with which GitHub takes the user name as the token. */
+const PLACEHOLDER_PASSWORD = 'x-oauth-basic';
 
 function findLogin(username: string, password: string): UrlLogin | undefined {
-  if (password) return { username, token: password };
-  return username.length >= MIN_TOKEN_LENGTH ? { username: '', token: username } : undefined;
+  if (password && password !== PLACEHOLDER_PASSWORD) return { username, token: password };
+  const isToken = password === PLACEHOLDER_PASSWORD || username.length >= MIN_TOKEN_LENGTH;
+  return isToken ? { username: '', token: username } : undefined;
 }
 
 /** Returns the directory name that `git clone` would choose. */
