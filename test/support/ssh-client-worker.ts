@@ -30,7 +30,6 @@ serveProgram(async () => async (context) => {
       channel = await client.forwardConnection('127.0.0.1', port);
     },
     writeZeros: (byteCount: number) => channel.writeBytes(new Uint8Array(byteCount)),
-    endInput: () => channel.endInput(),
     readText: () => readText(channel),
   });
   await streams.readBytes(0);

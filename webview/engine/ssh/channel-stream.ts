@@ -74,11 +74,6 @@ export class ChannelStream {
     if (bytes.length > 0) await this.sendData(Buffer.from(bytes));
   }
 
-  /** Ends the input of the remote command. */
-  async endInput(): Promise<void> {
-    if (!this.channel.isClosed) await this.sendData(Buffer.alloc(0));
-  }
-
   close(): void {
     this.isClosedLocally = true;
     this.channel.dispose();

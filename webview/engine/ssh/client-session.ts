@@ -13,6 +13,13 @@ const SSH_MSG_KEXINIT = 20;
 const KEEP_ALIVE_INTERVAL_SECONDS = 20;
 const MAX_UNANSWERED_KEEP_ALIVES = 3;
 
+const CIPHERS = {
+  GCM: [256, 128].map((keyBits) => new Encryption(`aes${keyBits}-gcm@openssh.com`, 'AES', 'GCM', keyBits)),
+  CTR: [256, 128].map((keyBits) => new Encryption(`aes${keyBits}-ctr`, 'AES', 'CTR', keyBits)),
+};
+
+export type CipherMode = keyof typeof CIPHERS;
+
 /** dev-tunnels-ssh 3.12.42 disconnects when the server starts a key exchange, instead of joining it. */
 class RekeyingClientSession extends SshClientSession {
   protected override async handleMessage(
@@ -28,17 +35,17 @@ class RekeyingClientSession extends SshClientSession {
 }
 
 /** The session closes itself when the server stops answering. */
-export function createClientSession(): SshClientSession {
+export function createClientSession(cipherMode: CipherMode): SshClientSession {
   const configuration = new SshSessionConfiguration();
   configuration.keyExchangeAlgorithms.unshift(new Curve25519());
   configuration.publicKeyAlgorithms.unshift(new Ed25519());
   configuration.publicKeyAlgorithms.push(new ECDsa(ECDsa.ecdsaSha2Nistp521, 'SHA2-512'));
-  // The library has no strict key exchange, without which its other cipher is open to CVE-2023-48795 (Terrapin).
-  configuration.encryptionAlgorithms.splice(
-    0,
-    Infinity,
-    new Encryption('aes256-gcm@openssh.com', 'AES', 'GCM', 256),
-  );
+  configuration.encryptionAlgorithms.splice(0, Infinity, ...CIPHERS[cipherMode]);
+  // The library has no strict key exchange, without which CTR with encrypt-then-MAC is open to CVE-2023-48795.
+  if (cipherMode === 'CTR') {
+    const safeMacs = configuration.hmacAlgorithms.filter((mac) => !mac?.name.includes('-etm@'));
+    configuration.hmacAlgorithms.splice(0, Infinity, ...safeMacs);
+  }
   configuration.keepAliveTimeoutInSeconds = KEEP_ALIVE_INTERVAL_SECONDS;
 
   const session = new RekeyingClientSession(configuration);

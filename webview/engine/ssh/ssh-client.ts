@@ -7,7 +7,7 @@ import {
 import { AuthenticationError, type SshAppFunctions, type SshTarget } from '../../../src/protocol/ssh';
 import type { AsyncStreams } from '../process/async-streams';
 import { ChannelStream } from './channel-stream';
-import { createClientSession } from './client-session';
+import { type CipherMode, createClientSession } from './client-session';
 import { CONNECT_TIMEOUT_MS, withConnectTimeout } from './connect-timeout';
 import { loadKeyPair } from './keys/load-key-pair';
 import { describePublicKey } from './keys/public-key';
@@ -51,10 +51,8 @@ export async function connectSsh(
   target: SshTarget,
   app: SshAppFunctions,
 ): Promise<SshClient> {
-  const socketHandle = await streams.connectSocket(target.host, target.port, CONNECT_TIMEOUT_MS);
-  const session = createClientSession();
+  const session = await openSession(streams, target);
   try {
-    await withConnectTimeout(session.connect(new SocketStream(streams, socketHandle)), target.host);
     await authenticateServer(session, target, app);
     await authenticateClient(session, target, app);
   } catch (error) {
@@ -68,6 +66,23 @@ export async function connectSsh(
       new ChannelStream(await session.openChannel(new DirectTcpipOpenMessage(host, port))),
     close: () => session.dispose(),
   };
+}
+
+/** CTR takes fewer MACs than GCM does, so a server without GCM needs a second offer, on a new connection. */
+async function openSession(streams: AsyncStreams, { host, port }: SshTarget): Promise<SshClientSession> {
+  for (const cipherMode of ['GCM', 'CTR'] satisfies CipherMode[]) {
+    const socketHandle = await streams.connectSocket(host, port, CONNECT_TIMEOUT_MS);
+    const session = createClientSession(cipherMode);
+    try {
+      await withConnectTimeout(session.connect(new SocketStream(streams, socketHandle)), host);
+      return session;
+    } catch (error) {
+      session.dispose();
+      // The library's errors differ only in their text.
+      if (!/Failed \w+ negotiation/.test(String(error))) throw error;
+    }
+  }
+  throw new Error(`${host} offers no SSH algorithms that Howdah supports`);
 }
 
 async function authenticateServer(
