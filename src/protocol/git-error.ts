@@ -6,6 +6,7 @@ export type GitErrorCode =
   | 'notARepository'
   | 'packTooLarge'
   | 'pushRejected'
+  | 'replayConflict'
   | 'unmergedBranch'
   | 'usage'
   | 'wouldOverwrite';

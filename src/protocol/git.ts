@@ -123,7 +123,7 @@ export interface CloneRequest {
   depth?: number;
 }
 
-export type MergeOutcome = 'upToDate' | 'fastForwarded' | 'merged' | 'conflicted';
+export type MergeOutcome = 'upToDate' | 'fastForwarded' | 'merged' | 'rebased' | 'staged' | 'conflicted';
 
 /** What the repository refers to but does not hold. */
 export interface UnfetchedContent {
@@ -183,7 +183,7 @@ export interface GitFunctions {
 }
 
 export interface GitProgress {
-  phase: 'connecting' | 'preparing' | 'receiving' | 'indexing' | 'writingFiles' | 'sending';
+  phase: 'connecting' | 'preparing' | 'receiving' | 'indexing' | 'resolving' | 'writingFiles' | 'sending';
   /** Bytes while receiving, and otherwise objects or files. */
   completedCount: number;
   totalCount?: number;

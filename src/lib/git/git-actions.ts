@@ -54,12 +54,12 @@ export class GitActions {
   async discardFile({ path, kind }: ChangedFile): Promise<boolean> {
     const name = getBaseName(path);
     const isConfirmed = await (kind === 'untracked'
-      ? this.confirm(
+      ? this.confirmAction(
           `Delete ${name}?`,
           'Git has no copy of this new file, so it cannot be brought back.',
           'Delete file',
         )
-      : this.confirm(
+      : this.confirmAction(
           `Discard changes to ${name}?`,
           'The changes that are not staged will be lost.',
           'Discard changes',
@@ -81,7 +81,7 @@ export class GitActions {
   async takeSide(path: string, side: 'ours' | 'theirs'): Promise<boolean> {
     const message =
       'The other side’s changes to this file, and your edits since the merge, will be left out.';
-    const isConfirmed = await this.confirm(
+    const isConfirmed = await this.confirmAction(
       `Use ${side} for all of ${getBaseName(path)}?`,
       message,
       `Use ${side}`,
@@ -94,7 +94,7 @@ export class GitActions {
   async abortMerge(): Promise<boolean> {
     const message =
       'Your files return to how they were before the merge. The conflicts that you resolved will be lost.';
-    const isConfirmed = await this.confirm('Abort the merge?', message, 'Abort and restore');
+    const isConfirmed = await this.confirmAction('Abort the merge?', message, 'Abort and restore');
     return isConfirmed && this.activity.runOperation('Could not abort', (git) => git.abortMerge());
   }
 
@@ -117,7 +117,9 @@ export class GitActions {
     return this.activity.runOperation('Could not delete the branch', (git) =>
       git.deleteBranch(name, false).catch(async (error: unknown) => {
         if (!isGitError(error, 'unmergedBranch')) throw error;
-        if (await this.confirm(`Delete ${name}?`, `${error.message} They will be lost.`, 'Delete branch'))
+        if (
+          await this.confirmAction(`Delete ${name}?`, `${error.message} They will be lost.`, 'Delete branch')
+        )
           await git.deleteBranch(name, true);
       }),
     );
@@ -134,7 +136,7 @@ export class GitActions {
   }
 
   async dropStash({ oid }: Stash): Promise<boolean> {
-    const isConfirmed = await this.confirm(
+    const isConfirmed = await this.confirmAction(
       'Delete this stash?',
       'The changes in it will be lost.',
       'Delete stash',
@@ -173,7 +175,7 @@ export class GitActions {
   async removeRemote({ name }: GitRemote): Promise<boolean> {
     const message =
       'Its branches leave this project. Your own branches and the repository on the server stay.';
-    if (!(await this.confirm(`Remove ${name}?`, message, 'Remove remote'))) return false;
+    if (!(await this.confirmAction(`Remove ${name}?`, message, 'Remove remote'))) return false;
     return this.activity.runOperation('Could not remove the remote', async (git) => {
       await git.removeRemote(name);
       await deleteRemote(this.dependencies.database, this.dependencies.project.id, name);
@@ -186,7 +188,7 @@ export class GitActions {
       this.dependencies.toasts.showSuccess(outcome === 'upToDate' ? 'Already up to date' : successMessage);
   }
 
-  private async confirm(title: string, message: string, label: string): Promise<boolean> {
+  private async confirmAction(title: string, message: string, label: string): Promise<boolean> {
     const answer = await this.dependencies.prompts.askUser({
       title,
       message,

@@ -47,7 +47,7 @@ export class GitActivity {
   };
 
   runOperation(failureTitle: string, operation: Operation): Promise<boolean> {
-    return this.attempt({ title: failureTitle }, () => this.dependencies.repository.callGit(operation));
+    return this.attemptTask({ title: failureTitle }, () => this.dependencies.repository.callGit(operation));
   }
 
   /** One transfer runs at a time. */
@@ -65,14 +65,14 @@ export class GitActivity {
     };
 
     showProgress();
-    const isDone = await this.attempt(context, () =>
+    const isDone = await this.attemptTask(context, () =>
       gitHost.runInNewProcess(project, { cancellation, findCredential, onProgress: showProgress }, operation),
     );
     this.store.setState({ transfer: undefined });
     return isDone;
   }
 
-  private async attempt(
+  private async attemptTask(
     context: Omit<GitFailure, 'error'>,
     runTask: () => Promise<unknown>,
   ): Promise<boolean> {
@@ -82,7 +82,7 @@ export class GitActivity {
       return true;
     } catch (error) {
       if (isGitError(error, 'authorUnknown'))
-        return (await this.askForAuthor()) && (await this.attempt(context, runTask));
+        return (await this.askForAuthor()) && (await this.attemptTask(context, runTask));
       if (!(error instanceof CancelledError)) this.store.setState({ failure: { ...context, error } });
       return false;
     } finally {

@@ -43,6 +43,7 @@ export function describeProgress(progress: GitProgress | undefined): { summary: 
     preparing: 'Packing your commits…',
     receiving: `Receiving · ${formatByteCount(completedCount)}`,
     indexing: `Indexing · ${completedCount} of ${totalCount} objects`,
+    resolving: `Checking · ${completedCount} of ${totalCount} objects`,
     writingFiles: `Writing · ${completedCount} of ${totalCount} files`,
     sending: 'Sending…',
   };

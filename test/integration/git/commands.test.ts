@@ -20,6 +20,7 @@ describe('prints what native git prints for', () => {
   );
   const setUpCommands = [
     'tag --annotate --message=v1 v1',
+    'tag release/v0 HEAD~1',
     'remote add origin https://example.com/shop.git',
     'update-ref refs/remotes/origin/main topic',
     'branch --set-upstream-to=origin/main',
@@ -39,6 +40,10 @@ describe('prints what native git prints for', () => {
     'status --porcelain',
     'status --porcelain -z -uall',
     'status -sb src',
+    'status --short -- */x',
+    'ls-files',
+    'ls-files --others --exclude-standard -- **.txt',
+    '-C src ls-files -m',
     'diff',
     'diff --cached',
     'diff HEAD --name-status',
@@ -49,6 +54,12 @@ describe('prints what native git prints for', () => {
     'log --oneline -1',
     'log -p -- a.txt',
     'log --pretty=format:%h%x09%an%x09%aI%x09%s main..topic',
+    'log --oneline --author=Test -i --grep=^add\\|body',
+    'tag',
+    'tag -l x*',
+    'describe',
+    'describe --tags --always topic',
+    'branch -vv',
     'show',
     'show topic:topic.txt',
     'branch',
@@ -69,8 +80,11 @@ describe('prints what native git prints for', () => {
 
 describe('refuses', () => {
   const cases: [command: string | string[], exitCode: number, message: RegExp][] = [
-    ['rebase main', 1, /'rebase' is not supported.\nHowdah’s Git has these commands: add, /],
-    ['pull --rebase', 129, /does not support --rebase here.\nusage: git pull /],
+    ['bisect start', 1, /'bisect' is not supported.\nHowdah’s Git has these commands: add, /],
+    ['rebase -i main', 129, /does not support -i here.\nusage: git rebase /],
+    ['reset --hard topic', 128, /would be overwritten.*\n\t\.env/],
+    ['clean -d', 129, /-f to delete them/],
+    ['mv a.txt .env', 128, /already exists/],
     [['commit', '--allow-empty', '-m', ' \n '], 128, /Enter a commit message/],
     ['switch -c ../escape', 128, /not a valid name for a branch/],
     ['branch main/fix', 128, /A branch named “main” already exists/],
@@ -131,4 +145,46 @@ test('a file marked skip-worktree is not staged', async () => {
   editFiles(directory, { 'config.php': 'secret\n' });
   await runInProcessGit(directory, 'add --all');
   assert.equal(runGit('show :config.php'), 'sample');
+});
+
+test('a file that git-crypt must encrypt is not staged', async () => {
+  const { directory, runGit } = createNativeRepository({ '.gitattributes': '*.key filter=git-crypt\n' });
+  editFiles(directory, { 'api.key': 'secret\n' });
+  await runInProcessGit(directory, 'add --all');
+  assert.equal(runGit('status --porcelain'), '?? api.key');
+});
+
+test('the rules of core.excludesFile apply', async () => {
+  const { directory, runGit } = createNativeRepository({});
+  editFiles(directory, { '.git/global-ignore': 'auth.json\n', 'auth.json': 'secret\n' });
+  runGit(['config', 'core.excludesFile', `${directory}/.git/global-ignore`]);
+  assert.equal((await runInProcessGit(directory, 'status --porcelain')).stdout, '');
+});
+
+test('staging a submodule that conflicts keeps our link', async () => {
+  const { directory, runGit } = createNativeRepository({});
+  const stages = ['a', 'b', 'c'].map((digit, index) => `160000 ${digit.repeat(40)} ${index + 1}\ttheme\n`);
+  runGit('update-index --index-info', stages.join(''));
+  await runInProcessGit(directory, 'add --all');
+  assert.equal(runGit('ls-files --stage'), `160000 ${'b'.repeat(40)} 0\ttheme`);
+});
+
+test('a rebase that conflicts changes nothing', async () => {
+  const { directory, runGit, commitFiles, commitOnBranch } = createNativeRepository({ 'a.txt': 'a\n' });
+  commitOnBranch('topic', { 'a.txt': 'theirs\n' });
+  commitFiles({ 'a.txt': 'ours\n' });
+  const statusBefore = runGit('status --porcelain=v2 --branch');
+  assert.match(
+    (await runInProcessGit(directory, 'rebase topic')).stderr,
+    /conflicts in these files.*\n\ta\.txt/,
+  );
+  assert.equal(runGit('status --porcelain=v2 --branch'), statusBefore);
+});
+
+test('a conflicted binary file is listed as unmerged', async () => {
+  const { directory, commitFiles, commitOnBranch } = createNativeRepository({});
+  commitOnBranch('topic', { 'logo.png': '\0theirs' });
+  commitFiles({ 'logo.png': '\0ours' });
+  await runInProcessGit(directory, 'merge topic');
+  assert.equal((await runInProcessGit(directory, 'diff --name-only --diff-filter=U')).stdout, 'logo.png\n');
 });

@@ -51,3 +51,28 @@ test('commits that return to an earlier tree are pushed with all of their files'
   await clone.runGit('push');
   assert.equal(origin.runBareGit('show fix:index.php'), '<?php // fixed');
 });
+
+test('--tags sends an annotated tag with its commit', async () => {
+  const origin = server.createOrigin(FILES);
+  const clone = await cloneAndFix(origin);
+  await clone.runGit('tag -a v1 -m Release');
+  await clone.runGit('push --tags');
+  assert.match(origin.runBareGit('show v1'), /^tag v1\n.*\nRelease\n.*fixed/s);
+});
+
+test('--delete removes a tag that only the remote has', async () => {
+  const origin = server.createOrigin(FILES);
+  const clone = await cloneInProcess(origin.url);
+  origin.runBareGit('tag v1');
+  await clone.runGit('push origin --delete v1');
+  assert.equal(origin.runBareGit('tag'), '');
+});
+
+test('the clone of an empty remote can push its first commit', async () => {
+  const origin = server.createOrigin({});
+  origin.runBareGit('update-ref -d refs/heads/main');
+  const clone = await cloneInProcess(origin.url);
+  await clone.commitFiles(FILES);
+  await clone.runGit('push');
+  assert.equal(origin.runBareGit('show main:index.php'), '<?php');
+});

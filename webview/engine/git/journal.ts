@@ -6,7 +6,7 @@ import { encodeUtf8 } from './storage/bytes';
 import type { StateFileUpdates } from './storage/ref-store';
 import { type FileVersion, isSameVersion, MODES } from './storage/snapshot';
 import { ATTRIBUTES_FILE_NAME } from './work-tree/attributes';
-import { findObstacles, type WorkTreeUpdates } from './work-tree/checkout-plan';
+import { findBlockingPaths, type WorkTreeUpdates } from './work-tree/checkout-plan';
 
 const JOURNAL_NAME = 'howdah-journal';
 const PENDING_INDEX_NAME = 'howdah-index';
@@ -80,8 +80,12 @@ function applyJournal(repository: Repository, { fileUpdates, stateFiles }: Journ
     const path = `${gitDirectory}/${name}`;
     // A deleted branch "a/b" leaves an empty directory where a branch "a" needs a file.
     const isDirectory = files.getStatus(path)?.type === 'directory';
-    if (text === null ? !isDirectory : isDirectory) files.removePath(path);
-    if (text !== null) files.writeFile(path, encodeUtf8(text));
+    if (text !== null) {
+      if (isDirectory) files.removePath(path);
+      files.writeFile(path, encodeUtf8(text));
+    } else if (!isDirectory) {
+      files.removePath(path);
+    }
   }
   files.removePath(`${gitDirectory}/${JOURNAL_NAME}`);
 }
@@ -95,7 +99,7 @@ function updateWorkTree(repository: Repository, fileUpdates: FileUpdate[]): void
       if (
         version &&
         isReplaceable(repository, update) &&
-        findObstacles(repository, path, version).length === 0
+        findBlockingPaths(repository, path, version).length === 0
       )
         workTree.writeVersion(path, version);
       completedCount += 1;

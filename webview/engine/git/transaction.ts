@@ -5,7 +5,7 @@ import { type ConfigChanges, editConfig } from './storage/config';
 import { encodeIndex, type GitIndex } from './storage/index-file';
 import type { RefUpdates, StateFileUpdates } from './storage/ref-store';
 import { comparePaths } from './storage/snapshot';
-import { type CheckoutPlan, findObstacles } from './work-tree/checkout-plan';
+import { type CheckoutPlan, findBlockingPaths } from './work-tree/checkout-plan';
 
 /** All that one operation changes, besides adding objects. It happens whole or not at all. */
 export interface Transaction extends Partial<CheckoutPlan> {
@@ -66,15 +66,15 @@ async function runLocked<Result>(repository: Repository, runTask: () => Promise<
 
 function assertNothingIsLost(
   repository: Repository,
-  { workTreeUpdates = new Map(), endangeredPaths = [] }: Transaction,
+  { workTreeUpdates = new Map(), dirtyPaths = [] }: Transaction,
   unsavedVolumePaths: string[],
 ): void {
-  const lostPaths = new Set(endangeredPaths);
+  const lostPaths = new Set(dirtyPaths);
   for (const [path, version] of workTreeUpdates) {
     if (unsavedVolumePaths.includes(repository.workTree.getAbsolutePath(path))) lostPaths.add(path);
-    for (const obstacle of version ? findObstacles(repository, path, version) : []) {
-      const isRemoved = workTreeUpdates.has(obstacle) && !workTreeUpdates.get(obstacle);
-      if (!isRemoved) lostPaths.add(obstacle);
+    for (const blockingPath of version ? findBlockingPaths(repository, path, version) : []) {
+      const isRemoved = workTreeUpdates.has(blockingPath) && !workTreeUpdates.get(blockingPath);
+      if (!isRemoved) lostPaths.add(blockingPath);
     }
   }
   if (lostPaths.size === 0) return;

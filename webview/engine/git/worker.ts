@@ -3,7 +3,6 @@ import { GIT_SERVICE_COMMAND, type GitAppFunctions, type GitProgress } from '../
 import { AsyncStreams } from '../process/async-streams';
 import { serveCalls } from '../process/serve-calls';
 import { type ProcessContext, serveProgram } from '../process/serve-program';
-import { connectSsh } from '../ssh/ssh-client';
 import { runCommandLine } from './cli/command-line';
 import { Output } from './cli/output';
 import { StandardOutput } from './cli/standard-output';
@@ -23,7 +22,9 @@ function createEnvironment(
   return {
     app,
     files: createVolumeFiles(context),
-    connectSsh: (target, sshFunctions) => connectSsh(streams, target, sshFunctions),
+    // Most commands need no SSH, and initialising its libraries would delay each of them.
+    connectSsh: async (target, sshFunctions) =>
+      (await import('../ssh/ssh-client')).connectSsh(streams, target, sshFunctions),
     reportProgress: (progress) => {
       if (progress.phase === lastReport.phase && Date.now() - lastReport.timeMs < PROGRESS_INTERVAL_MS)
         return;

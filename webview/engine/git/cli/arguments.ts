@@ -72,6 +72,10 @@ export function getAllOperands(
   return operands;
 }
 
+export function assertNoOperands(parsed: ParsedArguments<never>): void {
+  getAllOperands(parsed, 0, 0);
+}
+
 export function parseCount(text: string | undefined): number | undefined {
   if (text !== undefined && !/^\d{1,9}$/.test(text))
     throw new GitError(`“${text}” is not a number.`, 'usage');

@@ -23,7 +23,7 @@ const LIST_OPTIONS = {
 };
 
 export const branchCommand = defineCommand(
-  'branch [-a | -r] [-v] | <name> [<start>] | (-d | -D) <name>… | -m [<old>] <new> | -u <upstream> | --show-current',
+  'branch [-a | -r] [-v | -vv] | <name> [<start>] | (-d | -D) <name>… | -m [<old>] <new> | -u <upstream> | --show-current',
   {
     ...LIST_OPTIONS,
     delete: '-d --delete',
@@ -121,7 +121,10 @@ function formatBranches(
     const name = ref === head.ref ? `* ${output.applyStyle('green', paddedLabel)}` : `  ${paddedLabel}`;
     if (!parsed.has('verbose')) return name;
     const upstream = ref.startsWith(BRANCH_PREFIX) ? compareWithUpstream(repository, label, oid) : undefined;
-    const divergence = upstream ? formatDivergence(upstream) : '';
+    const namesUpstream = parsed.getValues('verbose').length > 1;
+    const divergence = [namesUpstream && upstream?.name, upstream && formatDivergence(upstream)]
+      .filter(Boolean)
+      .join(': ');
     const subject = getSubject(repository.readCommit(oid));
     return `${name} ${parsed.has('fullOids') ? oid : abbreviateOid(oid)} ${divergence && `[${divergence}] `}${subject}`;
   });

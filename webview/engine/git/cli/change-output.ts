@@ -90,18 +90,18 @@ function formatPatch(
     `diff --git ${quotePath(`a/${previousPath}`)} ${quotePath(`b/${path}`)}`,
     ...formatExtendedHeader(repository, change),
   ];
-  const embolden = (line: string): string => output.applyStyle('bold', line);
-  if (before?.oid === after?.oid) return header.map(embolden);
+  const applyBold = (line: string): string => output.applyStyle('bold', line);
+  if (before?.oid === after?.oid) return header.map(applyBold);
 
   const oldName = before ? quotePath(`a/${previousPath}`) : '/dev/null';
   const newName = after ? quotePath(`b/${path}`) : '/dev/null';
   const { oldContent, newContent, isText } = readChangeContents(repository, change);
-  if (!isText) return [...header.map(embolden), `Binary files ${oldName} and ${newName} differ`];
+  if (!isText) return [...header.map(applyBold), `Binary files ${oldName} and ${newName} differ`];
 
   const hunks = new TextDiff(oldContent, newContent, style.contextLineCount).listHunks(HEADING_PATTERN);
   const terminateName = (name: string): string => (name.includes(' ') ? `${name}\t` : name);
   if (hunks.length > 0) header.push(`--- ${terminateName(oldName)}`, `+++ ${terminateName(newName)}`);
-  return [...header.map(embolden), ...hunks.flatMap((hunk) => formatHunk(hunk, output))];
+  return [...header.map(applyBold), ...hunks.flatMap((hunk) => formatHunk(hunk, output))];
 }
 
 function formatExtendedHeader(repository: Repository, change: FileChange): string[] {

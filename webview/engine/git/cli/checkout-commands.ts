@@ -8,6 +8,7 @@ import {
   planSwitch,
   planSwitchToNewBranch,
   planSwitchToRemoteBranch,
+  readPreviousBranch,
 } from '../operations/branches';
 import { findRemoteBranch, listRemotes } from '../operations/remotes';
 import { planRestore } from '../operations/staging';
@@ -26,7 +27,7 @@ const SIDE_OPTIONS = { ours: '--ours', theirs: '--theirs' };
 type SwitchArguments = ParsedArguments<'create' | 'detach' | 'track'>;
 
 export const switchCommand = defineCommand(
-  'switch (<branch> | -c <new-branch> [<start>] | -t <remote>/<branch> | --detach [<commit>])',
+  'switch (<branch> | - | -c <new-branch> [<start>] | -t <remote>/<branch> | --detach [<commit>])',
   { create: '-c= --create=', detach: '-d --detach', track: '-t --track' },
   async (parsed, { output, openRepository }) => {
     getAllOperands(parsed, parsed.has('create') || parsed.has('detach') ? 0 : 1, 1);
@@ -35,14 +36,14 @@ export const switchCommand = defineCommand(
 );
 
 export const checkoutCommand = defineCommand(
-  'checkout (<branch> | <commit> | -b <new-branch> [<start>] | [<commit> | --ours | --theirs] [--] <path>…)',
+  'checkout (<branch> | - | <commit> | -b <new-branch> [<start>] | [<commit> | --ours | --theirs] [--] <path>…)',
   { create: '-b=', detach: '--detach', track: '-t --track', ...SIDE_OPTIONS },
   async (parsed, { cwd, output, openRepository }) => {
     const repository = await openRepository();
     const isSwitch = parsed.has('create') || parsed.has('detach') || parsed.has('track');
     const operands = getAllOperands(parsed, isSwitch ? 0 : 1, isSwitch ? 1 : Infinity);
     const name = operands.length === 1 ? parsed.operands[0] : undefined;
-    if (isSwitch || (name && isBranchName(repository, name)))
+    if (isSwitch || name === '-' || (name && isBranchName(repository, name)))
       return runSwitch(repository, parsed, parsed.has('detach'), output);
     if (name === 'HEAD') return undefined;
     if (name && findRevision(repository, name)) return runSwitch(repository, parsed, true, output);
@@ -172,7 +173,7 @@ function planRequestedSwitch(
   const newName = parsed.getValue('create');
   if (newName !== undefined)
     return planSwitchToNewBranch(repository, describeNewBranch(repository, newName, operand));
-  const name = operand ?? 'HEAD';
+  const name = operand === '-' ? readPreviousBranch(repository) : (operand ?? 'HEAD');
   if (isDetaching) return planSwitch(repository, resolveCommit(repository, name));
   const tracking = parsed.has('track')
     ? findRemoteBranch(repository, findRef(repository, name))

@@ -7,40 +7,54 @@ import { prepareRepository } from '../transaction';
 import { branchCommand } from './branch-command';
 import { checkoutCommand, restoreCommand, switchCommand } from './checkout-commands';
 import type { Command, CommandContext } from './command';
+import { commitCommand, resetCommand } from './commit-commands';
 import { configCommand } from './config-command';
 import { diffCommand } from './diff-command';
+import { cleanCommand, listFilesCommand } from './file-commands';
 import { logCommand, revListCommand, showCommand } from './log-commands';
-import { mergeCommand, pullCommand, stashCommand } from './merge-commands';
+import { cherryPickCommand, mergeCommand, pullCommand, rebaseCommand, revertCommand } from './merge-commands';
 import { type Output, OutputClosedError } from './output';
-import { cloneCommand, fetchCommand, initCommand, pushCommand, remoteCommand } from './remote-commands';
+import { pushCommand } from './push-command';
+import { cloneCommand, fetchCommand, initCommand, remoteCommand } from './remote-commands';
 import { revParseCommand } from './rev-parse-command';
-import { addCommand, commitCommand, removeCommand } from './staging-commands';
+import { addCommand, moveCommand, removeCommand } from './staging-commands';
+import { stashCommand } from './stash-command';
 import { statusCommand } from './status-command';
+import { describeCommand, tagCommand } from './tag-commands';
 
 const COMMANDS = new Map<string, Command>(
   Object.entries({
     add: addCommand,
     branch: branchCommand,
     checkout: checkoutCommand,
+    'cherry-pick': cherryPickCommand,
+    clean: cleanCommand,
     clone: cloneCommand,
     commit: commitCommand,
     config: configCommand,
+    describe: describeCommand,
     diff: diffCommand,
     fetch: fetchCommand,
     init: initCommand,
     log: logCommand,
+    'ls-files': listFilesCommand,
     merge: mergeCommand,
+    mv: moveCommand,
     pull: pullCommand,
     push: pushCommand,
+    rebase: rebaseCommand,
     remote: remoteCommand,
+    reset: resetCommand,
     restore: restoreCommand,
     'rev-list': revListCommand,
     'rev-parse': revParseCommand,
+    revert: revertCommand,
     rm: removeCommand,
     show: showCommand,
     stash: stashCommand,
     status: statusCommand,
     switch: switchCommand,
+    tag: tagCommand,
   }),
 );
 
@@ -53,6 +67,7 @@ const CONFIG_KEYS_BY_VARIABLE = { GIT_AUTHOR_NAME: 'user.name', GIT_AUTHOR_EMAIL
 const HINTS: Partial<Record<GitErrorCode, string>> = {
   authorUnknown: 'Run git config --global user.name "Your Name", and the same for user.email.',
   packTooLarge: 'A shallow clone is smaller: git clone --depth 1 <url>',
+  replayConflict: 'To resolve the conflicts, merge instead of rebasing, or pick or revert with --no-commit.',
   unmergedBranch: 'Use -D to delete it anyway.',
 };
 

@@ -91,7 +91,10 @@ function findChanges(
         before ? before.get(path) : (files.get(path) ?? conflicts.get(path)?.ours),
       ),
     )
-    .filter((change) => !isSameVersion(change.before, change.after));
+    // A conflicted binary file still has our content, and is listed even so.
+    .filter(
+      (change) => !isSameVersion(change.before, change.after) || (change.after && conflicts.has(change.path)),
+    );
   const stagedChanges = listChanges(
     objects,
     before ?? files,

@@ -1,18 +1,18 @@
 import { GitError } from '../../../../src/protocol/git-error';
 import { listCommitChanges } from '../diff/file-changes';
-import { compareHistories, walkHistory } from '../history/commit-walk';
 import { groupRefNames, resolveCommit } from '../history/revisions';
 import type { Repository } from '../repository';
 import { encodeUtf8 } from '../storage/bytes';
 import type { Commit } from '../storage/commits';
-import { parseCount, type ParsedArguments } from './arguments';
+import type { ParsedArguments } from './arguments';
 import { CHANGE_OPTIONS, type ChangeStyle, findChangeStyle, writeChanges } from './change-output';
 import { type Command, defineCommand } from './command';
 import { formatCommit } from './commit-format';
+import { CommitGraph } from './commit-graph';
+import { isFiltered, selectCommits, SELECTION_OPTIONS } from './commit-selection';
 import type { Output } from './output';
 import { combinePathspecs, type Pathspec, splitRevisionsAndPaths } from './pathspecs';
 
-const SELECTION_OPTIONS = { maxCount: '-n= --max-count=', all: '--all', noMerges: '--no-merges' };
 const FORMAT_OPTIONS = {
   format: '--format= --pretty=',
   oneline: '--oneline',
@@ -31,12 +31,15 @@ function acceptCountOption(command: Command): Command {
 
 export const logCommand = acceptCountOption(
   defineCommand(
-    'log [-n <count>] [--oneline | --format=<format>] [-p | --stat] [--all] [<commit> | <a>..<b>] [-- <path>…]',
-    { ...SELECTION_OPTIONS, ...FORMAT_OPTIONS, ...CHANGE_OPTIONS },
+    'log [-n <count>] [--oneline | --format=<format>] [-p | --stat | --graph] [--author=<pattern>] [--grep=<pattern>] [--all] [<commit> | <a>..<b>] [-- <path>…]',
+    { ...SELECTION_OPTIONS, ...FORMAT_OPTIONS, ...CHANGE_OPTIONS, graph: '--graph' },
     async (parsed, { cwd, output, openRepository }) => {
       const repository = await openRepository();
       const { revisions, pathspecs } = splitRevisionsAndPaths(repository, cwd, parsed);
-      const writeCommit = createCommitWriter(repository, parsed, pathspecs, output);
+      const graph = parsed.has('graph') ? new CommitGraph() : undefined;
+      if (graph && (isFiltered(parsed, pathspecs) || findChangeStyle(parsed)))
+        throw new GitError('Howdah’s Git draws a graph only without filters, paths and diffs.', 'usage');
+      const writeCommit = createCommitWriter(repository, parsed, pathspecs, output, graph);
       for (const commit of selectCommits(repository, parsed, revisions, pathspecs))
         await writeCommit(commit, commit.parentOids.length > 1 ? undefined : findChangeStyle(parsed));
     },
@@ -99,55 +102,12 @@ function readFileAt(repository: Repository, revision: string | undefined, path: 
   return repository.objects.readContent(version.oid, 'blob');
 }
 
-function* selectCommits(
-  repository: Repository,
-  parsed: ParsedArguments<keyof typeof SELECTION_OPTIONS>,
-  revisions: string[],
-  pathspecs: Pathspec[],
-): Generator<Commit> {
-  const includedOids = parsed.has('all') ? [...groupRefNames(repository).keys()] : [];
-  const excludedOids: string[] = [];
-  for (const revision of revisions.length > 0 || parsed.has('all') ? revisions : ['HEAD']) {
-    const [end = '', start] = revision.split('..').reverse();
-    if (start !== undefined) excludedOids.push(resolveCommit(repository, start || 'HEAD'));
-    if (end.startsWith('^')) excludedOids.push(resolveCommit(repository, end.slice(1)));
-    else includedOids.push(resolveCommit(repository, end || 'HEAD'));
-  }
-  const remainingOids =
-    excludedOids.length > 0
-      ? new Set(compareHistories(repository, includedOids, excludedOids).leftOnlyOids)
-      : undefined;
-
-  let remainingCount = parseCount(parsed.getValue('maxCount')) ?? Infinity;
-  for (const commit of walkHistory(repository, includedOids)) {
-    if (remainingCount === 0 || remainingOids?.size === 0) return;
-    if (
-      remainingOids?.delete(commit.oid) === false ||
-      (parsed.has('noMerges') && commit.parentOids.length > 1)
-    )
-      continue;
-    if (pathspecs.length > 0 && !changesPaths(repository, commit, pathspecs)) continue;
-    remainingCount -= 1;
-    yield commit;
-  }
-}
-
-/** A merge changes a path only when it differs there from every parent. */
-function changesPaths(repository: Repository, commit: Commit, pathspecs: Pathspec[]): boolean {
-  const comparisons =
-    commit.parentOids.length > 1
-      ? commit.parentOids.map((oid) => ({ ...commit, parentOids: [oid] }))
-      : [commit];
-  return comparisons.every(
-    (comparison) => listCommitChanges(repository, comparison, combinePathspecs(pathspecs)).length > 0,
-  );
-}
-
 function createCommitWriter(
   repository: Repository,
   parsed: ParsedArguments<keyof typeof FORMAT_OPTIONS>,
   pathspecs: Pathspec[],
   output: Output,
+  graph?: CommitGraph,
 ): (commit: Commit, style: ChangeStyle | undefined) => Promise<void> {
   const formatOption = parsed.getValue('format') ?? 'medium';
   const isDecorated = parsed.has('decorate') || output.usesColor || /%d/i.test(formatOption);
@@ -161,10 +121,12 @@ function createCommitWriter(
 
   return async (commit, style) => {
     const text = formatCommit(commit, format, refNamesByOid?.get(commit.oid) ?? [], output);
+    if (graph) return output.writeLines([graph.drawCommit(commit, format === 'medium' ? `${text}\n` : text)]);
     const changes = style ? listCommitChanges(repository, commit, combinePathspecs(pathspecs)) : [];
     const gap = changes.length > 0 && text !== '' && !parsed.has('oneline') ? '\n' : '';
     await output.writeBytes(encodeUtf8(separator + text + terminator + gap));
     if (style) await writeChanges(repository, changes, style, output);
     separator = format === 'medium' || formatOption.startsWith('format:') ? '\n' : '';
+    return undefined;
   };
 }

@@ -1,41 +1,61 @@
 import type { MergeOutcome } from '../../../../src/protocol/git';
 import { GitError } from '../../../../src/protocol/git-error';
-import { listCommitChanges } from '../diff/file-changes';
+import { resolveCommit } from '../history/revisions';
 import { createTracking } from '../history/upstream';
+import { assertHasParents } from '../operations/commit';
+import { type MergeSettings, planMerge, planMergeAbort, type PlannedMerge } from '../operations/merge';
+import { getPullSource, pullBranch } from '../operations/pull';
 import {
-  getPullSource,
-  type MergeSettings,
-  planMerge,
-  planMergeAbort,
-  type PlannedMerge,
-  pullBranch,
-} from '../operations/merge';
-import { listStashes, planStash, planStashApplication, planStashDrop } from '../operations/stash';
-import type { Repository } from '../repository';
+  createPickStep,
+  createRevertStep,
+  planRebase,
+  planReplay,
+  planUncommittedStep,
+  type ReplayStep,
+} from '../operations/replay';
+import type { Commit } from '../storage/commits';
+import { type ConfigValues, isFalseValue } from '../storage/config';
 import { BRANCH_PREFIX } from '../storage/ref-store';
 import { runTransaction } from '../transaction';
 import { describeConflict } from '../work-tree/status';
 import { getAllOperands, type ParsedArguments } from './arguments';
-import { CHANGE_OPTIONS, findChangeStyle, writeChanges } from './change-output';
-import { defineCommand } from './command';
+import { type Command, defineCommand } from './command';
+import { commitCommand, formatHeadCommit } from './commit-commands';
 import type { Output } from './output';
-import { commitCommand } from './staging-commands';
 
-const FAST_FORWARD_OPTIONS = { only: '--ff-only', never: '--no-ff', alwaysOn: '--ff --no-edit --no-rebase' };
+const MERGE_OPTIONS = {
+  only: '--ff-only',
+  never: '--no-ff',
+  squash: '--squash',
+  unrelated: '--allow-unrelated-histories',
+  alwaysOn: '--ff --no-edit',
+};
+const PULL_OPTIONS = { ...MERGE_OPTIONS, rebase: '-r --rebase', noRebase: '--no-rebase' };
 
 const OUTCOME_MESSAGES: Record<MergeOutcome, string> = {
   upToDate: 'Already up to date.',
   fastForwarded: 'Fast-forward',
   merged: 'Merged without conflicts.',
+  rebased: 'Rebased without conflicts.',
+  staged: 'The changes are staged, and not committed yet.',
   conflicted: 'Automatic merge failed; fix the conflicts, then stage the files.',
 };
 
-function readSettings(parsed: ParsedArguments<'only' | 'never'>): MergeSettings {
-  return { fastForward: (['only', 'never'] as const).find(parsed.has) };
+function readMergeSettings(parsed: ParsedArguments<keyof typeof MERGE_OPTIONS>): MergeSettings {
+  return {
+    fastForward: (['only', 'never'] as const).find(parsed.has),
+    isSquash: parsed.has('squash'),
+    allowsUnrelatedHistories: parsed.has('unrelated'),
+  };
+}
+
+function isRebasingPull(parsed: ParsedArguments<keyof typeof PULL_OPTIONS>, config: ConfigValues): boolean {
+  if (parsed.has('noRebase') || parsed.has('only')) return false;
+  return parsed.has('rebase') || !isFalseValue(config.get('pull.rebase') ?? 'false');
 }
 
 /** Returns the exit code. */
-async function reportMerge({ outcome, index }: PlannedMerge, output: Output): Promise<number> {
+export async function reportMerge({ outcome, index }: PlannedMerge, output: Output): Promise<number> {
   const conflicts = [...(index?.conflicts ?? [])];
   await output.writeLines(
     conflicts.map(([path, sides]) => `CONFLICT (${describeConflict(sides).description}): ${path}`),
@@ -45,8 +65,8 @@ async function reportMerge({ outcome, index }: PlannedMerge, output: Output): Pr
 }
 
 export const mergeCommand = defineCommand(
-  'merge [--ff-only | --no-ff] [-m <message>] [<commit>] | --abort | --continue',
-  { ...FAST_FORWARD_OPTIONS, message: '-m= --message=', abort: '--abort', continue: '--continue' },
+  'merge [--ff-only | --no-ff | --squash] [--allow-unrelated-histories] [-m <message>] [<commit>] | --abort | --continue',
+  { ...MERGE_OPTIONS, message: '-m= --message=', abort: '--abort', continue: '--continue' },
   async (parsed, context) => {
     if (parsed.has('continue')) return commitCommand.run([], context);
     const repository = await context.openRepository();
@@ -55,7 +75,7 @@ export const mergeCommand = defineCommand(
       return 0;
     }
     const [revision = '@{upstream}'] = getAllOperands(parsed, 0, 1);
-    const settings = { ...readSettings(parsed), message: parsed.getValue('message') };
+    const settings = { ...readMergeSettings(parsed), message: parsed.getValue('message') };
     return reportMerge(
       await runTransaction(repository, () => planMerge(repository, revision, settings)),
       context.output,
@@ -64,8 +84,8 @@ export const mergeCommand = defineCommand(
 );
 
 export const pullCommand = defineCommand(
-  'pull [--ff-only | --no-ff] [<remote> [<branch>]]',
-  FAST_FORWARD_OPTIONS,
+  'pull [--ff-only | --no-ff | --rebase] [--allow-unrelated-histories] [<remote> [<branch>]]',
+  PULL_OPTIONS,
   async (parsed, { output, openRepository }) => {
     const repository = await openRepository();
     const [remoteName, branch] = getAllOperands(parsed, 0, 2);
@@ -73,70 +93,49 @@ export const pullCommand = defineCommand(
       remoteName && branch ? createTracking(remoteName, BRANCH_PREFIX + branch) : getPullSource(repository);
     if (remoteName && tracking.remoteName !== remoteName)
       throw new GitError(`Name the branch to pull from ${remoteName}.`, 'usage');
-    return reportMerge(await pullBranch(repository, tracking, readSettings(parsed)), output);
+    const settings = { ...readMergeSettings(parsed), isRebase: isRebasingPull(parsed, repository.config) };
+    return reportMerge(await pullBranch(repository, tracking, settings), output);
   },
 );
 
-export const stashCommand = defineCommand(
-  'stash [push] [-u] [-m <message>] | list | (show [-p] | apply | pop | drop) [stash@{<n>}]',
-  { ...CHANGE_OPTIONS, untracked: '-u --include-untracked', message: '-m= --message=' },
+export const rebaseCommand = defineCommand(
+  'rebase [<upstream>]',
+  {},
   async (parsed, { output, openRepository }) => {
     const repository = await openRepository();
-    const [action = 'push'] = parsed.operands;
-    const [, stashName] = getAllOperands(
-      parsed,
-      0,
-      ['push', 'list'].includes(action) ? Math.min(parsed.operands.length, 1) : 2,
-    );
-    const style = findChangeStyle(parsed);
-    if (style && action !== 'show')
-      throw new GitError(`Only "git stash show" takes the options of a diff.`, 'usage');
-
-    switch (action) {
-      case 'push': {
-        const options = {
-          description: parsed.getValue('message'),
-          includesUntracked: parsed.has('untracked'),
-        };
-        const { message } = await runTransaction(repository, () => planStash(repository, options));
-        return output.writeNotice(
-          message ? `Saved working directory and index state ${message}` : 'No local changes to save',
-        );
-      }
-      case 'list':
-        return output.writeLines(
-          listStashes(repository).map(({ message }, index) => `stash@{${index}}: ${message}`),
-        );
-      case 'show': {
-        const changes = listCommitChanges(
-          repository,
-          repository.readCommit(getStashOid(repository, stashName)),
-        );
-        return writeChanges(repository, changes, style ?? { format: 'stat' }, output);
-      }
-      case 'apply':
-      case 'pop': {
-        const oid = getStashOid(repository, stashName);
-        return reportMerge(
-          await runTransaction(repository, () =>
-            planStashApplication(repository, oid, { dropsStash: action === 'pop' }),
-          ),
-          output,
-        );
-      }
-      case 'drop': {
-        const oid = getStashOid(repository, stashName);
-        await runTransaction(repository, () => planStashDrop(repository, oid));
-        return output.writeNotice(`Dropped ${oid}`);
-      }
-      default:
-        throw new GitError(`Howdah’s Git does not support "stash ${action}".`, 'usage');
-    }
+    const [revision = '@{upstream}'] = getAllOperands(parsed, 0, 1);
+    return reportMerge(await runTransaction(repository, () => planRebase(repository, revision)), output);
   },
 );
 
-function getStashOid(repository: Repository, name: string = 'stash@{0}'): string {
-  const stash = listStashes(repository)[Number(name.replace(/^stash@\{(\d+)\}$/, '$1'))];
-  if (!stash) throw new GitError(`There is no stash named ${name}.`);
-  return stash.oid;
+export const cherryPickCommand = defineReplayCommand('cherry-pick', createPickStep);
+export const revertCommand = defineReplayCommand('revert', createRevertStep);
+
+function defineReplayCommand(name: string, createStep: (commit: Commit) => ReplayStep): Command {
+  return defineCommand(
+    `${name} (<commit>… | --no-commit <commit>)`,
+    { noCommit: '-n --no-commit', alwaysOn: '--no-edit' },
+    async (parsed, { output, openRepository }) => {
+      const repository = await openRepository();
+      const steps = getAllOperands(parsed, 1, parsed.has('noCommit') ? 1 : Infinity).map((revision) => {
+        const oid = resolveCommit(repository, revision);
+        assertHasParents(repository, oid);
+        return createStep(repository.readCommit(oid));
+      });
+      const [firstStep] = steps;
+      if (firstStep && parsed.has('noCommit'))
+        return reportMerge(
+          await runTransaction(repository, () => planUncommittedStep(repository, firstStep)),
+          output,
+        );
+
+      await runTransaction(repository, async () => {
+        const headOid = resolveCommit(repository, 'HEAD');
+        const transaction = await planReplay(repository, headOid, steps);
+        if (transaction.oid === headOid) throw new GitError(`The ${name} would change nothing.`);
+        return transaction;
+      });
+      return output.writeNotice(formatHeadCommit(repository));
+    },
+  );
 }

@@ -37,8 +37,8 @@ export class Output {
     return this.writeBytes(encodeLines(lines, terminator));
   }
 
-  async writeNotice(...lines: string[]): Promise<void> {
-    if (!this.isQuiet) await this.writeLines(lines);
+  async writeNotice(lines: string | string[]): Promise<void> {
+    if (!this.isQuiet) await this.writeLines([lines].flat());
   }
 
   writeErrorLines(lines: string[]): Promise<void> {

@@ -25,17 +25,19 @@ export function toRelativePath({ rootDirectory }: Repository, cwd: string, path:
   return prefix + absolutePath.slice(directory.length + 1) || './';
 }
 
-export function parsePathspecs(
-  { rootDirectory, workTree }: Repository,
-  cwd: string,
-  texts: string[],
-): Pathspec[] {
+/** The inverse of `toRelativePath`. */
+export function toRepositoryPath({ rootDirectory }: Repository, cwd: string, text: string): string {
+  const absolutePath = resolvePath(cwd, text);
+  if (!isWithin(absolutePath, rootDirectory)) throw new GitError(`'${text}' is outside the repository.`);
+  return absolutePath.slice(rootDirectory.length + 1);
+}
+
+export function parsePathspecs(repository: Repository, cwd: string, texts: string[]): Pathspec[] {
+  const { workTree } = repository;
   return texts.map((text) => {
     if (text === '' || text.startsWith(':'))
       throw new GitError(`Howdah’s Git does not support the pathspec '${text}'.`);
-    const absolutePath = resolvePath(cwd, text);
-    if (!isWithin(absolutePath, rootDirectory)) throw new GitError(`'${text}' is outside the repository.`);
-    const path = absolutePath.slice(rootDirectory.length + 1);
+    const path = toRepositoryPath(repository, cwd, text);
     // A file named "[id].php" stands for itself only.
     const matchesGlob =
       /[*?[]/.test(path) && !workTree.getStatus(path) ? picomatch(path, GLOB_OPTIONS) : undefined;

@@ -1,12 +1,9 @@
 import { abbreviateOid } from '../../../../src/protocol/git';
 import { GitError } from '../../../../src/protocol/git-error';
-import { getRepositoryName, isValidRefName } from '../../../../src/protocol/git-names';
+import { getRepositoryName } from '../../../../src/protocol/git-names';
 import { resolvePath } from '../../../../src/protocol/paths';
-import { findRef, resolveRevision } from '../history/revisions';
-import { findTracking } from '../history/upstream';
 import { cloneRepository, findNamedRef, initializeRepository } from '../operations/create-repository';
 import { fetchRemote, UNLIMITED_DEPTH } from '../operations/fetch';
-import { createBranchPush, pushRef, type PushRequest } from '../operations/push';
 import {
   acceptUrl,
   getDefaultRemoteName,
@@ -15,8 +12,8 @@ import {
   planRemoteRemoval,
   saveRemote,
 } from '../operations/remotes';
-import { hasRepository, type Repository } from '../repository';
-import { BRANCH_PREFIX, shortenRefName, TAG_PREFIX } from '../storage/ref-store';
+import { hasRepository } from '../repository';
+import { shortenRefName } from '../storage/ref-store';
 import { runTransaction } from '../transaction';
 import { listUnfetchedContent } from '../work-tree/unfetched-content';
 import { getAllOperands, parseCount } from './arguments';
@@ -108,60 +105,3 @@ export const fetchCommand = defineCommand(
     }
   },
 );
-
-export const pushCommand = defineCommand(
-  'push [-u] [--force | --force-with-lease] [--delete] [<remote> [<branch>[:<remote-branch>]]]',
-  { upstream: '-u --set-upstream', always: '-f --force', lease: '--force-with-lease', delete: '-d --delete' },
-  async (parsed, { output, openRepository }) => {
-    const repository = await openRepository();
-    const [remoteName = getDefaultRemoteName(repository), refspec = 'HEAD'] = getAllOperands(
-      parsed,
-      parsed.has('delete') ? 2 : 0,
-      2,
-    );
-    const request = parseRefspec(
-      repository,
-      remoteName,
-      parsed.has('delete') ? `:${refspec}` : refspec,
-      parsed.has('upstream'),
-    );
-    const force = (['always', 'lease'] as const).find(parsed.has);
-    const { previousOid, serverMessage } = await pushRef(repository, { ...request, force });
-
-    if (serverMessage)
-      await output.writeErrorLines(serverMessage.split('\n').map((line) => `remote: ${line}`));
-    if (previousOid === undefined && request.oid === undefined)
-      throw new GitError(`${remoteName} has no ${request.remoteRef} to delete.`);
-    const range = `${previousOid ? abbreviateOid(previousOid) : '[new]'} -> ${request.oid ? abbreviateOid(request.oid) : '[deleted]'}`;
-    await output.writeNotice(
-      previousOid === request.oid
-        ? 'Everything up-to-date'
-        : `${remoteName} ${shortenRefName(request.remoteRef)}: ${range}`,
-    );
-  },
-);
-
-/** A branch that follows nothing yet follows what it is pushed to. */
-function parseRefspec(
-  repository: Repository,
-  remoteName: string,
-  refspec: string,
-  setsUpstream: boolean,
-): PushRequest {
-  const [source = '', destination] = refspec.split(':');
-  const sourceRef =
-    refspec === 'HEAD' ? createBranchPush(repository, remoteName).remoteRef : findRef(repository, source);
-  const remoteRefName = destination ?? sourceRef ?? source;
-  const prefix = sourceRef?.startsWith(TAG_PREFIX) ? TAG_PREFIX : BRANCH_PREFIX;
-  const remoteRef = remoteRefName.startsWith('refs/') ? remoteRefName : prefix + remoteRefName;
-  if (!isValidRefName(remoteRef) || (!sourceRef && destination === undefined))
-    throw new GitError(`“${refspec}” does not name a branch or a tag to push.`);
-
-  const branch = sourceRef?.startsWith(BRANCH_PREFIX) ? shortenRefName(sourceRef) : undefined;
-  return {
-    remoteName,
-    remoteRef,
-    oid: source === '' ? undefined : resolveRevision(repository, source),
-    trackingBranch: branch && (setsUpstream || !findTracking(repository, branch)) ? branch : undefined,
-  };
-}

@@ -1,17 +1,23 @@
-import { abbreviateOid } from '../../../../src/protocol/git';
 import { GitError } from '../../../../src/protocol/git-error';
-import { planCommit } from '../operations/commit';
-import { readMergeMessage } from '../operations/merge-state';
-import { planRemoval, stagePaths } from '../operations/staging';
+import { getBaseName, getParentPath, isWithin } from '../../../../src/protocol/paths';
+import { assertNoConflicts } from '../operations/merge-state';
+import { planRemoval, stagePaths, updateIndex } from '../operations/staging';
 import type { Repository } from '../repository';
-import { getSubject } from '../storage/commits';
-import { runTransaction } from '../transaction';
+import type { FileVersion } from '../storage/snapshot';
+import { assertSafeName } from '../storage/trees';
+import { runTransaction, type Transaction } from '../transaction';
 import { listIndexPaths, readWorkTreeStatus, type WorkTreeStatus } from '../work-tree/status';
 import { getAllOperands } from './arguments';
 import { defineCommand } from './command';
-import { assertPathspecsMatch, combinePathspecs, parsePathspecs, type Pathspec } from './pathspecs';
+import {
+  assertPathspecsMatch,
+  combinePathspecs,
+  parsePathspecs,
+  type Pathspec,
+  toRepositoryPath,
+} from './pathspecs';
 
-function listChangedTrackedPaths(repository: Repository, { unstaged }: WorkTreeStatus): string[] {
+export function listChangedTrackedPaths(repository: Repository, { unstaged }: WorkTreeStatus): string[] {
   return [...unstaged.map(({ path }) => path), ...repository.readIndex().conflicts.keys()];
 }
 
@@ -80,41 +86,47 @@ export const removeCommand = defineCommand(
       const options = { keepsFiles: parsed.has('cached'), isForced: parsed.has('force') };
       return { ...planRemoval(repository, paths, options), removedPaths: paths };
     });
-    await output.writeNotice(removedPaths.map((path) => `rm '${path}'`).join('\n'));
+    await output.writeNotice(removedPaths.map((path) => `rm '${path}'`));
   },
 );
 
-export const commitCommand = defineCommand(
-  'commit [-a] [--amend] [--allow-empty] (-m <message> | --no-edit)',
-  {
-    all: '-a --all',
-    amend: '--amend',
-    allowEmpty: '--allow-empty',
-    message: '-m= --message=',
-    // There is no editor to open and no hook to run.
-    alwaysOn: '--no-edit -n --no-verify --no-gpg-sign',
-  },
-  async (parsed, { output, openRepository }) => {
-    getAllOperands(parsed, 0, 0);
+export const moveCommand = defineCommand(
+  'mv <source> <destination>',
+  {},
+  async (parsed, { cwd, openRepository }) => {
     const repository = await openRepository();
-    const isAmend = parsed.has('amend');
-    const { oid } = await runTransaction(repository, () => {
-      const message = parsed.has('message')
-        ? parsed.getValues('message').join('\n\n')
-        : getPreparedMessage(repository, isAmend);
-      const index = parsed.has('all')
-        ? stagePaths(repository, listChangedTrackedPaths(repository, readWorkTreeStatus(repository)))
-        : undefined;
-      return planCommit(repository, { message, index, isAmend, allowsEmpty: parsed.has('allowEmpty') });
-    });
-    const { branch = 'detached HEAD' } = repository.refs.readHead();
-    await output.writeNotice(`[${branch} ${abbreviateOid(oid)}] ${getSubject(repository.readCommit(oid))}`);
+    const { files, workTree } = repository;
+    const [sourceText = '', destinationText = ''] = getAllOperands(parsed, 2, 2);
+    const isDirectory = (path: string): boolean => workTree.getStatus(path)?.type === 'directory';
+    const source = toRepositoryPath(repository, cwd, sourceText);
+    const destination = toRepositoryPath(repository, cwd, destinationText);
+    const target = isDirectory(destination)
+      ? toRepositoryPath(repository, cwd, `${destinationText}/${getBaseName(source)}`)
+      : destination;
+    if (workTree.getStatus(target)) throw new GitError(`'${target}' already exists.`);
+    if (
+      !workTree.getStatus(source) ||
+      source === '' ||
+      isWithin(target, source) ||
+      !isDirectory(getParentPath(target))
+    )
+      throw new GitError(`cannot move '${sourceText}' to '${destinationText}'`);
+    target.split('/').forEach(assertSafeName);
+
+    await runTransaction(repository, () => planStagedMove(repository, source, target));
+    files.renamePath(workTree.getAbsolutePath(source), workTree.getAbsolutePath(target));
   },
 );
 
-function getPreparedMessage(repository: Repository, isAmend: boolean): string {
-  const { oid } = repository.refs.readHead();
-  const message = isAmend && oid ? repository.readCommit(oid).message : readMergeMessage(repository);
-  if (message === undefined) throw new GitError('Give the commit a message with -m.', 'usage');
-  return message;
+function planStagedMove(repository: Repository, source: string, target: string): Transaction {
+  assertNoConflicts(repository);
+  const index = repository.readIndex();
+  const movedFiles = [...index.files].filter(([path]) => isWithin(path, source));
+  if (movedFiles.length === 0) throw new GitError(`'${source}' is not under version control.`);
+  const versions = new Map<string, FileVersion | undefined>();
+  for (const [path, version] of movedFiles) {
+    versions.set(path, undefined);
+    versions.set(target + path.slice(source.length), version);
+  }
+  return { index: updateIndex(index, versions) };
 }

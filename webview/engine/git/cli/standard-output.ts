@@ -16,6 +16,7 @@ const PHASE_LABELS: Record<GitProgress['phase'], string> = {
   preparing: 'Packing objects',
   receiving: 'Receiving objects',
   indexing: 'Indexing objects',
+  resolving: 'Resolving deltas',
   writingFiles: 'Updating files',
   sending: 'Sending objects',
 };

@@ -73,15 +73,12 @@ function readStatus(repository: Repository, pathspecs: Pathspec[], untrackedMode
   const includesPath = combinePathspecs(pathspecs);
   const index = repository.readIndex();
   const { unstaged, untrackedPaths } = readWorkTreeStatus(repository);
-  // A directory that holds no tracked file is one entry.
-  const openedDirectories = collectDirectories([
-    ...listIndexPaths(index),
-    ...pathspecs.map(({ path }) => path),
-  ]);
+  // A directory that is selected whole and holds no tracked file is one entry.
+  const trackedDirectories = collectDirectories(listIndexPaths(index));
   const collapsePath = (path: string): string => {
     const directory = listAncestors(path)
       .reverse()
-      .find((ancestor) => !openedDirectories.has(ancestor));
+      .find((ancestor) => !trackedDirectories.has(ancestor) && includesPath(ancestor));
     return untrackedMode === 'normal' && directory !== undefined ? `${directory}/` : path;
   };
   return {

@@ -54,10 +54,10 @@ function findExactRenames(deletedFiles: FileEntry[], addedFiles: FileEntry[]): M
   const renames = new Map<string, string>();
   for (const [path, version] of addedFiles) {
     const sourcePaths = sourcesByKey.get(getKey(version)) ?? [];
-    const namesakeIndex = sourcePaths.findIndex(
+    const sameNameIndex = sourcePaths.findIndex(
       (sourcePath) => getBaseName(sourcePath) === getBaseName(path),
     );
-    const [sourcePath] = sourcePaths.splice(Math.max(namesakeIndex, 0), 1);
+    const [sourcePath] = sourcePaths.splice(Math.max(sameNameIndex, 0), 1);
     if (sourcePath !== undefined) renames.set(sourcePath, path);
   }
   return renames;

@@ -15,7 +15,9 @@ export function listMissingOids(repository: Repository, oid: string, presentOids
   const tipOid = peelTags(objects, oid);
   const commitOids = compareHistories(repository, [tipOid], presentCommitOids).leftOnlyOids;
   if (commitOids.some((commitOid) => repository.readShallowOids().has(commitOid)))
-    throw new GitError('This shallow clone lacks history that the remote needs. Fetch the full history first.');
+    throw new GitError(
+      'This shallow clone lacks history that the remote needs. Fetch the full history first.',
+    );
 
   const missingOids = new Set(oid === tipOid ? commitOids : [oid, ...commitOids]);
   // Everything in a commit's parents is present or has been added, because parents come first.

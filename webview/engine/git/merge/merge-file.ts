@@ -40,10 +40,8 @@ export function mergeFile(
   const baseContent = base && isRegularFile(base) ? objects.readContent(base.oid, 'blob') : new Uint8Array();
   const ourContent = objects.readContent(ours.oid, 'blob');
   const theirContent = objects.readContent(theirs.oid, 'blob');
-  if (
-    [baseContent, ourContent, theirContent].some(isBinary) ||
-    workTree.attributes.getValues(path).merge === false
-  )
+  const { merge: driver } = workTree.attributes.getValues(path);
+  if (driver === false || driver === 'binary' || [baseContent, ourContent, theirContent].some(isBinary))
     return unmergedFile;
 
   const encodeLabel = (label: string): string => toByteString(encodeUtf8(label));

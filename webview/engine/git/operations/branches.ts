@@ -1,6 +1,5 @@
 import { GitError } from '../../../../src/protocol/git-error';
 import { isValidBranchName } from '../../../../src/protocol/git-names';
-import { isWithin } from '../../../../src/protocol/paths';
 import { isReachable } from '../history/commit-walk';
 import { listCommitRefs } from '../history/revisions';
 import { planTracking, type Tracking } from '../history/upstream';
@@ -15,6 +14,9 @@ import {
 import type { Transaction } from '../transaction';
 import { planCheckout } from '../work-tree/checkout-plan';
 import { assertNotMerging } from './merge-state';
+
+/** Git finds the previous branch in its reflog, which Howdah does not keep. */
+const PREVIOUS_BRANCH_FILE_NAME = 'howdah-previous-branch';
 
 export interface NewBranch {
   name: string;
@@ -33,13 +35,16 @@ export function getBranchOid({ refs }: Repository, name: string): string {
   return oid;
 }
 
+export function readPreviousBranch(repository: Repository): string {
+  const name = repository.readStateFile(PREVIOUS_BRANCH_FILE_NAME);
+  if (name === undefined) throw new GitError('There is no previous branch.');
+  return name;
+}
+
 export function planBranchCreation(repository: Repository, { name, oid, tracking }: NewBranch): Transaction {
   assertValidBranchName(name);
   const ref = BRANCH_PREFIX + name;
-  // "fix" and "fix/cart" cannot both exist, because each ref is a file.
-  const existingRef = [...repository.refs.listRefs(BRANCH_PREFIX).keys()].find(
-    (other) => isWithin(other, ref) || isWithin(ref, other),
-  );
+  const existingRef = repository.refs.findCollidingRef(BRANCH_PREFIX, name);
   if (existingRef) throw new GitError(`A branch named “${shortenRefName(existingRef)}” already exists.`);
   return { refs: { [ref]: oid ?? null }, config: tracking && planTracking(name, tracking) };
 }
@@ -63,7 +68,10 @@ export function planSwitch(repository: Repository, oid: string | undefined, bran
     throw new GitError('Your latest commits are on no branch. Create a branch for them before you switch.');
   return {
     ...planCheckout(repository, repository.readHeadSnapshot(), repository.readSnapshot(oid)),
-    stateFiles: { HEAD: branch === undefined ? `${oid}\n` : formatSymbolicRef(BRANCH_PREFIX + branch) },
+    stateFiles: {
+      HEAD: branch === undefined ? `${oid}\n` : formatSymbolicRef(BRANCH_PREFIX + branch),
+      [PREVIOUS_BRANCH_FILE_NAME]: head.branch ?? null,
+    },
   };
 }
 

@@ -3,6 +3,7 @@ import { GitError } from '../../../../src/protocol/git-error';
 import type { Repository } from '../repository';
 import { createSignature, type Signature, writeCommit } from '../storage/commits';
 import type { GitIndex } from '../storage/index-file';
+import type { Snapshot } from '../storage/snapshot';
 import { writeTrees } from '../storage/trees';
 import type { Transaction } from '../transaction';
 import { assertNoConflicts, MERGE_END, readMergeHeads } from './merge-state';
@@ -13,6 +14,8 @@ interface CommitRequest {
   allowsEmpty?: boolean;
   /** An index that is stored with the commit, in place of the current one. */
   index?: GitIndex;
+  /** The files of the commit, when they are not those of the index. */
+  files?: Snapshot;
 }
 
 /** The repository's config overrides the author in Settings. A field that neither has is ''. */
@@ -49,7 +52,7 @@ export async function planCommit(
   const head = repository.refs.readHead();
   const headCommit = head.oid === undefined ? undefined : repository.readCommit(head.oid);
   const mergeHeadOids = readMergeHeads(repository);
-  const { files } = index ?? repository.readIndex();
+  const files = request.files ?? (index ?? repository.readIndex()).files;
   const message = cleanUpMessage(request.message);
 
   if (!index) assertNoConflicts(repository);
@@ -72,8 +75,11 @@ export async function planCommit(
 function assertAmendable(repository: Repository, headOid: string | undefined): void {
   if (headOid === undefined) throw new GitError('There is no commit to amend yet.');
   if (readMergeHeads(repository).length > 0) throw new GitError('A commit cannot be amended during a merge.');
-  if (repository.readShallowOids().has(headOid))
-    throw new GitError(
-      'This shallow clone lacks the parent of the last commit. Fetch the full history first.',
-    );
+  assertHasParents(repository, headOid);
+}
+
+/** At the edge of a shallow clone, a commit seems to add every file. */
+export function assertHasParents(repository: Repository, oid: string): void {
+  if (repository.readShallowOids().has(oid))
+    throw new GitError('This shallow clone lacks the parent of the commit. Fetch the full history first.');
 }

@@ -2,25 +2,25 @@ import type { MergeOutcome } from '../../../../src/protocol/git';
 import { GitError } from '../../../../src/protocol/git-error';
 import { compareHistories } from '../history/commit-walk';
 import { findRef, resolveCommit } from '../history/revisions';
-import { createTracking, findTracking, type Tracking } from '../history/upstream';
 import { type MergeResult, mergeSnapshots, readMergeBase } from '../merge/merge-snapshots';
 import type { Repository } from '../repository';
 import { writeCommit } from '../storage/commits';
-import { BRANCH_PREFIX, REMOTE_PREFIX, shortenRefName, TAG_PREFIX } from '../storage/ref-store';
+import { BRANCH_PREFIX, planHeadMove, REMOTE_PREFIX, shortenRefName, TAG_PREFIX } from '../storage/ref-store';
 import { isSameVersion } from '../storage/snapshot';
 import { writeTrees } from '../storage/trees';
-import { runTransaction, type Transaction } from '../transaction';
+import type { Transaction } from '../transaction';
 import { planCheckout } from '../work-tree/checkout-plan';
 import { listStagedChanges } from '../work-tree/status';
 import { cleanUpMessage, requireSignature } from './commit';
-import { fetchRemote } from './fetch';
 import { assertNotMerging, MERGE_END, readMergeHeads } from './merge-state';
-import { getDefaultRemoteName, getRemote } from './remotes';
 import { planWorkTreeReset } from './staging';
 
 export interface MergeSettings {
   message?: string;
   fastForward?: 'only' | 'never';
+  /** Stages the result, and neither commits it nor records a merge. */
+  isSquash?: boolean;
+  allowsUnrelatedHistories?: boolean;
 }
 
 export interface PlannedMerge extends Transaction {
@@ -45,21 +45,25 @@ export async function planMerge(
   const baseOids =
     head.oid === undefined ? [] : compareHistories(repository, [head.oid], [theirOid]).mergeBaseOids;
   if (baseOids.includes(theirOid)) return { outcome: 'upToDate' };
-  if (head.oid === undefined || (baseOids.includes(head.oid) && settings.fastForward !== 'never')) {
+  const mayFastForward = settings.fastForward !== 'never' && !settings.isSquash;
+  if (head.oid === undefined || (baseOids.includes(head.oid) && mayFastForward)) {
     const plan = planCheckout(repository, headFiles, repository.readSnapshot(theirOid));
-    return { ...plan, outcome: 'fastForwarded', refs: { [head.ref]: theirOid } };
+    return { ...plan, outcome: 'fastForwarded', refs: planHeadMove(head, theirOid) };
   }
 
   assertMergeable(repository, baseOids, settings);
   const signature = await requireSignature(repository);
   const { files, conflicts } = mergeWithHead(repository, baseOids, theirOid, shortenRefName(revision));
   const plan = planCheckout(repository, headFiles, files, conflicts);
+  if (settings.isSquash) return { ...plan, outcome: conflicts.size > 0 ? 'conflicted' : 'staged' };
   const message =
-    cleanUpMessage(settings.message ?? '') || createMessage(repository, describeSource(repository, revision));
+    cleanUpMessage(settings.message ?? '') ||
+    createMergeMessage(repository, describeSource(repository, revision));
   if (conflicts.size > 0)
     return {
       ...plan,
       outcome: 'conflicted',
+      refs: planHeadMove(head, head.oid),
       stateFiles: { MERGE_MSG: message, MERGE_HEAD: `${theirOid}\n` },
     };
 
@@ -70,29 +74,7 @@ export async function planMerge(
     committer: signature,
     message,
   });
-  return { ...plan, outcome: 'merged', refs: { [head.ref]: oid } };
-}
-
-/** The upstream of the current branch, or else the branch that a push would go to. */
-export function getPullSource(repository: Repository): Tracking {
-  const { ref, branch } = repository.refs.readHead();
-  if (branch === undefined) throw new GitError('You are not on a branch. Switch to one, then pull.');
-  return findTracking(repository) ?? createTracking(getDefaultRemoteName(repository), ref);
-}
-
-export async function pullBranch(
-  repository: Repository,
-  { remoteName, remoteRef, trackingRef }: Tracking,
-  settings: MergeSettings = {},
-): Promise<PlannedMerge> {
-  assertNotMerging(repository);
-  const { advertisement } = await fetchRemote(repository, remoteName, { selectRequiredRef: () => remoteRef });
-  const branch = shortenRefName(remoteRef);
-  if (!advertisement.refs.has(remoteRef))
-    throw new GitError(`${remoteName} has no branch named “${branch}”.`);
-
-  const message = createMessage(repository, `branch '${branch}' of ${getRemote(repository, remoteName).url}`);
-  return runTransaction(repository, () => planMerge(repository, trackingRef, { ...settings, message }));
+  return { ...plan, outcome: 'merged', refs: planHeadMove(head, oid) };
 }
 
 /** Undoes what the merge wrote, with any resolutions. Edits to other files stay, also when they were staged since. */
@@ -119,7 +101,7 @@ export function planMergeAbort(repository: Repository): Transaction {
   return {
     index: { files: headFiles, conflicts: new Map() },
     workTreeUpdates: planWorkTreeReset(repository, headFiles, [...conflictedPaths, ...cleanlyMergedPaths]),
-    endangeredPaths: cleanlyMergedPaths.filter(isEditedSinceMerge),
+    dirtyPaths: cleanlyMergedPaths.filter(isEditedSinceMerge),
     stateFiles: MERGE_END,
   };
 }
@@ -138,13 +120,13 @@ function mergeWithHead(
   return mergeSnapshots(repository, input, { labels: { ours: 'HEAD', theirs: theirLabel } });
 }
 
-function assertMergeable(repository: Repository, baseOids: string[], { fastForward }: MergeSettings): void {
+function assertMergeable(
+  repository: Repository,
+  baseOids: string[],
+  { fastForward, allowsUnrelatedHistories }: MergeSettings,
+): void {
   if (fastForward === 'only') throw new GitError('Not possible to fast-forward: the branches have diverged.');
-  if (baseOids.length === 0) {
-    const advice =
-      repository.readShallowOids().size > 0 ? ' in this shallow clone. Fetch the full history first' : '';
-    throw new GitError(`The two branches have no commit in common${advice}.`);
-  }
+  if (baseOids.length === 0 && !allowsUnrelatedHistories) throw createUnrelatedError(repository);
   const stagedPaths = listStagedChanges(repository).map(({ path }) => path);
   if (stagedPaths.length > 0)
     throw new GitError(
@@ -154,13 +136,19 @@ function assertMergeable(repository: Repository, baseOids: string[], { fastForwa
     );
 }
 
+export function createUnrelatedError(repository: Repository): GitError {
+  const advice =
+    repository.readShallowOids().size > 0 ? ' in this shallow clone. Fetch the full history first' : '';
+  return new GitError(`The two branches have no commit in common${advice}.`);
+}
+
 function describeSource(repository: Repository, revision: string): string {
   const ref = findRef(repository, revision) ?? '';
   const noun = Object.entries(NOUNS_BY_REF_PREFIX).find(([prefix]) => ref.startsWith(prefix))?.[1];
   return noun ? `${noun} '${shortenRefName(ref)}'` : `commit '${revision}'`;
 }
 
-function createMessage(repository: Repository, source: string): string {
+export function createMergeMessage(repository: Repository, source: string): string {
   const { branch = 'HEAD' } = repository.refs.readHead();
   return `Merge ${source}${['main', 'master'].includes(branch) ? '' : ` into ${branch}`}\n`;
 }

@@ -41,6 +41,15 @@ export function createBranchPush(repository: Repository, remoteName: string): Pu
   };
 }
 
+/** Returns the id of each ref that a push to the remote would meet. */
+export async function listRemoteRefs(
+  repository: Repository,
+  remoteName: string,
+): Promise<Map<string, string>> {
+  const location = await locateRemote(repository, remoteName, { isPush: true });
+  return withConnection(repository.environment, location, 'git-receive-pack', async ({ refs }) => refs);
+}
+
 export async function pushRef(repository: Repository, request: PushRequest): Promise<PushResult> {
   const { remoteName, remoteRef, oid, trackingBranch } = request;
   const location = await locateRemote(repository, remoteName, { isPush: true });
@@ -88,7 +97,10 @@ async function sendUpdate(
   function* encodeRequest(): Generator<Uint8Array> {
     const missingOids = oid && listMissingOids(repository, oid, presentOids);
     const capabilities = selectCapabilities(connection, ['report-status', 'side-band-64k', 'quiet']);
-    yield encodePackets([`${previousOid ?? ZERO_OID} ${oid ?? ZERO_OID} ${remoteRef}\0${capabilities}`, null]);
+    yield encodePackets([
+      `${previousOid ?? ZERO_OID} ${oid ?? ZERO_OID} ${remoteRef}\0${capabilities}`,
+      null,
+    ]);
     if (missingOids) yield* encodePack(repository, missingOids);
   }
   const reader = await connection.sendRequest(encodeRequest());
@@ -125,5 +137,8 @@ async function readReport(
 
   const reason = lines.at(-1)?.replace(`ng ${remoteRef} `, '') ?? 'no reason given';
   const isIncomplete = lines[0] !== 'unpack ok' || reason === 'missing necessary objects';
-  throw new GitError(`The server refused the push: ${reason}\n${serverMessage}`.trim(), isIncomplete ? 'incompletePack' : 'failed');
+  throw new GitError(
+    `The server refused the push: ${reason}\n${serverMessage}`.trim(),
+    isIncomplete ? 'incompletePack' : 'failed',
+  );
 }

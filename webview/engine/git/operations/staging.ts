@@ -5,6 +5,7 @@ import {
   type FileVersion,
   isSameVersion,
   listAncestors,
+  MODES,
   type PathFilter,
   type Snapshot,
 } from '../storage/snapshot';
@@ -30,16 +31,23 @@ export function updateIndex(
   return { files, conflicts };
 }
 
-/** Returns the index with `paths` as they are in the work tree. */
+/** Returns the index with `paths` as they are in the work tree. A submodule is never there, and keeps its link. */
 export function stagePaths(
   repository: Repository,
   paths: string[],
   index: GitIndex = repository.readIndex(),
 ): GitIndex {
   const { workTree } = repository;
+  const findOurSubmodule = (path: string): FileVersion | undefined => {
+    const version = index.files.get(path) ?? index.conflicts.get(path)?.ours;
+    return version?.mode === MODES.submodule ? version : undefined;
+  };
   return updateIndex(
     index,
-    Array.from(workTree.prefetchFiles(paths), (path) => [path, workTree.storeVersion(path)]),
+    Array.from(workTree.prefetchFiles(paths), (path) => [
+      path,
+      workTree.storeVersion(path) ?? findOurSubmodule(path),
+    ]),
   );
 }
 
@@ -86,7 +94,7 @@ export function planRemoval(
 ): Transaction {
   const index = repository.readIndex();
   const head = repository.readHeadSnapshot();
-  const endangeredPaths = paths.filter((path) => {
+  const dirtyPaths = paths.filter((path) => {
     const stagedVersion = index.files.get(path);
     const workTreeVersion = repository.workTree.readVersion(path);
     if (isForced || !stagedVersion || !workTreeVersion) return false;
@@ -94,11 +102,11 @@ export function planRemoval(
     const isModified = !isSameVersion(workTreeVersion, stagedVersion);
     return keepsFiles ? isStaged && isModified : isStaged || isModified;
   });
-  if (endangeredPaths.length > 0)
+  if (dirtyPaths.length > 0)
     throw new GitError(
       'These files have uncommitted changes. Use -f to remove them anyway.',
       'failed',
-      endangeredPaths,
+      dirtyPaths,
     );
 
   const removals: WorkTreeUpdates = new Map(paths.map((path) => [path, undefined]));

@@ -6,7 +6,7 @@ import { mergeSnapshots } from '../merge/merge-snapshots';
 import type { Repository } from '../repository';
 import { createSignature, formatSignature, getSubject, writeCommit } from '../storage/commits';
 import { ZERO_OID } from '../storage/git-object';
-import { isSameVersion, MODES, type Snapshot } from '../storage/snapshot';
+import { isSameVersion, type PathFilter, type Snapshot } from '../storage/snapshot';
 import { writeTrees } from '../storage/trees';
 import type { Transaction } from '../transaction';
 import { planCheckout } from '../work-tree/checkout-plan';
@@ -21,6 +21,12 @@ const STASH_LOG_NAME = `logs/${STASH_REF}`;
 const STASH_LABELS = { ours: 'Updated upstream', theirs: 'Stashed changes' };
 const EMPTY_INDEX = { files: new Map(), conflicts: new Map() };
 
+interface StashRequest {
+  description?: string;
+  includesUntracked: boolean;
+  includesPath?: PathFilter;
+}
+
 /** The newest stash is first. */
 export function listStashes(repository: Repository): Stash[] {
   return readStashOids(repository).map((oid) => {
@@ -32,7 +38,7 @@ export function listStashes(repository: Repository): Stash[] {
 /** `message` is absent when there was nothing to stash. */
 export async function planStash(
   repository: Repository,
-  { description, includesUntracked }: { description?: string; includesUntracked: boolean },
+  { description, includesUntracked, includesPath = (): boolean => true }: StashRequest,
 ): Promise<Transaction & { message?: string }> {
   assertNotMerging(repository);
   const { oid: headOid, branch = '(no branch)' } = repository.refs.readHead();
@@ -43,9 +49,11 @@ export async function planStash(
   const stagedPaths = [...headFiles.keys(), ...index.files.keys()].filter(
     (path) => !isSameVersion(headFiles.get(path), index.files.get(path)),
   );
-  const changedPaths = new Set([...stagedPaths, ...status.unstaged.map(({ path }) => path)]);
+  const changedPaths = new Set(
+    [...stagedPaths, ...status.unstaged.map(({ path }) => path)].filter(includesPath),
+  );
   const untrackedPaths = includesUntracked
-    ? status.untrackedPaths.filter((path) => !changedPaths.has(path))
+    ? status.untrackedPaths.filter((path) => includesPath(path) && !changedPaths.has(path))
     : [];
   if (changedPaths.size + untrackedPaths.length === 0) return {};
 
@@ -68,13 +76,15 @@ export async function planStash(
     const untrackedFiles = stagePaths(repository, untrackedPaths, EMPTY_INDEX).files;
     parentOids.push(writeStashCommit(untrackedFiles, [], `untracked files on ${origin}`));
   }
-  const filePaths = [...changedPaths].filter((path) => index.files.get(path)?.mode !== MODES.submodule);
-  const oid = writeStashCommit(stagePaths(repository, filePaths).files, parentOids, message);
+  const oid = writeStashCommit(stagePaths(repository, [...changedPaths]).files, parentOids, message);
 
   return {
     ...planStashList(repository, [oid, ...readStashOids(repository)]),
     message,
-    index: { ...index, files: headFiles },
+    index: updateIndex(
+      index,
+      Array.from(changedPaths, (path) => [path, headFiles.get(path)]),
+    ),
     workTreeUpdates: planWorkTreeReset(repository, headFiles, [...changedPaths, ...untrackedPaths]),
   };
 }
@@ -96,7 +106,7 @@ export function planStashApplication(
   const { files, conflicts } = mergeSnapshots(repository, input, { labels: STASH_LABELS });
   const plan = planCheckout(repository, index.files, files, conflicts);
   for (const [path, version] of repository.readSnapshot(untrackedOid)) {
-    if (files.has(path) || repository.workTree.findFile(path)) plan.endangeredPaths.push(path);
+    if (files.has(path) || repository.workTree.findFile(path)) plan.dirtyPaths.push(path);
     plan.workTreeUpdates.set(path, version);
   }
 
@@ -122,7 +132,7 @@ function readStashOids(repository: Repository): string[] {
   return [...matches].map(([, oid = '']) => oid).reverse();
 }
 
-function planStashList(repository: Repository, oids: string[]): Transaction {
+export function planStashList(repository: Repository, oids: string[]): Transaction {
   const logLines = oids.map((oid, index) => {
     const commit = repository.readCommit(oid);
     return `${oids[index + 1] ?? ZERO_OID} ${oid} ${formatSignature(commit.committer)}\t${getSubject(commit)}\n`;

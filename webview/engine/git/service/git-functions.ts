@@ -4,7 +4,8 @@ import { planBranchDeletion, planSwitchToNewBranch } from '../operations/branche
 import { planCommit } from '../operations/commit';
 import { cloneRepository, initializeRepository } from '../operations/create-repository';
 import { fetchRemote, UNLIMITED_DEPTH } from '../operations/fetch';
-import { getPullSource, planMerge, planMergeAbort, type PlannedMerge, pullBranch } from '../operations/merge';
+import { planMerge, planMergeAbort, type PlannedMerge } from '../operations/merge';
+import { getPullSource, pullBranch } from '../operations/pull';
 import { createBranchPush, pushRef } from '../operations/push';
 import { getDefaultRemoteName, planRemoteRemoval, saveRemote } from '../operations/remotes';
 import { planStash, planStashApplication, planStashDrop } from '../operations/stash';

@@ -1,17 +1,18 @@
 // The operations whose meaning on the screens differs from that of any one `git` command.
 import { GitError } from '../../../../src/protocol/git-error';
+import { isWithin } from '../../../../src/protocol/paths';
 import { findConflictLines } from '../merge/merge-lines';
 import { getBranchOid, planSwitch, planSwitchToRemoteBranch } from '../operations/branches';
 import { findRemoteBranch } from '../operations/remotes';
 import { planRestore, planWorkTreeReset, stagePaths, updateIndex } from '../operations/staging';
 import type { Repository } from '../repository';
 import { shortenRefName } from '../storage/ref-store';
-import { listAncestors, type PathFilter } from '../storage/snapshot';
+import type { PathFilter } from '../storage/snapshot';
 import type { Transaction } from '../transaction';
 import { listUnstagedFiles } from './overview';
 
 function createPathFilter(selectedPaths: string[]): PathFilter {
-  return (path) => ['', path, ...listAncestors(path)].some((candidate) => selectedPaths.includes(candidate));
+  return (path) => selectedPaths.some((selectedPath) => selectedPath === '' || isWithin(path, selectedPath));
 }
 
 function selectUnstagedPaths(repository: Repository, includesPath: PathFilter): string[] {

@@ -20,7 +20,7 @@ export class BlockBuffer {
   /** Yields views of the bytes from `start` up to `end`. */
   *iterateParts(start: number = 0, end: number = this.length): Generator<Uint8Array> {
     const lastEnd = Math.min(end, this.length);
-    for (let offset = start; offset < lastEnd; ) {
+    for (let offset = start; offset < lastEnd;) {
       const blockStart = offset - (offset % BLOCK_BYTES);
       const block = this.blocks[blockStart / BLOCK_BYTES] ?? new Uint8Array();
       yield block.subarray(offset - blockStart, lastEnd - blockStart);

@@ -45,6 +45,25 @@ export function writeCommit(objects: ObjectStore, commit: Omit<Commit, 'oid'>): 
   return objects.writeObject('commit', encodeUtf8(`${headerLines.join('\n')}\n\n${commit.message}`));
 }
 
+/** Returns the id of the annotated tag. */
+export function writeTag(
+  objects: ObjectStore,
+  {
+    commitOid,
+    name,
+    tagger,
+    message,
+  }: { commitOid: string; name: string; tagger: Signature; message: string },
+): string {
+  const headerLines = [
+    `object ${commitOid}`,
+    'type commit',
+    `tag ${name}`,
+    `tagger ${formatSignature(tagger)}`,
+  ];
+  return objects.writeObject('tag', encodeUtf8(`${headerLines.join('\n')}\n\n${message}`));
+}
+
 /** Follows annotated tags to the object that they name. */
 export function peelTags(objects: ObjectStore, oid: string): string {
   const { type, content } = objects.readObject(oid);

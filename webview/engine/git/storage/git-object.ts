@@ -30,7 +30,10 @@ export function hashObject(object: GitObject): string {
 /** WebCrypto hashes several times faster than `hashObject`, but each call costs as much as a few KiB do. */
 export async function hashObjectAsync(object: GitObject): Promise<string> {
   if (object.content.length < MIN_WEB_CRYPTO_BYTES) return hashObject(object);
-  const digest = await crypto.subtle.digest('SHA-1', concatenateBytes([encodeHeader(object), object.content]));
+  const digest = await crypto.subtle.digest(
+    'SHA-1',
+    concatenateBytes([encodeHeader(object), object.content]),
+  );
   return bytesToHex(new Uint8Array(digest));
 }
 

@@ -1,5 +1,6 @@
 import { GitError } from '../../../../src/protocol/git-error';
 import { isValidRefName } from '../../../../src/protocol/git-names';
+import { isWithin } from '../../../../src/protocol/paths';
 import { decodeUtf8 } from './bytes';
 import { type GitFiles, listFilesRecursively, readTextFile } from './git-files';
 import { isOid } from './git-object';
@@ -33,6 +34,11 @@ export function shortenRefName(ref: string): string {
 
 export function formatSymbolicRef(targetRef: string): string {
   return `${SYMBOLIC_PREFIX}${targetRef}\n`;
+}
+
+/** Moves the current branch, and keeps its previous commit as ORIG_HEAD, from which the move can be undone. */
+export function planHeadMove(head: Head, oid: string | undefined): RefUpdates {
+  return { ORIG_HEAD: head.oid ?? null, [head.ref]: oid ?? null };
 }
 
 /** Reads refs. It only plans their changes, which a transaction then makes together with the rest of an operation. */
@@ -71,6 +77,12 @@ export class RefStore {
       if (isOid(text) && isValidRefName(ref)) oids.set(ref, text);
     }
     return new Map([...oids].sort(([first], [second]) => comparePaths(first, second)));
+  }
+
+  /** Returns the ref that keeps `name` from being created. "fix" and "fix/cart" collide, because a ref is a file. */
+  findCollidingRef(prefix: string, name: string): string | undefined {
+    const ref = prefix + name;
+    return [...this.listRefs(prefix).keys()].find((other) => isWithin(other, ref) || isWithin(ref, other));
   }
 
   /** Tags and remote branches go into `packed-refs`, so that a fetch of thousands writes one file. */

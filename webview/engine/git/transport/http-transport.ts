@@ -52,7 +52,9 @@ function collectBody(bodyParts: Iterable<Uint8Array>): Uint8Array {
     parts.push(part);
     byteCount += part.length;
     if (byteCount > MAX_REQUEST_MEGABYTES * 1024 * 1024)
-      throw new GitError(`A push over HTTPS can send up to ${MAX_REQUEST_MEGABYTES} MB. Use SSH for this one.`);
+      throw new GitError(
+        `A push over HTTPS can send up to ${MAX_REQUEST_MEGABYTES} MB. Use SSH for this one.`,
+      );
   }
   return concatenateBytes(parts);
 }

@@ -7,7 +7,10 @@ import { BlockBuffer } from '../storage/block-buffer';
 import { createPackIndex } from './index-pack';
 
 // The large file spans blocks, and the edits become deltas.
-const { directory, runGit, commitFiles } = createNativeRepository({ empty: '', large: randomBytes(1_500_000) });
+const { directory, runGit, commitFiles } = createNativeRepository({
+  empty: '',
+  large: randomBytes(1_500_000),
+});
 for (const lineNumber of [1, 2, 3]) commitFiles({ 'a.txt': createLines('a', { [lineNumber]: 'edited' }) });
 
 function indexBytes(bytes: Uint8Array) {

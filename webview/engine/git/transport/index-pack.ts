@@ -1,5 +1,5 @@
 // isomorphic-git 1.47 can index a pack too, but it keeps the results of deltas in memory, which for a real history is
-// dozens of times the size of the pack.
+// many times the size of the pack.
 import { sha1 } from '@noble/hashes/legacy.js';
 import { bytesToHex } from '@noble/hashes/utils.js';
 import { buf as computeCrc32 } from 'crc-32';
@@ -7,11 +7,12 @@ import { Inflate } from 'pako';
 import { GitError } from '../../../../src/protocol/git-error';
 import type { GitEnvironment } from '../environment';
 import type { BlockBuffer } from '../storage/block-buffer';
-import { ByteReader } from '../storage/bytes';
+import { ByteReader, createView } from '../storage/bytes';
 import { type GitObject, hashObjectAsync, OID_BYTES } from '../storage/git-object';
 import { applyDelta, decodeEntry, readEntryHeader } from '../storage/pack-entry';
 import { encodePackIndex, type IndexedObject } from '../storage/pack-index';
 
+const OBJECT_COUNT_OFFSET = 8;
 const PACK_HEADER_BYTES = 12;
 const MAX_ENTRY_HEADER_BYTES = 32;
 const MAX_INFLATED_CHUNK_BYTES = 64 * 1024;
@@ -29,11 +30,11 @@ export async function createPackIndex(
   reportProgress: GitEnvironment['reportProgress'],
 ): Promise<Uint8Array> {
   const packChecksum = verifyChecksum(pack);
-  const ranges = listEntryRanges(pack);
+  const ranges = listEntryRanges(pack, reportProgress);
   const objects: IndexedObject[] = [];
   for await (const object of resolveEntries(pack, ranges)) {
     objects.push(object);
-    reportProgress({ phase: 'indexing', completedCount: objects.length, totalCount: ranges.length });
+    reportProgress({ phase: 'resolving', completedCount: objects.length, totalCount: ranges.length });
   }
   if (objects.length !== ranges.length) throw createDamageError();
   return encodePackIndex(objects, packChecksum);
@@ -52,14 +53,16 @@ function verifyChecksum(pack: BlockBuffer): Uint8Array {
   return checksum;
 }
 
-function listEntryRanges(pack: BlockBuffer): EntryRange[] {
+function listEntryRanges(pack: BlockBuffer, reportProgress: GitEnvironment['reportProgress']): EntryRange[] {
+  const totalCount = createView(pack.readRange(0, PACK_HEADER_BYTES)).getUint32(OBJECT_COUNT_OFFSET);
   const ranges: EntryRange[] = [];
-  for (let offset = PACK_HEADER_BYTES; offset < pack.length - OID_BYTES; ) {
+  for (let offset = PACK_HEADER_BYTES; offset < pack.length - OID_BYTES;) {
     const reader = new ByteReader(pack.readRange(offset, offset + MAX_ENTRY_HEADER_BYTES));
     const header = readEntryHeader(reader, offset);
     const endOffset = findStreamEnd(pack, offset + reader.offset, header.inflatedSize);
     ranges.push({ offset, endOffset, base: header.type === 'delta' ? header.base : undefined });
     offset = endOffset;
+    reportProgress({ phase: 'indexing', completedCount: ranges.length, totalCount });
   }
   return ranges;
 }

@@ -17,7 +17,7 @@ export interface CheckoutPlan {
   index: GitIndex;
   workTreeUpdates: WorkTreeUpdates;
   /** The files whose uncommitted content the plan would destroy. A transaction with any is refused. */
-  endangeredPaths: string[];
+  dirtyPaths: string[];
 }
 
 /**
@@ -52,12 +52,16 @@ export function planCheckout(
   return {
     index: { files, conflicts },
     workTreeUpdates,
-    endangeredPaths: [...stagedPaths, ...modifiedPaths, ...findPathCollisions(files)],
+    dirtyPaths: [...stagedPaths, ...modifiedPaths, ...findPathCollisions(files)],
   };
 }
 
 /** Returns the files that lie where `path` needs a directory, or inside a directory that is at `path`. */
-export function findObstacles({ files, workTree }: Repository, path: string, version: FileVersion): string[] {
+export function findBlockingPaths(
+  { files, workTree }: Repository,
+  path: string,
+  version: FileVersion,
+): string[] {
   for (const ancestor of listAncestors(path).reverse()) {
     const type = files.getStatus(workTree.getAbsolutePath(ancestor))?.type;
     if (type !== 'directory') return type === undefined ? [] : [ancestor];

@@ -1,15 +1,17 @@
 import createMatcher, { type Ignore } from 'ignore';
-import { getParentPath } from '../../../../src/protocol/paths';
+import { getParentPath, HOME_DIRECTORY, resolvePath } from '../../../../src/protocol/paths';
+import type { Repository } from '../repository';
+import { readTextFile } from '../storage/git-files';
 
 /** Without `allowRelativePaths`, the matcher throws on a file named "...". */
 const MATCHER_OPTIONS = { ignorecase: false, allowRelativePaths: true };
+const DEFAULT_EXCLUDES_PATH = '~/.config/git/ignore';
 
 /** The gitignore rules of a work tree. A directory's file is read only when a path within it is tested. */
 export class IgnoreRules {
   private readonly matchersByDirectory = new Map<string, Ignore>();
 
-  /** `readText` takes a path from the root of the work tree. */
-  constructor(private readonly readText: (path: string) => string | undefined) {}
+  constructor(private readonly repository: Repository) {}
 
   isIgnored(path: string, isDirectory: boolean): boolean {
     return this.getMatcher(getParentPath(path)).ignores(isDirectory ? `${path}/` : path);
@@ -22,13 +24,19 @@ export class IgnoreRules {
   }
 
   private buildMatcher(directory: string): Ignore {
+    const { config, files, rootDirectory, workTree } = this.repository;
     if (directory === '') {
+      const globalPath = (config.get('core.excludesfile') ?? DEFAULT_EXCLUDES_PATH).replace(
+        /^~/,
+        HOME_DIRECTORY,
+      );
       return createMatcher(MATCHER_OPTIONS)
-        .add(this.readText('.git/info/exclude') ?? '')
-        .add(this.readText('.gitignore') ?? '');
+        .add(readTextFile(files, resolvePath(rootDirectory, globalPath)) ?? '')
+        .add(workTree.readText('.git/info/exclude') ?? '')
+        .add(workTree.readText('.gitignore') ?? '');
     }
     const parentMatcher = this.getMatcher(getParentPath(directory));
-    const lines = this.readText(`${directory}/.gitignore`)?.split(/\r?\n/);
+    const lines = workTree.readText(`${directory}/.gitignore`)?.split(/\r?\n/);
     if (!lines) return parentMatcher;
     const patterns = lines.filter((line) => line.trim() !== '' && !line.startsWith('#'));
     return createMatcher(MATCHER_OPTIONS)

@@ -61,7 +61,7 @@ function scanWorkTree(
   const { files, workTree } = repository;
   const index = repository.readIndex();
   const trackedDirectories = collectDirectories(listIndexPaths(index));
-  const ignoreRules = new IgnoreRules((path) => workTree.readText(path));
+  const ignoreRules = new IgnoreRules(repository);
   const trackedFiles: WorkTreeFile[] = [];
   const untrackedPaths: string[] = [];
 

@@ -18,6 +18,8 @@ import {
 /** The limit of GitHub. A file is compressed in memory. */
 const MAX_STAGED_FILE_MEGABYTES = 100;
 const PERMISSION_MASK = 0o777;
+/** Without these filters, a commit would hold a large file whole, or a secret unencrypted. */
+const REQUIRED_FILTER_PATTERN = /^lfs$|crypt/;
 
 export interface WorkTreeFile {
   path: string;
@@ -87,6 +89,12 @@ export class WorkTree {
       throw new GitError(`A file over ${MAX_STAGED_FILE_MEGABYTES} MB cannot be added to Git.`, 'failed', [
         path,
       ]);
+    if (this.needsFilter(path) && !this.repository.objects.hasObject(this.hashFile(file)))
+      throw new GitError(
+        'This file must pass through Git LFS, git-crypt or another filter, which Howdah cannot run.',
+        'failed',
+        [path],
+      );
     const oid = this.hashFile(file, (content) => this.repository.objects.writeObject('blob', content));
     return { oid, mode: this.getMode(file.status, this.repository.readIndex().files.get(path)) };
   }
@@ -122,7 +130,7 @@ export class WorkTree {
     return isFalseValue(this.repository.config.get(configKey)) ? stagedVersion.mode : mode;
   }
 
-  /** Replaces whatever is at `path`, so the caller must have checked it with `findObstacles`. */
+  /** Replaces whatever is at `path`, so the caller must have checked it with `findBlockingPaths`. */
   writeVersion(path: string, version: FileVersion): void {
     const absolutePath = this.getAbsolutePath(path);
     const isSubmodule = version.mode === MODES.submodule;
@@ -181,6 +189,12 @@ export class WorkTree {
     this.hashes.recordOid(file.path, file.status, oid);
     this.hashes.recordStamp(file.path, file.status, oid, verifiedAtMs);
     return oid;
+  }
+
+  private needsFilter(path: string): boolean {
+    const { filter } = this.attributes.getValues(path);
+    if (typeof filter !== 'string') return false;
+    return REQUIRED_FILTER_PATTERN.test(filter) || this.repository.config.has(`filter.${filter}.clean`);
   }
 
   private findRule(path: string): LineEndingRule | undefined {
