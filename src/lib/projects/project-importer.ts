@@ -3,6 +3,7 @@ import { PROJECT_DIRECTORY, TEMPORARY_DIRECTORY } from '../../protocol/paths';
 import { Cancellation, CancelledError } from '../async/cancellation';
 import type { SpawnFactory } from '../engine/spawn';
 import type { FileService } from '../files/file-service';
+import { disableFileModeTracking } from '../git/imported-repository';
 import type { Device } from '../platform/platform';
 import { removeIfPresent } from '../platform/remove-if-present';
 import { withArchiveProgram } from './archive-program';
@@ -85,6 +86,7 @@ export class ProjectImporter {
         await item.copyInto(rootPath + PROJECT_DIRECTORY);
         cancellation.throwIfCancelled();
       }
+      await disableFileModeTracking(device.files, rootPath + PROJECT_DIRECTORY);
     });
   }
 
