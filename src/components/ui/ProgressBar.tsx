@@ -11,8 +11,12 @@ interface ProgressBarProps {
 }
 
 const INDETERMINATE_PERCENT = 30;
+/** A transform needs no layout in each frame. Its percentages refer to the width of the fill. */
 const SWEEP_ANIMATION: CSSAnimationProperties = {
-  animationName: { from: { left: `-${INDETERMINATE_PERCENT}%` }, to: { left: '100%' } },
+  animationName: {
+    from: { transform: [{ translateX: '-100%' }] },
+    to: { transform: [{ translateX: `${Math.ceil((100 / INDETERMINATE_PERCENT) * 100)}%` }] },
+  },
   animationDuration: 1200,
   animationIterationCount: 'infinite',
 };
