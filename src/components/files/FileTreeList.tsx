@@ -52,10 +52,6 @@ export function FileTreeList({ workspace, onOpenFile, onStartTask }: FileTreeLis
     );
   }
 
-  const openRow = ({ path, type }: TreeRow): void => {
-    if (type === 'directory') fileTree.toggleDirectory(path).catch(toasts.showError);
-    else onOpenFile(path);
-  };
   return (
     <FlashList
       ref={listRef}
@@ -69,10 +65,8 @@ export function FileTreeList({ workspace, onOpenFile, onStartTask }: FileTreeLis
           workspace={workspace}
           row={row}
           isActive={row.path === activePath}
-          onPress={() => openRow(row)}
-          onShowActions={() =>
-            onStartTask({ type: row.type === 'directory' ? 'directoryMenu' : 'fileMenu', path: row.path })
-          }
+          onOpenFile={onOpenFile}
+          onStartTask={onStartTask}
         />
       )}
     />

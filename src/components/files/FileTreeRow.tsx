@@ -1,15 +1,17 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import type { TreeRow } from '../../lib/files/file-tree';
 import type { Workspace } from '../../lib/workspace/workspace';
 import { isDependencyPath } from '../../protocol/search';
 import { getTint } from '../../theme';
+import { useServices } from '../app/app-context';
 import { TREE_ROW_DECORATIONS } from '../editor/slots/decorations';
 import { Icon } from '../ui/Icon';
 import { Text } from '../ui/Text';
 import { createStylesHook } from '../ui/theme-context';
 import { Touchable } from '../ui/Touchable';
 import { getFileIcon } from './file-icons';
+import type { FileTask } from './FileTaskOverlay';
 
 const INDENT_WIDTH = 16;
 /** Deeper rows are not indented further, so that their names stay visible. */
@@ -24,27 +26,35 @@ interface FileTreeRowProps {
   workspace: Workspace;
   row: TreeRow;
   isActive: boolean;
-  onPress: () => void;
-  onShowActions: () => void;
+  onOpenFile: (path: string) => void;
+  onStartTask: (task: FileTask) => void;
 }
 
-export function FileTreeRow({
+/** Memoised, because the list renders at each change of tabs. */
+export const FileTreeRow = memo(function FileTreeRow({
   workspace,
   row,
   isActive,
-  onPress,
-  onShowActions,
+  onOpenFile,
+  onStartTask,
 }: FileTreeRowProps): ReactElement {
   const styles = useStyles();
+  const { toasts } = useServices();
   const isDirectory = row.type === 'directory';
   const { icon, color } = row.type === 'file' ? getFileIcon(row.path) : ICON_BY_TYPE[row.type];
+  const openRow = (): void => {
+    if (isDirectory) workspace.fileTree.toggleDirectory(row.path).catch(toasts.showError);
+    else onOpenFile(row.path);
+  };
+  const showActions = (): void =>
+    onStartTask({ type: isDirectory ? 'directoryMenu' : 'fileMenu', path: row.path });
   return (
     <View style={[styles.row, isActive && styles.activeRow]}>
       <Touchable
         aria-label={isDirectory ? `${row.name} folder` : row.name}
         aria-expanded={isDirectory ? row.isExpanded : undefined}
-        onPress={onPress}
-        onLongPress={onShowActions}
+        onPress={openRow}
+        onLongPress={showActions}
         style={styles.entry}
       >
         <View style={[styles.indent, { width: (Math.min(row.depth, MAX_INDENT_DEPTH) + 1) * INDENT_WIDTH }]}>
@@ -66,12 +76,12 @@ export function FileTreeRow({
           <Decoration key={index} workspace={workspace} row={row} />
         ))}
       </Touchable>
-      <Touchable aria-label={`Actions for ${row.name}`} onPress={onShowActions} style={styles.actionsButton}>
+      <Touchable aria-label={`Actions for ${row.name}`} onPress={showActions} style={styles.actionsButton}>
         <Icon name="more-vertical" size={14} color="textTertiary" />
       </Touchable>
     </View>
   );
-}
+});
 
 const useStyles = createStylesHook((theme) => ({
   row: { flexDirection: 'row' },

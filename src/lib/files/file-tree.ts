@@ -1,4 +1,5 @@
 import { createStore } from 'zustand/vanilla';
+import { shallow } from 'zustand/vanilla/shallow';
 import type { FileStatus } from '../../protocol/files';
 import { getParentPath, toProjectPath, toVolumePath } from '../../protocol/paths';
 import { TaskQueue } from '../async/task-queue';
@@ -59,9 +60,15 @@ export class FileTree {
     return listing?.entries.filter(([name]) => name !== '.git').sort(compareEntries) ?? [];
   }
 
+  /** An unchanged row keeps its identity, so that a save or a change of tabs does not render the whole tree. */
   refreshRows(): Promise<void> {
     return this.refreshQueue.enqueue(async () => {
-      this.store.setState({ rows: await this.readRows(ROOT_PATH, 0) });
+      const oldRows = this.store.getState().rows;
+      const rows = (await this.readRows(ROOT_PATH, 0)).map((row, index) => {
+        const oldRow = oldRows[index];
+        return oldRow && shallow(oldRow, row) ? oldRow : row;
+      });
+      if (!shallow(oldRows, rows)) this.store.setState({ rows });
     });
   }
 
