@@ -14,7 +14,7 @@ import {
 import { clsx } from 'clsx';
 import type { DocumentContent, EditorAppearance } from '../../src/protocol/editor';
 import { createElement } from './create-element';
-import { insertIndent } from './editor-actions';
+import { insertIndent, insertIndentedLine } from './editor-actions';
 import { editorTheme } from './editor-theme';
 import { completionPopup } from './language/completion-popup';
 import { toOffset } from './positions';
@@ -30,6 +30,7 @@ const editingExtensions: Extension = [
   bracketMatching(),
   closeBrackets(),
   keymap.of([
+    { key: 'Enter', run: insertIndentedLine },
     ...closeBracketsKeymap,
     ...defaultKeymap,
     ...historyKeymap,

@@ -3,15 +3,18 @@ import {
   deleteLine,
   indentLess,
   indentMore,
+  insertNewlineAndIndent,
   moveLineDown,
   moveLineUp,
   redo,
   toggleComment,
   undo,
 } from '@codemirror/commands';
-import { foldAll, indentUnit, unfoldAll } from '@codemirror/language';
+import { foldAll, forceParsing, indentUnit, unfoldAll } from '@codemirror/language';
 import type { EditorView } from '@codemirror/view';
 import type { EditorAction } from '../../src/protocol/editor';
+
+const PARSE_TIMEOUT_MS = 500;
 
 const COMMAND_BY_ACTION: Record<EditorAction, (view: EditorView) => unknown> = {
   undo,
@@ -30,6 +33,12 @@ const COMMAND_BY_ACTION: Record<EditorAction, (view: EditorView) => unknown> = {
 
 export function runAction(view: EditorView, action: EditorAction): void {
   COMMAND_BY_ACTION[action](view);
+}
+
+/** CodeMirror indents only what it has parsed, and on a slow device its parser lags behind the typing. */
+export function insertIndentedLine(view: EditorView): boolean {
+  forceParsing(view, view.state.selection.main.head, PARSE_TIMEOUT_MS);
+  return insertNewlineAndIndent(view);
 }
 
 /** Inserts one level of indentation at the caret, or indents the selected lines. */

@@ -1,6 +1,6 @@
 import { MAX_EDITABLE_BYTES } from '../../protocol/editor';
 import { type Base64, FileError } from '../../protocol/files';
-import { getExtension, getParentPath, splitPath, toProjectPath, toVolumePath } from '../../protocol/paths';
+import { getExtension, getParentPath, resolvePath, toProjectPath, toVolumePath } from '../../protocol/paths';
 import { decodeBytes, getByteLength } from '../encoding/base64';
 import type { Volume } from '../files/volume';
 import { UndecodableFileError } from './errors';
@@ -60,11 +60,7 @@ async function classifyFile(volume: Volume, path: string, chosenEncoding?: Encod
 }
 
 async function describeSymlink(volume: Volume, path: string, linkTarget: string): Promise<TabContent> {
-  let targetPath = linkTarget.startsWith('/') ? '' : getParentPath(path);
-  for (const segment of splitPath(linkTarget)) {
-    if (segment === '..') targetPath = getParentPath(targetPath);
-    else if (segment !== '.') targetPath += `/${segment}`;
-  }
+  const targetPath = resolvePath(getParentPath(path), linkTarget);
   const projectPath = toProjectPath(targetPath);
   const target = projectPath ? await volume.getStatus(targetPath) : undefined;
   return {
