@@ -91,7 +91,7 @@ export const MAX_FONT_SCALES = { content: 2, header: 1.5, bar: 1.3 } as const;
 export const RADIUS = 6;
 export const SCREEN_PADDING = 16;
 export const MIN_TOUCH_SIZE = 44;
-/** A single column of rows or prose stops growing at this width. */
-export const MAX_CONTENT_WIDTH = 680;
+/** A single column of rows or prose stops growing at this width, which fills the detail pane of an 11-inch tablet. */
+export const MAX_CONTENT_WIDTH = 840;
 
 export const BREAKPOINTS = { numberedTabs: 375, tablet: 768, permanentFileTree: 1024 } as const;

@@ -16,7 +16,7 @@ type FrameMessage =
 
 /** Reports what a WebView would. Leaving the origin, or opening a window, is left to the app to decide. */
 const FRAME_SCRIPT = `if (parent === top) {
-  const report = (message) => parent.postMessage(message, '*');
+  const report = (frameMessage) => parent.postMessage({ frameMessage }, '*');
   const leave = (event, url) => { event.preventDefault(); report({ type: 'leave', url }); };
   addEventListener('load', () => report({ type: 'load', path: location.pathname + location.search, failure: window.loadFailure }));
   addEventListener('beforeunload', () => report({ type: 'unload' }));
@@ -61,17 +61,21 @@ export function createIframePreviewView(
       reload: () => loadUrl(historyRef.current.at(-1) ?? frame.url),
     }));
 
-    const handleMessage = useEffectEvent(({ source, data }: MessageEvent<FrameMessage>): void => {
-      if (source !== frameRef.current?.contentWindow) return undefined;
-      if (data.type === 'unload') return onProgress(0.1);
-      const url = new URL(data.type === 'leave' ? data.url : data.path, frame.url).href;
-      if (data.type === 'leave') return (isAllowedUrl(url) ? loadUrl : onBlockedUrl)(url);
+    const handleMessage = useEffectEvent(
+      (event: MessageEvent<{ frameMessage?: FrameMessage } | null>): void => {
+        // The page's own scripts can post messages too.
+        const data = event.data?.frameMessage;
+        if (!data || event.source !== frameRef.current?.contentWindow) return undefined;
+        if (data.type === 'unload') return onProgress(0.1);
+        const url = new URL(data.type === 'leave' ? data.url : data.path, frame.url).href;
+        if (data.type === 'leave') return (isAllowedUrl(url) ? loadUrl : onBlockedUrl)(url);
 
-      onProgress(1);
-      if (data.failure) return onLoadFailure(data.failure);
-      if (historyRef.current.at(-1) !== url) historyRef.current.push(url);
-      return onNavigate({ url, canGoBack: historyRef.current.length > 1 });
-    });
+        onProgress(1);
+        if (data.failure) return onLoadFailure(data.failure);
+        if (historyRef.current.at(-1) !== url) historyRef.current.push(url);
+        return onNavigate({ url, canGoBack: historyRef.current.length > 1 });
+      },
+    );
     const openFirstPage = useEffectEvent(async (): Promise<void> => {
       await fetch(await getFrameUrl(new URL(COOKIE_RESET_PATH, initialUrl).href), {
         mode: 'no-cors',

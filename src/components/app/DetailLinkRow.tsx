@@ -7,6 +7,8 @@ import { useBreakpoint } from '../ui/use-breakpoint';
 
 interface DetailLinkRowProps extends IconTileProps, Pick<ListRowProps, 'title' | 'detail' | 'trailing'> {
   href: string;
+  /** A route outside `href` that belongs to this row too. */
+  relatedHref?: string;
   /** Whether a tablet shows this row's content at the tab's index route. */
   isDefault?: boolean;
 }
@@ -14,6 +16,7 @@ interface DetailLinkRowProps extends IconTileProps, Pick<ListRowProps, 'title' |
 /** A row in the list of a `ListDetailLayout`. */
 export function DetailLinkRow({
   href,
+  relatedHref,
   isDefault,
   icon,
   color,
@@ -21,7 +24,8 @@ export function DetailLinkRow({
 }: DetailLinkRowProps): ReactElement {
   const isTablet = useBreakpoint('tablet');
   const pathname = usePathname();
-  const isCurrent = isWithin(pathname, href) || (isDefault && pathname === getParentPath(href));
+  const isCurrent =
+    isWithin(pathname, href) || pathname === relatedHref || (isDefault && pathname === getParentPath(href));
 
   const openDetail = (): void => {
     if (isTablet && router.canDismiss()) router.dismissAll();
@@ -31,7 +35,7 @@ export function DetailLinkRow({
     <ListRow
       {...rowProps}
       leading={<IconTile icon={icon} color={color} />}
-      hasChevron
+      hasChevron={!isTablet}
       isSelected={isTablet && isCurrent}
       onPress={openDetail}
     />

@@ -11,7 +11,7 @@ import { SessionControls } from './SessionControls';
 import { StackList } from './StackList';
 
 /** From this width, the stack stands under the controls, and the variables beside both. */
-const TWO_COLUMN_WIDTH = 560;
+const TWO_COLUMN_WIDTH = 620;
 
 export function TabletDebugPanel({ workspace }: SlotProps): ReactElement {
   const styles = useStyles();

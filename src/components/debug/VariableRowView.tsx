@@ -35,21 +35,19 @@ export function VariableRowView({ row, session, action }: VariableRowViewProps):
           <Icon name={isExpanded ? 'chevron-down' : 'chevron-right'} size={16} color="textTertiary" />
         )}
       </View>
-      <Text
-        variant="code"
-        color={value || errorMessage ? 'variable' : 'textSecondary'}
-        numberOfLines={1}
-        style={styles.name}
-      >
-        {name}
-      </Text>
-      {formattedValue ? (
+      <View style={formattedValue ? styles.name : styles.nameAlone}>
+        <Text variant="code" color={value || errorMessage ? 'variable' : 'textSecondary'} numberOfLines={1}>
+          {name}
+        </Text>
+        {errorMessage ? (
+          <Text variant="detail" color="error">
+            {errorMessage}
+          </Text>
+        ) : null}
+      </View>
+      {formattedValue && (
         <Text variant="code" color={formattedValue.token} numberOfLines={1} style={styles.value}>
           {formattedValue.text}
-        </Text>
-      ) : (
-        <Text variant="detail" color="error" style={styles.value}>
-          {errorMessage}
         </Text>
       )}
     </>
@@ -88,5 +86,6 @@ const styles = StyleSheet.create({
   last: { paddingRight: 16 },
   chevron: { width: 22 },
   name: { maxWidth: '55%' },
+  nameAlone: { flex: 1 },
   value: { flex: 1, paddingLeft: 12, textAlign: 'right' },
 });

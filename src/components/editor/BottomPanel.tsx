@@ -21,7 +21,7 @@ export function BottomPanel({ workspace }: SlotProps): ReactElement {
   }));
 
   return (
-    <View role="region" aria-label="Panel" style={[styles.panel, panel && styles.expanded]}>
+    <View role="region" aria-label="Panel" style={[styles.panel, { height: panel?.height }]}>
       <View style={styles.header}>
         <View style={[styles.tabs, { maxWidth: options.length * TAB_WIDTH }]}>
           <Segments
@@ -44,7 +44,7 @@ export function BottomPanel({ workspace }: SlotProps): ReactElement {
 
 const useStyles = createStylesHook(({ colors }) => ({
   panel: { borderTopWidth: 1, borderTopColor: colors.border },
-  expanded: { height: '40%' },
+
   header: { flexDirection: 'row', justifyContent: 'space-between', backgroundColor: colors.surface },
   tabs: { flex: 1 },
 }));

@@ -50,5 +50,6 @@ const useStyles = createStylesHook(({ colors }) => ({
     borderWidth: 1,
     borderColor: colors.border,
     borderRadius: RADIUS,
+    backgroundColor: colors.surface,
   },
 }));

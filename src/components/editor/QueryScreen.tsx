@@ -2,13 +2,10 @@ import { router } from 'expo-router';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
-import { SCREEN_PADDING } from '../../theme';
+import { MAX_CONTENT_WIDTH, SCREEN_PADDING } from '../../theme';
 import type { HeaderProps } from '../ui/Header';
 import { ModalHeader } from '../ui/ModalHeader';
 import { Screen } from '../ui/Screen';
-
-/** Enough for a line of 100 characters. */
-const MAX_RESULT_WIDTH = 840;
 
 interface QueryScreenProps extends Omit<HeaderProps, 'leading'> {
   input: ReactNode;
@@ -40,7 +37,7 @@ export function QueryScreen({ input, children, footer, ...headerProps }: QuerySc
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
-  column: { flex: 1, alignSelf: 'center', width: '100%', maxWidth: MAX_RESULT_WIDTH },
+  column: { flex: 1, alignSelf: 'center', width: '100%', maxWidth: MAX_CONTENT_WIDTH },
   input: { paddingHorizontal: SCREEN_PADDING, paddingTop: 12, paddingBottom: 4 },
   footer: { paddingHorizontal: SCREEN_PADDING, paddingVertical: 12 },
 });

@@ -9,6 +9,7 @@ import { getTint, SCREEN_PADDING } from '../../theme';
 import type { SlotProps } from '../editor/slots/slot-props';
 import { EmptyState } from '../ui/EmptyState';
 import { ErrorState } from '../ui/ErrorState';
+import { useIsLargeText } from '../ui/font-scale';
 import { SkeletonRows } from '../ui/SkeletonRows';
 import { Text } from '../ui/Text';
 import { createStylesHook } from '../ui/theme-context';
@@ -47,6 +48,7 @@ export function OutlineView(props: OutlineViewProps): ReactElement {
 function OutlineList(props: OutlineViewProps & { path: string; rows: OutlineRow[] }): ReactElement {
   const { workspace, path, rows, onJump, renderScrollComponent } = props;
   const styles = useStyles();
+  const isLargeText = useIsLargeText();
   const listRef = useRef<FlashListRef<OutlineRow>>(null);
   const activeIndex = useStore(workspace.editor.store, (state) => {
     const tab = selectActiveTab(state);
@@ -83,7 +85,7 @@ function OutlineList(props: OutlineViewProps & { path: string; rows: OutlineRow[
             {name}
           </Text>
           <Text variant="detail" color="textSecondary" numberOfLines={1} style={styles.detail}>
-            {detail}
+            {!isLargeText && detail}
           </Text>
         </Touchable>
       )}

@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
 import type { ProblemList } from '../../lib/problems/problem-list';
 import { useServices } from '../app/app-context';
@@ -12,7 +13,10 @@ export function ClearProblemsButton({ problems }: { problems: ProblemList }): Re
     <Button
       label="Clear"
       variant="link"
+      style={styles.button}
       onPress={() => void problems.clearProblems().catch(toasts.showError)}
     />
   );
 }
+
+const styles = StyleSheet.create({ button: { paddingHorizontal: 8 } });

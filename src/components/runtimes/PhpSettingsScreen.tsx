@@ -54,4 +54,4 @@ export function PhpSettingsScreen(): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({ link: { alignSelf: 'flex-start', marginBottom: -12 } });
+const styles = StyleSheet.create({ link: { alignSelf: 'flex-start', marginBottom: -8 } });

@@ -1,11 +1,11 @@
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, useRef, useState } from 'react';
 import { View } from 'react-native';
 import { parseTypedAddress } from '../../lib/server/local-address';
 import { SCREEN_PADDING } from '../../theme';
 import { Bar } from '../ui/Bar';
 import { IconButton } from '../ui/IconButton';
 import { MONO_FONT, Text } from '../ui/Text';
-import { TextInput, useInputFrameStyles } from '../ui/TextInput';
+import { TextInput, type TextInputHandle, useInputFrameStyles } from '../ui/TextInput';
 import { createStylesHook } from '../ui/theme-context';
 
 interface AddressBarProps {
@@ -21,15 +21,17 @@ interface AddressBarProps {
 export function AddressBar({ url, port, onSubmit, onBack, onReload }: AddressBarProps): ReactElement {
   const styles = useStyles();
   const frameStyles = useInputFrameStyles();
-  /** What the user has typed while `url` was shown. A navigation discards it. */
-  const [draft, setDraft] = useState<{ url: string; text: string; isRefused: boolean }>();
-  const currentDraft = draft?.url === url ? draft : undefined;
-  const text = currentDraft?.text ?? url.replace(/^http:\/\//, '');
+  /** What the user is typing. A page that navigates meanwhile does not replace it. */
+  const [draft, setDraft] = useState<{ text: string; isRefused: boolean }>();
+  const inputRef = useRef<TextInputHandle>(null);
+  const text = draft?.text ?? url.replace(/^http:\/\//, '');
 
   const submitAddress = (): void => {
     const typedUrl = parseTypedAddress(text, port);
-    setDraft(typedUrl === undefined ? { url, text, isRefused: true } : undefined);
-    if (typedUrl !== undefined) onSubmit(typedUrl);
+    if (typedUrl === undefined) return setDraft({ text, isRefused: true });
+    setDraft(undefined);
+    inputRef.current?.blur();
+    onSubmit(typedUrl);
   };
 
   return (
@@ -42,18 +44,22 @@ export function AddressBar({ url, port, onSubmit, onBack, onReload }: AddressBar
           onPress={() => onBack?.()}
         />
         <TextInput
+          ref={inputRef}
           aria-label="Address"
           value={text}
-          onChangeText={(typedText) => setDraft({ url, text: typedText, isRefused: false })}
+          onChangeText={(typedText) => setDraft({ text: typedText, isRefused: false })}
           onSubmitEditing={submitAddress}
+          onBlur={() => setDraft(undefined)}
+          submitBehavior="submit"
+          blurOnSubmit={false}
 
           inputMode="url"
           enterKeyHint="go"
-          style={[frameStyles.frame, styles.input, currentDraft?.isRefused && frameStyles.invalid]}
+          style={[frameStyles.frame, styles.input, draft?.isRefused && frameStyles.invalid]}
         />
         <IconButton icon="rotate-cw" accessibilityLabel="Reload" onPress={onReload} />
       </View>
-      {currentDraft?.isRefused && (
+      {draft?.isRefused && (
         <Text variant="secondary" color="error" role="alert" aria-live="polite" style={styles.error}>
           The preview opens only localhost. Enter a path, such as /about.
         </Text>

@@ -19,6 +19,7 @@ export function ServerToolCard(): ReactElement {
       <View>
         <DetailLinkRow
           href="/tools/server"
+          relatedHref="/tools/preview"
           isDefault
           icon="globe"
           color={server ? 'success' : 'textSecondary'}

@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import { SCREEN_PADDING } from '../../theme';
 import { Button, type ButtonProps } from './Button';
 import { ModalLayer } from './ModalLayer';
 import { Text } from './Text';
@@ -30,7 +31,7 @@ export function Dialog({ title, message, buttons, onCancel, children }: DialogPr
               {title}
             </Text>
             {message ? <Text color="textSecondary">{message}</Text> : null}
-            {children}
+            {children ? <View style={styles.fields}>{children}</View> : null}
             <View style={styles.buttons}>
               {buttons.map((button, index) => (
                 <Button key={index} {...button} />
@@ -50,7 +51,7 @@ const useStyles = createStylesHook(({ colors }) => ({
     flexGrow: 1,
     alignItems: 'center',
     justifyContent: 'center',
-    paddingHorizontal: 24,
+    paddingHorizontal: SCREEN_PADDING,
     paddingVertical: 56,
   },
   dialog: {
@@ -63,5 +64,6 @@ const useStyles = createStylesHook(({ colors }) => ({
     borderRadius: 12,
     backgroundColor: colors.surface,
   },
+  fields: { gap: 16, marginTop: 8 },
   buttons: { gap: 8, marginTop: 12 },
 }));

@@ -10,7 +10,7 @@ interface MenuSheetProps {
   onClose: () => void;
 }
 
-const ROW_HEIGHT = 52;
+const ROW_HEIGHT = 53;
 /** The handle, the title and the padding. */
 const FRAME_HEIGHT = 96;
 

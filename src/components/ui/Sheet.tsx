@@ -3,17 +3,25 @@ import { type ReactElement, type ReactNode, useEffect, useMemo, useRef } from 'r
 import { useWindowDimensions, View } from 'react-native';
 import { KeyboardController } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { MAX_CONTENT_WIDTH, SCREEN_PADDING } from '../../theme';
+import { MAX_FONT_SCALES, SCREEN_PADDING } from '../../theme';
+import { useIsLargeText } from './font-scale';
 import { IconButton } from './IconButton';
 import { IsInSheetContext } from './sheet-context';
 import { Text } from './Text';
 import { createStylesHook } from './theme-context';
 import { useBackButton } from './use-back-button';
 
+const MAX_WIDTH = 680;
+/** At 200%, a row of text and its padding take about this much more room. */
+const LARGE_TEXT_HEIGHT_FACTOR = 1.4;
+
+/** In points, or as a percentage of the screen. */
+type SheetHeight = number | `${number}%`;
+
 interface SheetProps {
   title: string;
-  /** In points, or as a percentage of the screen. Dragging up expands the sheet. */
-  height?: number | `${number}%`;
+  /** Dragging up expands the sheet. */
+  height?: SheetHeight;
   headerAction?: ReactNode;
   /** Called after the closing animation. The caller then stops rendering the sheet. */
   onClose: () => void;
@@ -26,7 +34,9 @@ export function Sheet({ title, height = '55%', headerAction, onClose, children }
   const insets = useSafeAreaInsets();
   const { width } = useWindowDimensions();
   const sheetRef = useRef<BottomSheetModal>(null);
-  const snapPoints = useMemo(() => [height, '100%'], [height]);
+  const isLargeText = useIsLargeText();
+  const initialHeight = isLargeText ? enlargeHeight(height) : height;
+  const snapPoints = useMemo(() => [initialHeight, '100%'], [initialHeight]);
   const dismissSheet = (): void => sheetRef.current?.dismiss();
 
   useBackButton(true, dismissSheet);
@@ -45,7 +55,7 @@ export function Sheet({ title, height = '55%', headerAction, onClose, children }
       backdropComponent={Backdrop}
       handleComponent={Handle}
       backgroundComponent={null}
-      style={[styles.sheet, { marginHorizontal: Math.max(0, (width - MAX_CONTENT_WIDTH) / 2) }]}
+      style={[styles.sheet, { marginHorizontal: Math.max(0, (width - MAX_WIDTH) / 2) }]}
       // Otherwise iOS presents the whole sheet to a screen reader as one slider.
       accessible={false}
       accessibilityRole={null}
@@ -61,7 +71,13 @@ export function Sheet({ title, height = '55%', headerAction, onClose, children }
         style={[styles.content, { paddingBottom: insets.bottom }]}
       >
         <View style={styles.header}>
-          <Text variant="title" role="heading" numberOfLines={1} style={styles.title}>
+          <Text
+            variant="title"
+            role="heading"
+            numberOfLines={1}
+            maxFontSizeMultiplier={MAX_FONT_SCALES.header}
+            style={styles.title}
+          >
             {title}
           </Text>
           {headerAction}
@@ -71,6 +87,10 @@ export function Sheet({ title, height = '55%', headerAction, onClose, children }
       </View>
     </BottomSheetModal>
   );
+}
+
+function enlargeHeight(height: SheetHeight): SheetHeight {
+  return typeof height === 'number' ? height * LARGE_TEXT_HEIGHT_FACTOR : '100%';
 }
 
 function Backdrop(props: BottomSheetBackdropProps): ReactElement {

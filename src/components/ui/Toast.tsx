@@ -61,7 +61,7 @@ const useStyles = createStylesHook(({ colors }) => ({
 
     borderRadius: RADIUS,
     backgroundColor: colors.surfaceRaised,
-    boxShadow: `0 6px 24px ${colors.scrim}`,
+    boxShadow: '0 6px 20px #00000040',
   },
   message: { flexShrink: 1 },
 }));

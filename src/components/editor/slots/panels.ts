@@ -1,4 +1,3 @@
-// What other features show around the code.
 import type { ComponentType } from 'react';
 import type { DimensionValue } from 'react-native';
 import type { BottomPanelId, SidePanelId } from '../../../lib/editor/editor-panels';
@@ -6,11 +5,13 @@ import { PhoneDebugPanel } from '../../debug/PhoneDebugPanel';
 import { TabletDebugPanel } from '../../debug/TabletDebugPanel';
 import { LanguageOverlays } from '../../language/LanguageOverlays';
 import { OutlineView } from '../../language/OutlineView';
-import { ProblemsPanel } from '../../problems/ProblemsPanel';
+import { ProblemsView } from '../../problems/ProblemsView';
 import { PreviewPanel } from '../../server/PreviewPanel';
 import { TerminalPanel } from '../../terminal/TerminalPanel';
 import type { IconName } from '../../ui/Icon';
 import type { SlotProps } from './slot-props';
+
+// What other features show around the code.
 
 interface Panel<Id> {
   id: Id;
@@ -25,10 +26,10 @@ export const SIDE_PANELS: (Panel<SidePanelId> & { icon: IconName; width: Dimensi
 ];
 
 /** On a tablet, the tabs of the panel under the code. */
-export const BOTTOM_PANELS: Panel<BottomPanelId>[] = [
-  { id: 'terminal', title: 'Terminal', Content: TerminalPanel },
-  { id: 'problems', title: 'Problems', Content: ProblemsPanel },
-  { id: 'debug', title: 'Debug', Content: TabletDebugPanel },
+export const BOTTOM_PANELS: (Panel<BottomPanelId> & { height: DimensionValue })[] = [
+  { id: 'terminal', title: 'Terminal', height: '34%', Content: TerminalPanel },
+  { id: 'problems', title: 'Problems', height: '34%', Content: ProblemsView },
+  { id: 'debug', title: 'Debug', height: '42%', Content: TabletDebugPanel },
 ];
 
 /** On a phone, under the code. Each sets its own height, and renders null while it has nothing to show. */
