@@ -1,7 +1,7 @@
 import path from 'node:path';
 import AxeBuilder from '@axe-core/playwright';
 import { test as appTest, expect } from './app-fixture';
-import { setFontScale } from './layout-checks';
+import { findLayoutFaults, setFontScale } from './layout-checks';
 import { PHONE_VIEWPORT, TABLET_VIEWPORT } from './playwright-options';
 
 export { expect };
@@ -45,16 +45,19 @@ async function findAccessibilityFaults(page) {
     'scrollable-region-focusable',
   ];
   const { violations } = await new AxeBuilder({ page }).disableRules(browserOnlyRules).analyze();
-  return violations
+  const axeFaults = violations
     .filter(({ impact }) => impact === 'serious' || impact === 'critical')
     .flatMap(({ id, nodes }) => nodes.map(({ html, failureSummary }) => `${id}: ${html}\n${failureSummary}`));
+  return [...axeFaults, ...(await findLayoutFaults(page))];
 }
 
 /**
- * A tour visits every state of a feature and calls `inspectScreen` on each. That checks its accessibility, or, under
- * `npm run screenshots`, saves it at each width in both themes.
+ * A tour visits every state of a feature and calls `inspectScreen` on each. That checks its accessibility and layout,
+ * or, under `npm run screenshots`, saves it at each width in both themes.
  */
 export const test = appTest.extend<{ inspectScreen: (name: string) => Promise<void> }>({
+  // A tap on a sheet that is still sliding can land on another row.
+  contextOptions: { reducedMotion: 'reduce' },
   inspectScreen: async ({ page }, runTest, testInfo) => {
     testInfo.slow();
     const directory = process.env.HOWDAH_SCREENSHOT_DIRECTORY;

@@ -9,6 +9,7 @@ test('credentials @both', async ({ app, page, inspectScreen }) => {
 
   await app.tapButton('Generate key');
   await app.getField('Name').fill('Phone key');
+  await inspectScreen('credentials-generate');
   await app.tapButton('Generate');
   await expect(app.getText('Your key is ready')).toBeVisible();
   await inspectScreen('credentials-generated');

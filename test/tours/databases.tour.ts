@@ -25,6 +25,8 @@ async function openShop(app) {
 
 test('table browser @both', async ({ app, page, inspectScreen }) => {
   await openShop(app);
+  await expect(app.getText('SQLite files')).toBeVisible();
+  await inspectScreen('databases-files');
   await app.tapButton(/^notes\.db, /);
   await expect(app.getText(/file is not a database/)).toBeVisible();
   await inspectScreen('databases-not-a-database');

@@ -38,6 +38,15 @@ test('unsaved changes and problems @both', async ({ app, inspectScreen }) => {
   await inspectScreen('editor-problems');
   await app.tapButton(/^error in index/);
   await inspectScreen('editor-problem-marks');
+
+  await app.tapButton('Close index.php');
+  await expect(app.getText('No file open')).toBeVisible();
+  await inspectScreen('editor-no-file');
+
+  await app.openTab('Tools');
+  await app.tapButton(/^Problems, 1 error/);
+  await expect(app.getButton(/^error in index/)).toBeVisible();
+  await inspectScreen('tools-problems');
 });
 
 test('a file changed by a script', async ({ app, inspectScreen }) => {
@@ -85,6 +94,10 @@ test('project search @both', async ({ app, inspectScreen }) => {
   await app.tapButton('In project');
   await inspectScreen('search-empty');
 
+  await app.getField('Search in project').fill('Invoice');
+  await expect(app.getText('No matches')).toBeVisible();
+  await inspectScreen('search-no-matches');
+
   await app.getField('Search in project').fill('LineItem');
   await expect(app.getText(/^\d+ matches in/)).toBeVisible();
   await inspectScreen('search-results');
@@ -107,6 +120,7 @@ test('files that are not plain PHP', async ({ app, inspectScreen }) => {
     'latin.php': Buffer.from('<?php // café', 'latin1'),
     'logo.png': readFileSync('assets/icon/icon.png'),
     'site.zip': Buffer.alloc(48_000),
+    'access.log': 'GET /products.svg 200\n'.repeat(250_000),
   });
   await app.tapFile('logo.png');
   await expect(app.getText(/^1024 × 1024/)).toBeVisible();
@@ -126,4 +140,8 @@ test('files that are not plain PHP', async ({ app, inspectScreen }) => {
   await inspectScreen('editor-blade');
   await app.openFile('page.twig');
   await inspectScreen('editor-twig');
+
+  await app.tapFile('access.log');
+  await expect(app.getText(/^Read-only: over 5 MB/)).toBeVisible();
+  await inspectScreen('editor-read-only');
 });

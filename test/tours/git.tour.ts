@@ -74,6 +74,11 @@ test('a new repository', async ({ app, inspectScreen }) => {
   await inspectScreen('git-none');
 
   await app.tapButton('Create repository');
+  await app.tapButton('Stage all');
+  await app.tapButton('Commit 1 file');
+  await expect(app.getText('Enter a commit message.')).toBeVisible();
+  await inspectScreen('git-empty-message');
+
   await app.getTab('Remotes').tap();
   await app.tapButton('Add remote');
   await app.getField('Repository URL').fill('git@example.com:acme/katas.git');
@@ -175,6 +180,7 @@ test('changes, history, branches and a conflict @both', async ({ app, page, insp
   await app.getTab('Branches').tap();
   await app.tapButton('New branch');
   await app.getField('Branch name').fill('fix/rounding');
+  await inspectScreen('git-new-branch');
   await app.tapButton('Create and switch');
   await app.tapButton('Actions for main');
   await app.tapButton('Switch');

@@ -32,6 +32,11 @@ test('symbols and rename', async ({ app, inspectScreen }) => {
 
 test('completion and navigation', async ({ app, inspectScreen }) => {
   await app.seedProject('shop-api', SHOP_FILES);
+  // Completion answers from a partial index, whereas the count of usages waits for the whole one.
+  await openSymbolSheet(app, 'getCost');
+  await expect(app.getButton('Find usages, 2')).toBeVisible();
+  await app.tapButton('Close Symbol');
+  await expect(app.page.getByRole('dialog')).toHaveCount(0);
   await typeAtEnd(app, 'new LineItem($item->g');
   await expect(getCompletion(app, /getCost/)).toBeVisible();
   await expect(app.editorFrame.getByText('How many to buy.')).toBeVisible();

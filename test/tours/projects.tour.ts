@@ -98,5 +98,6 @@ test('importing and exporting @both', async ({ app, inspectScreen }) => {
   await inspectScreen('projects-exporting');
 
   await app.tapButton('Cancel');
+  storageReady.resolve();
   await expect(app.getButton('Export')).toBeEnabled();
 });

@@ -48,3 +48,11 @@ test('terminal panel of the editor @tablet', async ({ app, inspectScreen }) => {
   await expect(app.getField('Command')).toHaveValue('php index.php | tail -n 3');
   await inspectScreen('terminal-panel-keys');
 });
+
+test('a device without WebAssembly', async ({ app, page, inspectScreen }) => {
+  await page.addInitScript('delete globalThis.WebAssembly');
+  await app.seedProject('katas', { 'index.php': '<?php' });
+  await app.openTab('Terminal');
+  await expect(app.getText('PHP is not running')).toBeVisible();
+  await inspectScreen('terminal-no-engine');
+});

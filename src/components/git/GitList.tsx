@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 import { MIN_TOUCH_SIZE, SCREEN_PADDING } from '../../theme';
 import { useToolWorkspace } from '../tools/use-tool-workspace';
+import { Bar } from '../ui/Bar';
 import { Button, type ButtonProps } from '../ui/Button';
 import { CardSegment } from '../ui/CardSegment';
 import { LIST_COLUMN_STYLE } from '../ui/ScrollBody';
@@ -90,12 +91,12 @@ function ItemView({ item }: { item: ListItem }): ReactElement {
   switch (item.type) {
     case 'title':
       return (
-        <View style={styles.title}>
+        <Bar style={styles.title}>
           <Text variant="label" color="textTertiary" role="heading" style={styles.titleText}>
             {item.section.title}
           </Text>
           {item.section.action && <Button {...item.section.action} variant="link" />}
-        </View>
+        </Bar>
       );
     case 'row':
       return (

@@ -18,6 +18,7 @@ export function ServerActions({ projectServer }: { projectServer: ProjectServer 
         label="Stop"
         accessibilityLabel="Stop server"
         icon="square"
+        style={styles.stopButton}
         onPress={() => void projectServer.stopServer()}
       />
     </View>
@@ -26,5 +27,6 @@ export function ServerActions({ projectServer }: { projectServer: ProjectServer 
 
 const styles = StyleSheet.create({
   actions: { flexDirection: 'row', flexWrap: 'wrap', gap: 8, paddingHorizontal: 12, paddingBottom: 12 },
-  previewButton: { flexGrow: 1 },
+  previewButton: { flexGrow: 8 },
+  stopButton: { flexGrow: 1 },
 });

@@ -2,7 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
 import { CONTENT_COLUMN_STYLE } from './ScrollBody';
 
-const MAX_WINDOW_FRACTION = 0.35;
+const MAX_WINDOW_FRACTION = 0.42;
 
 /** A notice that stays in view beside scrolling content. A long one scrolls, so that it never displaces that content. */
 export function PinnedNotice({ children }: { children: ReactNode }): ReactElement {

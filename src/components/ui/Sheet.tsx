@@ -13,7 +13,7 @@ import { useBackButton } from './use-back-button';
 
 const MAX_WIDTH = 680;
 /** At 200%, a row of text and its padding take about this much more room. */
-const LARGE_TEXT_HEIGHT_FACTOR = 1.4;
+const LARGE_TEXT_HEIGHT_FACTOR = 1.25;
 
 /** In points, or as a percentage of the screen. */
 type SheetHeight = number | `${number}%`;
