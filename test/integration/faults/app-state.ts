@@ -24,14 +24,14 @@ export async function readAppState(app) {
   return { projectNames: projects.map(({ name }) => name), git, files, runtime: await readRuntimeState(app) };
 }
 
-async function readGitState({ device, services }) {
+async function readGitState({ device, services, getWorkspace }) {
   const project = services.projects.store.getState().projects.find(({ source }) => source === 'clone');
   if (!project) return undefined;
-  const { branch, headMessage, staged, unstaged } = await services.gitHost.runInNewProcess(
-    project,
-    {},
-    (git) => git.getOverview(),
-  );
+  const workspace = getWorkspace();
+  const getOverview = (git) => git.getOverview();
+  const { branch, headMessage, staged, unstaged } = await (workspace.project.id === project.id
+    ? workspace.git.repository.callGit(getOverview)
+    : services.gitHost.runInNewProcess(project, {}, getOverview));
   runNativeGit(path.join(device.filesDirectory, project.rootPath, 'project'), 'fsck --strict');
   return { branch, headMessage, staged, unstaged };
 }
