@@ -13,7 +13,7 @@ const FILE_UTILITY_NAMES: BufferedUtilityName[] = ['chmod', 'rmdir', 'touch'];
 /** For an argument that matches, just-bash 3.6.5 would give a wrong result and no error. */
 const UNSUPPORTED_ARGUMENTS: Partial<Record<BufferedUtilityName, RegExp>> = {
   chmod: /^[ugoa]*[-+=].*X/,
-  date: /^-I|^--iso|%[^%aAbBdDeFHIjmMpsSTuyYzZ]/,
+  date: /^-I|^--iso|%[-_^#:\dEONq]/,
   expr: /^(:|match)$/,
   paste: /\\/,
   stat: /%[^aAFns]/,

@@ -28,6 +28,7 @@ export class StreamEditor {
   private readonly appendedTexts: string[] = [];
   /** The last line number of each active range, or Infinity while that is unknown. */
   private readonly rangeEnds = new Map<Instruction, number>();
+  private readonly startedRanges = new Set<Instruction>();
   /** Recognising the last line means waiting for the next, which would delay a followed log. */
   private readonly needsLookahead: boolean;
 
@@ -42,7 +43,7 @@ export class StreamEditor {
       const { firstAddress } = instruction;
       const startsBeforeInput =
         firstAddress?.type === 'line' && firstAddress.lineNumber + firstAddress.step === 0;
-      if (startsBeforeInput) this.rangeEnds.set(instruction, Infinity);
+      if (startsBeforeInput) this.startRange(instruction, Infinity);
     }
   }
 
@@ -138,12 +139,23 @@ export class StreamEditor {
     const activeEnd = rangeEnds.get(instruction);
     if (activeEnd !== undefined) {
       if (lineNumber >= activeEnd || this.matchesAddress(lastAddress)) rangeEnds.delete(instruction);
-      return lineNumber <= activeEnd;
+      return lastAddress.type !== 'line' || lineNumber <= activeEnd;
     }
-    if (!this.matchesAddress(firstAddress)) return false;
+    // An earlier command may have consumed the line whose number starts the range.
+    const hasMissedStart =
+      firstAddress.type === 'line' &&
+      firstAddress.step === 0 &&
+      firstAddress.lineNumber < lineNumber &&
+      !this.startedRanges.has(instruction);
+    if (!hasMissedStart && !this.matchesAddress(firstAddress)) return false;
     const end = this.getRangeEnd(lastAddress);
-    if (end > lineNumber) rangeEnds.set(instruction, end);
-    return true;
+    this.startRange(instruction, end);
+    return !hasMissedStart || lineNumber <= end;
+  }
+
+  private startRange(instruction: Instruction, endLineNumber: number): void {
+    this.startedRanges.add(instruction);
+    if (endLineNumber > this.lineNumber) this.rangeEnds.set(instruction, endLineNumber);
   }
 
   /** For a range that starts on the current line. */
