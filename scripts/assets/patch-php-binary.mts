@@ -6,11 +6,6 @@
 import { readFileSync, writeFileSync } from 'node:fs';
 import binaryen from 'binaryen';
 
-/** The operands of the expressions that lead to the handler call. */
-type ChildFields = { children?: binaryen.ExpressionRef[] } & Partial<
-  Record<'body' | 'condition' | 'ifTrue' | 'ifFalse' | 'left' | 'value', binaryen.ExpressionRef>
->;
-
 const OPCODES_PER_INTERRUPT_CHECK = 65_536;
 const OPCODES_PER_BATCH = 256;
 const COUNTDOWN_GLOBAL = 'interrupt_countdown';
@@ -44,11 +39,24 @@ function findExportedFunction(module: binaryen.Module, exportName: string): bina
   return module.getFunction(binaryen.getExportInfo(exportReference).value);
 }
 
+/** Covers only the kinds of expression that lead to the handler call. */
 function getChildren(expression: binaryen.ExpressionRef): binaryen.ExpressionRef[] {
-  const info = binaryen.getExpressionInfo(expression) as ChildFields;
-  const { children = [], body, condition, ifTrue, ifFalse, left, value } = info;
-  if (binaryen.getExpressionId(expression) === binaryen.ConstId) return [];
-  return [...children, body, condition, ifTrue, ifFalse, left, value].flatMap((child) => child || []);
+  const getInfo = (): binaryen.ExpressionInfo => binaryen.getExpressionInfo(expression);
+  switch (binaryen.getExpressionId(expression)) {
+    case binaryen.BlockId:
+      return (getInfo() as binaryen.BlockInfo).children;
+    case binaryen.LoopId:
+      return [(getInfo() as binaryen.LoopInfo).body];
+    case binaryen.BreakId:
+      return [(getInfo() as binaryen.BreakInfo).condition].filter((condition) => condition !== 0);
+    case binaryen.BinaryId:
+      return [(getInfo() as binaryen.BinaryInfo).left];
+    case binaryen.UnaryId:
+    case binaryen.LocalSetId:
+      return [(getInfo() as binaryen.UnaryInfo | binaryen.LocalSetInfo).value];
+    default:
+      return [];
+  }
 }
 
 /** Finds each `local.tee` that takes the result of an opcode handler. */
