@@ -1,5 +1,6 @@
 import { expect } from '@playwright/test';
 import type { AppDriver } from '../../support/app-driver';
+import { waitForSheet } from '../../support/wait-for-sheet';
 
 export function getKey(app: AppDriver, name: string | RegExp) {
   return app.editorFrame.getByRole('button', { name, exact: true });
@@ -23,6 +24,7 @@ export async function focusCodeEnd(app: AppDriver) {
 
 export async function runMenuAction(app: AppDriver, name: string) {
   await app.tapButton('More actions');
-  await app.page.getByRole('dialog').getByRole('button', { name, exact: true }).tap();
-  await expect(app.page.getByRole('dialog', { name: 'Actions' })).toBeHidden();
+  const menu = await waitForSheet(app, 'Actions');
+  await menu.getByRole('button', { name, exact: true }).tap();
+  await expect(menu).toBeHidden();
 }

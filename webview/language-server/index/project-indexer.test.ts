@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { MemoryHost, openWorkspace } from '../../../test/support/language-fixture';
 import { completeAt } from '../features/completion/complete';
+import { listQuickFixes } from '../features/quick-fixes/list-quick-fixes';
 import type { Workspace } from '../workspace';
 
 const FILES = { 'src/A.php': '<?php class A {}', 'vendor/lib/B.php': '<?php class B {}' };
@@ -84,23 +85,33 @@ test('closing a document brings back the symbols of its saved file', async () =>
   );
 });
 
-test('completion is right while the background index is stalled', async (context) => {
+/** Its background index never reaches `files`. */
+function openStalledWorkspace(files: Record<string, string>) {
   const fillerFiles = Object.fromEntries(
     Array.from({ length: 200 }, (_, index) => [`a/${index}.php`, '<?php']),
   );
-  const host = new MemoryHost({
-    ...fillerFiles,
+  const host = new MemoryHost({ ...fillerFiles, ...files });
+  const readFiles = host.readFiles.bind(host);
+  host.readFiles = (paths) => (paths[0]?.startsWith('a/') ? new Promise(() => undefined) : readFiles(paths));
+  return openWorkspace(host);
+}
+
+test('completion is right while the background index is stalled', async () => {
+  const workspace = await openStalledWorkspace({
     'z/Child.php': '<?php class Child extends Base {}',
     'z/Base.php': '<?php class Base { public $name; }',
   });
-  const readFiles = host.readFiles.bind(host);
-  context.mock.method(host, 'readFiles', (paths: string[]) =>
-    paths[0]?.startsWith('a/') ? new Promise(() => undefined) : readFiles(paths),
-  );
   const text = '<?php (new Child)->';
-  const { completions } = await completeAt(await openWorkspace(host), 'main.php', text, text.length);
+  const { completions } = await completeAt(workspace, 'main.php', text, text.length);
   assert.deepEqual(
     completions.map(({ label }) => label),
     ['name'],
   );
+});
+
+test('a class can be imported while the background index is stalled', async () => {
+  const workspace = await openStalledWorkspace({ 'z/Money.php': '<?php namespace Shop; class Money {}' });
+  const text = '<?php new Money;';
+  const [fix] = await listQuickFixes(workspace, workspace.parseFile('main.php', text), text.indexOf('Money'));
+  assert.equal(fix?.detail, 'Shop\\Money');
 });

@@ -1,5 +1,6 @@
 import type { QuickFix } from '../../../../src/protocol/language';
 import type { SourceFile } from '../../declarations/source-file';
+import { getWordSpan } from '../../syntax/identifiers';
 import type { Workspace } from '../../workspace';
 import { TextPositions } from '../text-positions';
 import { listMissingMethodFixes } from './implement-methods';
@@ -11,6 +12,9 @@ export async function listQuickFixes(
   file: SourceFile,
   offset: number,
 ): Promise<QuickFix[]> {
+  // The class to import has an unknown namespace, so `analyze` would not wait for its file.
+  const { start, end } = getWordSpan(file.text, offset);
+  await workspace.indexer.indexNamesFirst([{ group: 'class', name: file.text.slice(start, end) }]);
   const fixes = await workspace.analyze(file, (analysis) => [
     ...listImportFixes(analysis, offset),
     ...listMissingMethodFixes(analysis, offset),
