@@ -44,9 +44,13 @@ export function getBreakpointMarks(app: AppDriver) {
   return app.editorFrame.locator('.cm-lineNumbers .cm-breakpoint');
 }
 
+/** Taps again when no mark appears, because a tap can be lost while the file drawer closes over the gutter. */
 export async function addBreakpoint(app: AppDriver, line: number) {
-  await tapLineNumber(app, line);
-  await expect(getBreakpointMarks(app).getByText(String(line), { exact: true })).toBeVisible();
+  const mark = getBreakpointMarks(app).getByText(String(line), { exact: true });
+  await expect(async () => {
+    if (!(await mark.isVisible())) await tapLineNumber(app, line);
+    await expect(mark).toBeVisible({ timeout: 5000 });
+  }).toPass({ timeout: 30_000 });
 }
 
 export async function openDebugScreen(app: AppDriver) {

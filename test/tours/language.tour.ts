@@ -32,7 +32,7 @@ test('symbols and rename', async ({ app, inspectScreen }) => {
 
 test('completion and navigation', async ({ app, inspectScreen }) => {
   await app.seedProject('shop-api', SHOP_FILES);
-  // Completion answers from a partial index, whereas the count of usages waits for the whole one.
+  // The count of usages shows that the language server is ready.
   await openSymbolSheet(app, 'getCost');
   await expect(app.getButton('Find usages, 2')).toBeVisible();
   await app.tapButton('Close Symbol');
