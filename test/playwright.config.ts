@@ -20,7 +20,12 @@ export default defineConfig({
   timeout: 180_000,
   expect: { timeout: 30_000 },
   reporter: 'list',
-  use: { ...TOUCH_BROWSER_OPTIONS, screenshot: 'only-on-failure' },
+  use: {
+    ...TOUCH_BROWSER_OPTIONS,
+    // A tap on a sheet that is still sliding can land on another row.
+    contextOptions: { reducedMotion: 'reduce' },
+    screenshot: 'only-on-failure',
+  },
   projects: [
     ...defineProjects('e2e', 'e2e'),
     ...defineProjects('integration', 'integration'),

@@ -56,8 +56,6 @@ async function findAccessibilityFaults(page) {
  * or, under `npm run screenshots`, saves it at each width in both themes.
  */
 export const test = appTest.extend<{ inspectScreen: (name: string) => Promise<void> }>({
-  // A tap on a sheet that is still sliding can land on another row.
-  contextOptions: { reducedMotion: 'reduce' },
   inspectScreen: async ({ page }, runTest, testInfo) => {
     testInfo.slow();
     const directory = process.env.HOWDAH_SCREENSHOT_DIRECTORY;

@@ -1,6 +1,5 @@
 import { readFileSync } from 'node:fs';
 import { expect, test } from '../../support/app-fixture';
-import { waitForSheet } from '../../support/wait-for-sheet';
 import { expectCode, focusCodeEnd, getKey, runMenuAction } from './editor-steps';
 
 test('a new block is closed and indented with the tabs and line endings of its file', async ({
@@ -52,7 +51,6 @@ test('a tap in the gutter folds a block', async ({ app }) => {
 test('a wrapped line continues under its own indentation', async ({ app, page }) => {
   await app.seedProject('katas', { 'index.php': `<?php\n        // ${'word '.repeat(20)}` });
   await app.tapButton('More actions');
-  await waitForSheet(app);
   await page.getByRole('switch', { name: 'Word wrap' }).tap();
 
   const getRowStarts = () =>
@@ -103,7 +101,6 @@ test('a file that is not UTF-8 is opened and saved in the encoding that the user
   await expect(app.getText('This file is not valid UTF-8')).toBeVisible();
 
   await app.tapButton('Choose encoding');
-  await waitForSheet(app);
   await page.getByRole('radio', { name: /^Windows-1252/ }).tap();
   await focusCodeEnd(app);
   await page.keyboard.insertText('€');
