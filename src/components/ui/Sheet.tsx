@@ -42,7 +42,10 @@ export function Sheet({ title, height = '55%', headerAction, onClose, children }
   useBackButton(true, dismissSheet);
   useEffect(() => {
     void KeyboardController.dismiss();
-    sheetRef.current?.present();
+    const sheet = sheetRef.current;
+    sheet?.present();
+    // The library's own closing at unmount can be interrupted, which would leave the sheet on screen.
+    return (): void => sheet?.forceClose();
   }, []);
 
   return (
