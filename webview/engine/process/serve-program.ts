@@ -33,6 +33,7 @@ export function serveProgram(loadProgram: ProgramLoader): void {
     switch (command.type) {
       case 'prewarm':
         prewarmed = { port: command.port, runner: loadProgram(getRuntime) };
+        prewarmed.runner.catch(() => self.postMessage('loadFailed'));
         break;
       case 'provideRuntime':
         receiveOutcome(command.outcome);

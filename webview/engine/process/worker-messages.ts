@@ -6,7 +6,10 @@ export type WorkerOperation = Operation<Uint8Array>;
 
 /** From the page to a worker, in this order. A worker runs one process. */
 export type WorkerCommand =
-  /** Operations go to `port`, which, unlike `postMessage`, delivers its backlog after `terminate()`. */
+  /**
+   * Operations go to `port`, which, unlike `postMessage`, delivers its backlog after `terminate()`. The worker answers
+   * only when its program fails to load.
+   */
   | { type: 'prewarm'; port: MessagePort }
   /** Comes when the runtime has loaded, which may be after `run`. */
   | { type: 'provideRuntime'; outcome: LoadedRuntime | Error }
