@@ -95,6 +95,7 @@ test('the caret on the last line stays above the key row when the window shrinks
 test('a pinch changes the font size setting', async ({ app, page }) => {
   await app.seedProject('katas', { 'index.php': '<?php' });
   await expect(app.code).toHaveCSS('font-size', '13px');
+  await app.code.tap({ trial: true });
 
   const touch = await startTouch(page, { x: 150, y: 300 }, { x: 250, y: 300 });
   await touch.moveTo({ x: 100, y: 300 }, { x: 300, y: 300 });
