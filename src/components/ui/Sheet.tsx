@@ -1,5 +1,5 @@
 import { BottomSheetBackdrop, type BottomSheetBackdropProps, BottomSheetModal } from '@gorhom/bottom-sheet';
-import { type ReactElement, type ReactNode, useEffect, useMemo, useRef } from 'react';
+import { type ReactElement, type ReactNode, useEffect, useMemo, useRef, useState } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { KeyboardController } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -38,6 +38,13 @@ export function Sheet({ title, height = '55%', headerAction, onClose, children }
   const initialHeight = isLargeText ? enlargeHeight(height) : height;
   const snapPoints = useMemo(() => [initialHeight, '100%'], [initialHeight]);
   const dismissSheet = (): void => sheetRef.current?.dismiss();
+  // The library never removes a sheet that unmounts before it has begun to open, so until then it takes no touches.
+  const [hasBegunOpening, setHasBegunOpening] = useState(false);
+  const enableTouches = (): void => setHasBegunOpening(true);
+  // A sheet still slides out after it has unmounted. By then `onClose` could close its successor.
+  const handleDismissal = (): void => {
+    if (sheetRef.current) onClose();
+  };
 
   useBackButton(true, dismissSheet);
   useEffect(() => {
@@ -54,7 +61,9 @@ export function Sheet({ title, height = '55%', headerAction, onClose, children }
       snapPoints={snapPoints}
       enableDynamicSizing={false}
       topInset={insets.top + SCREEN_PADDING}
-      onDismiss={onClose}
+      onAnimate={enableTouches}
+      onChange={enableTouches}
+      onDismiss={handleDismissal}
       backdropComponent={Backdrop}
       handleComponent={Handle}
       backgroundComponent={null}
@@ -71,7 +80,10 @@ export function Sheet({ title, height = '55%', headerAction, onClose, children }
         accessibilityViewIsModal
         aria-label={title}
         onAccessibilityEscape={dismissSheet}
-        style={[styles.content, { paddingBottom: insets.bottom }]}
+        style={[
+          styles.content,
+          { paddingBottom: insets.bottom, pointerEvents: hasBegunOpening ? 'auto' : 'none' },
+        ]}
       >
         <View style={styles.header}>
           <Text
