@@ -33,7 +33,11 @@ export function FileDrawer({ controller, content, children }: FileDrawerProps): 
       onOpen={() => undefined}
       onClose={closeDrawer}
       drawerType="front"
-      drawerStyle={[styles.drawer, { width: Math.min(MAX_DRAWER_WIDTH, width - DRAWER_MARGIN) }]}
+      drawerStyle={[
+        styles.drawer,
+        !isOpen && styles.closedDrawer,
+        { width: Math.min(MAX_DRAWER_WIDTH, width - DRAWER_MARGIN) },
+      ]}
       overlayStyle={styles.overlay}
       overlayAccessibilityLabel="Close files"
       renderDrawerContent={() => (
@@ -50,5 +54,7 @@ export function FileDrawer({ controller, content, children }: FileDrawerProps): 
 const useStyles = createStylesHook(({ colors }) => ({
   fill: { flex: 1 },
   drawer: { borderRightWidth: 1, borderRightColor: colors.border, backgroundColor: colors.surface },
+  // While it slides out, a tap belongs to the code under it.
+  closedDrawer: { pointerEvents: 'none' },
   overlay: { backgroundColor: colors.scrim },
 }));
