@@ -12,8 +12,11 @@ export type CallResponse<Method extends GatewayMethod> = GatewayCalls[Method]['r
 
 /** The most data that one message carries over the bridge, give or take one write. */
 export const MESSAGE_DATA_BYTES = 256 * 1024;
-const MAX_UNACKNOWLEDGED_BYTES = 1024 * 1024;
-const MAX_UNACKNOWLEDGED_MESSAGES = 128;
+/** A window of operations ends at either limit. At most two windows are unacknowledged. */
+const WINDOW_BYTES = 1024 * 1024;
+const WINDOW_MESSAGE_COUNT = 128;
+/** As a request's `changeSequence`, it asks for no changes. */
+const NO_CHANGES = Number.MAX_SAFE_INTEGER;
 const MAX_CACHE_AGE_MS = 250;
 
 /**
@@ -25,8 +28,9 @@ export class HostConnection {
   private idleFlushTimer: ReturnType<typeof setTimeout> | undefined;
   private hasEnded = false;
   private sentOperationCount = 0;
-  private unacknowledgedByteCount = 0;
-  private unacknowledgedMessageCount = 0;
+  private operationCountBeforeWindow = 0;
+  private windowByteCount = 0;
+  private windowMessageCount = 0;
   private synchronizedAtMs = performance.now();
 
   constructor(
@@ -94,9 +98,14 @@ export class HostConnection {
     parameters: GatewayCalls[Method]['parameters'],
   ): CallResponse<Method> | undefined {
     this.postOperations();
-    const response = this.sendRequest({ method, parameters } as GatewayCall);
+    const response = sendBlockingRequest(this.gatewayUrl, {
+      ...({ method, parameters } as GatewayCall),
+      operationCount: this.sentOperationCount,
+      changeSequence: this.tree.version.changeSequence,
+    });
     if (!response) return undefined;
 
+    this.startWindow();
     this.applyChanges(response);
     return unwrapResponse(response);
   }
@@ -108,7 +117,7 @@ export class HostConnection {
     this.flushOperations();
     const sequenceNumbers = {
       operationCount: this.sentOperationCount,
-      changeSequence: Number.MAX_SAFE_INTEGER,
+      changeSequence: NO_CHANGES,
     };
     const response = await sendAsyncRequest(this.gatewayUrl, {
       method: 'poll',
@@ -132,7 +141,7 @@ export class HostConnection {
   }
 
   private postOperations(growingFilePath?: string): void {
-    this.unacknowledgedByteCount += this.buffer.byteCount;
+    this.windowByteCount += this.buffer.byteCount;
     const operations =
       growingFilePath === undefined
         ? this.buffer.takeOperations()
@@ -141,30 +150,27 @@ export class HostConnection {
     const buffers = operations.flatMap((operation) => ('data' in operation ? [operation.data.buffer] : []));
     this.operationPort.postMessage(operations, buffers);
     this.sentOperationCount += operations.length;
-    this.unacknowledgedMessageCount += 1;
+    this.windowMessageCount += 1;
   }
 
-  /** Ignores the changes in the response: the buffer may hold a write that the app does not know of yet. */
+  /** Waits only for the previous window, so that the app applies this one while the process fills the next. */
   private applyBackpressure(): void {
-    while (
-      this.unacknowledgedByteCount > MAX_UNACKNOWLEDGED_BYTES ||
-      this.unacknowledgedMessageCount > MAX_UNACKNOWLEDGED_MESSAGES
-    ) {
-      this.sendRequest({ method: 'synchronize', parameters: {} });
+    while (this.windowByteCount > WINDOW_BYTES || this.windowMessageCount > WINDOW_MESSAGE_COUNT) {
+      const response = sendBlockingRequest(this.gatewayUrl, {
+        method: 'synchronize',
+        parameters: {},
+        operationCount: this.operationCountBeforeWindow,
+        // The cache holds writes that the app has not applied yet, which an older change would overwrite.
+        changeSequence: NO_CHANGES,
+      });
+      if (response) this.startWindow();
     }
   }
 
-  private sendRequest(call: GatewayCall): GatewayResponse | undefined {
-    const response = sendBlockingRequest(this.gatewayUrl, {
-      ...call,
-      operationCount: this.sentOperationCount,
-      changeSequence: this.tree.version.changeSequence,
-    });
-    if (response) {
-      this.unacknowledgedByteCount = 0;
-      this.unacknowledgedMessageCount = 0;
-    }
-    return response;
+  private startWindow(): void {
+    this.operationCountBeforeWindow = this.sentOperationCount;
+    this.windowByteCount = 0;
+    this.windowMessageCount = 0;
   }
 }
 
